@@ -1,0 +1,8 @@
+import { useDeadlineLabel } from '../../hooks/useDeadlineLabel';
+import { Chip } from '../ui/Chip';
+
+export function DeadlineChip({ task, tone, ...chipProps }) {
+  const deadline = useDeadlineLabel(task);
+  if (!deadline) return null;
+  return <Chip size="small" label={deadline.label} tone={tone ?? deadline.tone} {...chipProps} />;
+}

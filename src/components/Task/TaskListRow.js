@@ -1,0 +1,140 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useProfile } from '../../hooks/data/useProfile';
+import { useProjectAccess } from '../../hooks/data/useProjectAccess';
+import { useDeadlineLabel } from '../../hooks/useDeadlineLabel';
+import { formatTime } from '../../locales/format';
+import { useTheme } from '../../theme/ThemeContext';
+import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
+import { Avatar } from '../ui/Avatar';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { QuadrantChip } from './QuadrantChip';
+import { TaskCheckbox } from './TaskCheckbox';
+
+function TaskCaption({ task, project, isTimeOnly }) {
+  const { timezone } = useProfile();
+  const deadline = useDeadlineLabel(task);
+
+  function getDeadlineText() {
+    if (!deadline) return null;
+    if (!isTimeOnly) return deadline.label;
+    return task.dueDay ? null : formatTime(task.deadline, timezone);
+  }
+
+  const deadlineText = getDeadlineText();
+  return (
+    <Text variant="meta" color="muted" numberOfLines={1}>
+      {deadlineText && (
+        <Text variant="meta" color={deadline.tone === 'danger' ? 'danger' : 'muted'}>
+          {deadlineText}
+        </Text>
+      )}
+      {deadlineText && ' · '}
+      {project?.name}
+    </Text>
+  );
+}
+
+function SelectionBox({ task, isSelected, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={Boolean(isSelected)}
+      label={t('selectTask', { title: task.title })}
+      onPress={onPress}
+      style={styles.selectionBox}>
+      <Icon
+        name={isSelected ? 'check-square' : 'square'}
+        size={22}
+        color={isSelected ? 'link' : 'muted'}
+      />
+    </Touchable>
+  );
+}
+
+/** A task in a flat list. `title` and `passage` are optional nodes, such as highlighted text. */
+export const TaskListRow = memo(function TaskListRow({
+  task,
+  title = task.title,
+  passage,
+  isTimeOnly,
+  isSelecting,
+  isSelected,
+  onPress,
+  onLongPress,
+  onToggle,
+  style,
+}) {
+  const { colors } = useTheme();
+  const { project, canEdit } = useProjectAccess(task.projectId);
+  const ownerName = project?.members[task.ownerId]?.displayName;
+  const isDone = task.status === 'done';
+  const surfaceStyle = isSelected
+    ? { backgroundColor: colors.soft, borderColor: colors.link }
+    : { backgroundColor: colors.card, borderColor: colors.border };
+
+  return (
+    <View style={[styles.row, surfaceStyle, style]}>
+      {isSelecting ? (
+        <SelectionBox task={task} isSelected={isSelected} onPress={() => onPress(task)} />
+      ) : (
+        <TaskCheckbox task={task} onToggle={onToggle} disabled={!canEdit || !onToggle} />
+      )}
+      <Touchable
+        testID="task-list-row"
+        onPress={() => onPress(task)}
+        onLongPress={onLongPress && (() => onLongPress(task))}
+        style={styles.body}>
+        <View style={styles.text}>
+          <Text
+            variant="row"
+            color={isDone ? 'muted' : 'text'}
+            numberOfLines={2}
+            style={isDone && styles.done}>
+            {title}
+          </Text>
+          {passage}
+          <TaskCaption task={task} project={project} isTimeOnly={isTimeOnly} />
+        </View>
+        <QuadrantChip quadrant={task.quadrant} project={project} style={styles.quadrant} />
+        {Boolean(ownerName) && <Avatar name={ownerName} />}
+      </Touchable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radius.task,
+  },
+  body: {
+    flex: 1,
+    minHeight: 62,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+    paddingRight: spacing.lg,
+    borderRadius: radius.task,
+    backgroundColor: 'transparent',
+  },
+  text: { flex: 1, gap: 2 },
+  done: { textDecorationLine: 'line-through' },
+  quadrant: { maxWidth: '30%' },
+  selectionBox: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
+});

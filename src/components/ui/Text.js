@@ -1,0 +1,25 @@
+import { Text as NativeText } from 'react-native';
+
+import { useColor } from '../../theme/ThemeContext';
+import { fonts, typography } from '../../theme/tokens';
+
+const HEADING_LEVELS = { title: 1, section: 2 };
+
+export function Text({ variant = 'body', color = 'text', weight, align, style, ...textProps }) {
+  const headingLevel = HEADING_LEVELS[variant];
+  return (
+    <NativeText
+      role={headingLevel && 'heading'}
+      aria-level={textProps.role ? undefined : headingLevel}
+      maxFontSizeMultiplier={2}
+      style={[
+        typography[variant],
+        { color: useColor(color) },
+        weight && { fontFamily: fonts[weight] },
+        align && { textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import { countDaysBetween, toDay, toTime } from '../../domain/days';
+import { i18n } from './i18n';
+
+const [{ languageTag, regionCode }] = getLocales();
+const [{ uses24hourClock }] = getCalendars();
+
+// Month and weekday names are in the app's language; their order follows the device's region.
+const DATE_LOCALE = regionCode ? `${i18n.language}-${regionCode}` : i18n.language;
+
+const DATE_STYLES = {
+  short: { day: 'numeric', month: 'short' },
+  medium: { weekday: 'short', day: 'numeric', month: 'short' },
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  withYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekday: { weekday: 'short' },
+  weekdayLong: { weekday: 'long' },
+  weekdayNarrow: { weekday: 'narrow' },
+  month: { month: 'long', year: 'numeric' },
+  monthShort: { month: 'short' },
+  time: uses24hourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit' },
+};
+
+const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+const FILE_SIZE_UNITS = ['bytes', 'kilobytes', 'megabytes', 'gigabytes'];
+const FILE_SIZE_BASE = 1024;
+
+const dateFormatters = {};
+const numberFormatter = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 });
+const percentFormatter = new Intl.NumberFormat(languageTag, { style: 'percent' });
+
+// `day` and `time` are already local, so they are read and formatted as UTC.
+function formatLocalDate(day, time, style) {
+  dateFormatters[style] ??= new Intl.DateTimeFormat(DATE_LOCALE, {
+    ...DATE_STYLES[style],
+    timeZone: 'UTC',
+  });
+  return dateFormatters[style].format(new Date(`${day}T${time}:00Z`));
+}
+
+/** Formats `day` ('YYYY-MM-DD') in `style`, a key of DATE_STYLES. */
+export function formatDay(day, style = 'short') {
+  return formatLocalDate(day, '12:00', style);
+}
+
+/** Formats `time` ('HH:mm') for the device's 12-hour or 24-hour clock. */
+export function formatClockTime(time) {
+  return formatLocalDate('2000-01-01', time, 'time');
+}
+
+export function formatTime(instant, zone) {
+  return formatClockTime(toTime(instant, zone));
+}
+
+export function formatRelativeDay(day, today) {
+  const dayOffset = countDaysBetween(today, day);
+  if (RELATIVE_DAY_KEYS[dayOffset]) return i18n.t(RELATIVE_DAY_KEYS[dayOffset]);
+  if (dayOffset > 0 && dayOffset < 7) return formatDay(day, 'weekday');
+  const isSameYear = day.slice(0, 4) === today.slice(0, 4);
+  return formatDay(day, isSameYear ? 'short' : 'withYear');
+}
+
+export function formatDateTime(instant, zone, now) {
+  return i18n.t('dayAndTime', {
+    day: formatRelativeDay(toDay(instant, zone), toDay(now, zone)),
+    time: formatTime(instant, zone),
+  });
+}
+
+export function formatDayRange(fromDay, toDayInclusive) {
+  if (fromDay === toDayInclusive) return formatDay(fromDay);
+  return i18n.t('dayRange', { from: formatDay(fromDay), to: formatDay(toDayInclusive) });
+}
+
+export function formatNumber(value) {
+  return numberFormatter.format(value);
+}
+
+export function formatPercent(ratio) {
+  return percentFormatter.format(ratio);
+}
+
+export function formatFileSize(byteCount) {
+  let size = byteCount;
+  let unitIndex = 0;
+  while (size >= FILE_SIZE_BASE && unitIndex < FILE_SIZE_UNITS.length - 1) {
+    size /= FILE_SIZE_BASE;
+    unitIndex += 1;
+  }
+  const roundedSize = size < 10 ? size : Math.round(size);
+  return i18n.t(`fileSize.${FILE_SIZE_UNITS[unitIndex]}`, { size: formatNumber(roundedSize) });
+}

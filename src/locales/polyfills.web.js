@@ -1,0 +1,2 @@
+// Browsers implement all of Intl, so the web bundle carries no polyfill.
+export {};
