@@ -1,0 +1,24 @@
+import { getChargedBytes, hasStorageFor } from '../../domain/attachments.js';
+import { db, readRow, readRows } from '../core/database.js';
+import { updateAttachment } from './writeAttachment.js';
+
+async function getMovedFields(attachment, transaction, now) {
+  const task = await readRow(`tasks/${attachment.taskId}`, transaction);
+  if (!task || task.projectId === attachment.projectId) return null;
+  const project = await readRow(`projects/${task.projectId}`, transaction);
+  if (!project) return null;
+
+  // A file that does not fit the new team stays charged to the old one, so no move exceeds a quota.
+  const team = await readRow(`teams/${project.teamId}`, transaction);
+  const hasStorage = hasStorageFor(team, getChargedBytes(attachment), now);
+  return { projectId: project.id, teamId: hasStorage ? team.id : attachment.teamId };
+}
+
+/** Puts a task's attachments in the project that the task is in now. */
+export async function moveAttachments(taskId, now) {
+  for (const { id } of await readRows(db.collection('attachments').where('taskId', '==', taskId))) {
+    await updateAttachment(id, now, (attachment, transaction) =>
+      getMovedFields(attachment, transaction, now)
+    );
+  }
+}
