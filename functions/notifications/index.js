@@ -1,0 +1,45 @@
+import { onDocumentWritten } from 'firebase-functions/firestore';
+
+import { listTaskEvents } from '../../domain/notifications/events.js';
+import { toRow } from '../core/database.js';
+import { createTokenOperations } from './pushTokens.js';
+import { scheduleReminderCheck, sendDueReminders } from './reminders.js';
+import { expireNotifications, retractNotifications } from './retractNotifications.js';
+import { handleCommentWritten, sendTaskEvents } from './taskEvents.js';
+
+function onRowWritten(document, handleWrite) {
+  return onDocumentWritten({ document, retry: true }, ({ data }) =>
+    handleWrite({ before: toRow(data.before), after: toRow(data.after) })
+  );
+}
+
+// Notifications quote task titles and comments, which a former member must not keep.
+async function retractFromRemovedMembers({ before, after }) {
+  if (!before) return;
+  const removedIds = before.memberIds.filter((userId) => !after?.memberIds.includes(userId));
+  await Promise.all(
+    removedIds.map((userId) => retractNotifications({ userId, projectId: before.id }))
+  );
+}
+
+export function createNotificationsFeature({ push }) {
+  return {
+    operations: createTokenOperations(push),
+    functions: {
+      notifyOnComment: onRowWritten('tasks/{taskId}/comments/{commentId}', (write) =>
+        handleCommentWritten(push, write, Date.now())
+      ),
+      retractOnMemberRemoval: onRowWritten('projects/{projectId}', retractFromRemovedMembers),
+    },
+    jobs: {
+      sendDueReminders: (now) => sendDueReminders(push, now),
+      expireNotifications,
+    },
+    onTaskWritten: async ({ before, after }) => {
+      await Promise.all([
+        sendTaskEvents(push, listTaskEvents(before, after), after, Date.now()),
+        scheduleReminderCheck(before, after),
+      ]);
+    },
+  };
+}

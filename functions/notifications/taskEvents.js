@@ -1,0 +1,57 @@
+import { getRole } from '../../domain/access.js';
+import { listCommentEvents } from '../../domain/notifications/events.js';
+import { describeTaskEvent } from '../../domain/notifications/messages.js';
+import { isLive } from '../../domain/tasks/states.js';
+import { db, readRow, readRows } from '../core/database.js';
+import { hashSecret } from '../core/secrets.js';
+import { retractNotifications } from './retractNotifications.js';
+import { sendNotification } from './sendNotification.js';
+
+function buildNotification(event, task, project) {
+  const timeZone = project.members[event.userId].timezone;
+  return {
+    // Hashing bounds the length of an id that concatenates several other ids.
+    id: hashSecret(event.id),
+    userId: event.userId,
+    type: event.type,
+    taskId: task.id,
+    projectId: project.id,
+    commentId: event.comment?.id ?? null,
+    ...describeTaskEvent(event, { task, project, timeZone }),
+  };
+}
+
+/** Sends `events` to those recipients who are members of the task's project, unless archived. */
+export async function sendTaskEvents(push, events, task, now) {
+  if (events.length === 0) return;
+  const project = await readRow(`projects/${task.projectId}`);
+  if (!project || project.archived) return;
+
+  await Promise.all(
+    events
+      .filter((event) => getRole(project, event.userId))
+      .map((event) => sendNotification(push, buildNotification(event, task, project), now))
+  );
+}
+
+async function sendCommentEvents(push, { taskId, commentId }, now) {
+  const [task, thread] = await Promise.all([
+    readRow(`tasks/${taskId}`),
+    readRows(db.collection(`tasks/${taskId}/comments`).where('deletedAt', '==', null)),
+  ]);
+  // The stored comment is used because it can be edited or deleted before this trigger runs.
+  const comment = thread.find(({ id }) => id === commentId);
+  if (!task || !isLive(task) || !comment) return;
+
+  const commenterIds = thread
+    .filter(({ createdAt }) => createdAt <= comment.createdAt)
+    .map(({ authorId }) => authorId);
+  await sendTaskEvents(push, listCommentEvents(comment, task, commenterIds), task, now);
+}
+
+export async function handleCommentWritten(push, { before, after }, now) {
+  if (!after) return;
+  const commentKey = { taskId: after.taskId, commentId: after.id };
+  if (after.deletedAt !== null) await retractNotifications(commentKey);
+  else if (!before && !after.importId) await sendCommentEvents(push, commentKey, now);
+}
