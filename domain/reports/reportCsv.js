@@ -1,0 +1,53 @@
+import { formatCsv } from '../csv.js';
+import { QUADRANTS } from '../tasks/quadrants.js';
+import { getCompletionRate, UNASSIGNED_ID } from './metrics.js';
+import { summarizeTasks } from './summarize.js';
+
+const HEADER = [
+  'From',
+  'To',
+  'Project',
+  'Member',
+  'Created',
+  'Completed',
+  'Overdue',
+  'Open and due',
+  'Completion rate',
+  ...QUADRANTS.map((quadrant) => `Completed in Q${quadrant}`),
+];
+
+function getMemberName(project, memberId) {
+  if (memberId === UNASSIGNED_ID) return 'No owner';
+  return project.members[memberId]?.displayName ?? 'Former member';
+}
+
+function formatCounts(counts) {
+  const rate = getCompletionRate(counts);
+  return [
+    counts.created,
+    counts.completed,
+    counts.overdue,
+    counts.openDue,
+    rate === null ? '—' : `${Math.round(rate * 100)}%`,
+    ...QUADRANTS.map((quadrant) => counts.completedByQuadrant[quadrant]),
+  ];
+}
+
+/** Returns the report with one row for each project and member that has a non-zero figure. */
+export function formatReportCsv(tasks, { projects, period, now }) {
+  const rows = projects.flatMap((project) => {
+    const projectTasks = tasks.filter((task) => task.projectId === project.id);
+    const { byMember } = summarizeTasks(projectTasks, { projects: [project], period, now });
+    return Object.entries(byMember)
+      .map(([memberId, counts]) => ({ name: getMemberName(project, memberId), counts }))
+      .sort((a, b) => a.name.localeCompare(b.name))
+      .map(({ name, counts }) => [
+        period.firstDay,
+        period.lastDay,
+        project.name,
+        name,
+        ...formatCounts(counts),
+      ]);
+  });
+  return formatCsv([HEADER, ...rows]);
+}
