@@ -1,0 +1,54 @@
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
+
+import { createAccountFeature } from './account/index.js';
+import { createAttachmentsFeature } from './attachments/index.js';
+import { createChangesFeature } from './changes/index.js';
+import { createApi } from './core/api.js';
+import { toRow } from './core/database.js';
+import { runAll } from './core/runAll.js';
+import { createHistoryFeature } from './history/index.js';
+import { createRetentionFeature } from './retention/index.js';
+
+// Each returns any of `{ operations, functions, jobs, onTaskWritten }`.
+const FEATURE_FACTORIES = [
+  createAccountFeature,
+  createAttachmentsFeature,
+  createChangesFeature,
+  createHistoryFeature,
+  createRetentionFeature,
+];
+
+/** Every feature's parts, merged. Tests and the dev launcher call `jobs` and `sweep` directly. */
+export function createServer(services) {
+  const features = FEATURE_FACTORIES.map((createFeature) => createFeature(services));
+  const mergeParts = (name) => Object.assign({}, ...features.map((feature) => feature[name]));
+  const jobs = mergeParts('jobs');
+  const taskHandlers = features.map((feature) => feature.onTaskWritten).filter(Boolean);
+
+  return {
+    operations: new Map(Object.entries(mergeParts('operations'))),
+    functions: mergeParts('functions'),
+    jobs,
+    sweep: (now) => runAll(Object.values(jobs), now),
+
+    /** `before` is undefined on creation. Purges and move tombstones reach no handler. */
+    async handleTaskWrite({ before, after }) {
+      if (after && !after.movedTaskId) await runAll(taskHandlers, { before, after });
+    },
+  };
+}
+
+export function createFunctions(services) {
+  const server = createServer(services);
+  return {
+    ...server.functions,
+    api: createApi(server.operations),
+    sweep: onSchedule({ schedule: 'every 1 minutes', timeoutSeconds: 300 }, () =>
+      server.sweep(Date.now())
+    ),
+    onTaskWritten: onDocumentWritten({ document: 'tasks/{taskId}', retry: true }, ({ data }) =>
+      server.handleTaskWrite({ before: toRow(data.before), after: toRow(data.after) })
+    ),
+  };
+}

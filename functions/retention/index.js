@@ -1,0 +1,47 @@
+import { RETENTION_MS } from '../../domain/limits.js';
+import { removeAttachments } from '../attachments/removeAttachments.js';
+import { db } from '../core/database.js';
+
+// The sweep runs each minute, so a backlog larger than this drains over several runs.
+const PURGE_BATCH_SIZE = 300;
+
+async function findExpired(query, field, cutoff) {
+  const snapshot = await query.where(field, '<', cutoff).limit(PURGE_BATCH_SIZE).select().get();
+  return snapshot.docs.map(({ ref }) => ref);
+}
+
+async function deleteExpired(query, field, cutoff) {
+  const references = await findExpired(query, field, cutoff);
+  await Promise.all(references.map((reference) => reference.delete()));
+}
+
+async function purgeTask(reference, context) {
+  await removeAttachments(
+    db.collection('attachments').where('taskId', '==', reference.id),
+    context
+  );
+  // The task goes last, so that an interrupted purge finds it again.
+  for (const collection of await reference.listCollections()) await db.recursiveDelete(collection);
+  await reference.delete();
+}
+
+export function createRetentionFeature({ fileStore }) {
+  return {
+    jobs: {
+      async purgeTasks(now) {
+        const tasks = await findExpired(db.collection('tasks'), 'deletedAt', now - RETENTION_MS);
+        for (const reference of tasks) await purgeTask(reference, { now, fileStore });
+      },
+
+      async purgeDeletedRows(now) {
+        const cutoff = now - RETENTION_MS;
+        await deleteExpired(db.collectionGroup('comments'), 'deletedAt', cutoff);
+        for (const name of ['notifications', 'savedFilters']) {
+          await deleteExpired(db.collection(name), 'deletedAt', cutoff);
+        }
+      },
+
+      purgeRateLimits: (now) => deleteExpired(db.collection('rateLimits'), 'expiresAt', now),
+    },
+  };
+}
