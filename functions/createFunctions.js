@@ -3,18 +3,24 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { createAccountFeature } from './account/index.js';
 import { createAttachmentsFeature } from './attachments/index.js';
+import { createBillingFeature } from './billing/index.js';
 import { createChangesFeature } from './changes/index.js';
 import { createApi } from './core/api.js';
 import { toRow } from './core/database.js';
 import { runAll } from './core/runAll.js';
 import { createHistoryFeature } from './history/index.js';
+import { createNotificationsFeature } from './notifications/index.js';
+import { createReportsFeature } from './reports/index.js';
 import { createRetentionFeature } from './retention/index.js';
 
 // Each returns any of `{ operations, functions, jobs, onTaskWritten }`.
 const FEATURE_FACTORIES = [
   createAccountFeature,
   createAttachmentsFeature,
+  createBillingFeature,
   createChangesFeature,
+  createNotificationsFeature,
+  createReportsFeature,
   createHistoryFeature,
   createRetentionFeature,
 ];
