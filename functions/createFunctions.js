@@ -5,6 +5,7 @@ import { createAccountFeature } from './account/index.js';
 import { createAttachmentsFeature } from './attachments/index.js';
 import { createBillingFeature } from './billing/index.js';
 import { createChangesFeature } from './changes/index.js';
+import { createCoachingFeature } from './coaching/index.js';
 import { createApi } from './core/api.js';
 import { toRow } from './core/database.js';
 import { runAll } from './core/runAll.js';
@@ -19,6 +20,7 @@ const FEATURE_FACTORIES = [
   createAttachmentsFeature,
   createBillingFeature,
   createChangesFeature,
+  createCoachingFeature,
   createNotificationsFeature,
   createReportsFeature,
   createHistoryFeature,
