@@ -1,0 +1,39 @@
+import ical from 'ical-generator';
+
+import { addDaysToDay } from '../days.js';
+import { toSingleLine } from '../tasks/fitTaskText.js';
+import { getTaskUrl } from './taskLinks.js';
+
+const REFRESH_INTERVAL_SECONDS = 60 * 60;
+
+function getEventTimes({ dueDay, deadline }) {
+  if (!dueDay) return { start: new Date(deadline) };
+  // An all-day DTEND is exclusive.
+  return { allDay: true, start: new Date(dueDay), end: new Date(addDaysToDay(dueDay, 1)) };
+}
+
+/**
+ * An iCalendar document with a VEVENT for each of `tasks`, which must have deadlines; calendar apps
+ * ignore VTODO. Equal input gives equal text, so its hash can serve as an ETag.
+ */
+export function formatCalendarFile({ name, tasks, projects, appUrl }) {
+  const projectNames = new Map(projects.map((project) => [project.id, project.name]));
+  const events = tasks.map((task) => ({
+    ...getEventTimes(task),
+    id: `${task.id}@fourmost`,
+    sequence: task.version,
+    stamp: new Date(task.updatedAt ?? task.createdAt),
+    summary: task.title,
+    // Google Calendar does not show URL, so the description repeats the link.
+    description: `${projectNames.get(task.projectId)}\n${getTaskUrl(appUrl, task.id)}`,
+    url: getTaskUrl(appUrl, task.id),
+    transparency: 'TRANSPARENT',
+  }));
+  return ical({
+    // ical-generator writes the name unescaped, so a line break would start a new property.
+    name: toSingleLine(name),
+    prodId: { company: 'Fourmost', product: 'Tasks' },
+    ttl: REFRESH_INTERVAL_SECONDS,
+    events,
+  }).toString();
+}

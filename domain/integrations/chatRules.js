@@ -1,0 +1,29 @@
+import { toSingleLine } from '../tasks/fitTaskText.js';
+
+const VERBS_WITH_ARGUMENT = ['add', 'done', 'link'];
+
+/** Splits `text` into `{ verb, argument }`. Anything unknown or incomplete is 'help'. */
+export function parseCommand(text) {
+  const [firstWord, ...otherWords] = toSingleLine(text).split(' ');
+  const verb = firstWord.toLowerCase();
+  const argument = otherWords.join(' ');
+  const isValid = verb === 'list' || (VERBS_WITH_ARGUMENT.includes(verb) && argument !== '');
+  return { verb: isValid ? verb : 'help', argument };
+}
+
+/** Whether a reply may show `project`'s tasks. A channel sees only its team's shared projects. */
+export function isVisibleToBot(project, { bot, link, isReplyPublic }) {
+  if (project.visibility === 'shared' && project.teamId === bot.teamId) return true;
+  return link.includesAllProjects && !isReplyPublic;
+}
+
+/** The tasks titled exactly `query` if there are any, else those with all of its words. */
+export function matchTasksByTitle(tasks, query) {
+  const phrase = query.toLowerCase();
+  const words = phrase.split(' ');
+  const matches = tasks.filter(({ title }) =>
+    words.every((word) => title.toLowerCase().includes(word))
+  );
+  const exactMatches = matches.filter(({ title }) => title.toLowerCase() === phrase);
+  return exactMatches.length > 0 ? exactMatches : matches;
+}

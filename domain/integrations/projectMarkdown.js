@@ -1,0 +1,17 @@
+import { toSingleLine } from '../tasks/fitTaskText.js';
+import { escapeMarkdown } from './escapeMarkdown.js';
+
+const toLiteral = (text) => escapeMarkdown(toSingleLine(text));
+
+function formatItem({ title, details }) {
+  return `- [ ] ${toLiteral(details ? `${title} (${details})` : title)}`;
+}
+
+/** `outline` is `{ title, emptyText, sections: [{ name, description, items: [{ title, details }] }] }`. */
+export function formatProjectMarkdown({ title, emptyText, sections }) {
+  const blocks = sections.flatMap(({ name, description, items }) => [
+    `## ${toLiteral(`${name} (${description})`)}`,
+    items.map(formatItem).join('\n') || `_${emptyText}_`,
+  ]);
+  return `${[`# ${toLiteral(title)}`, ...blocks].join('\n\n')}\n`;
+}

@@ -1,0 +1,3 @@
+export function getTaskUrl(appUrl, taskId) {
+  return `${appUrl}/tasks/${taskId}`;
+}

@@ -1,0 +1,73 @@
+import { MINUTE_MS } from '../../domain/days.js';
+import { Refusal } from '../../domain/errors.js';
+import { LINK_CODE_LIFETIME_MINUTES } from '../../domain/integrations/limits.js';
+import { getIntegrationId } from '../../domain/integrations/records.js';
+import { db, readRow, readRows, stamp } from '../core/database.js';
+import { createSecret, hashSecret } from '../core/secrets.js';
+import { findBySecret, queryBySecret } from '../integrations/records.js';
+
+// A link is the integration that ties one person in a bot's chat workspace to one account.
+
+export function getLinkReference(userId, botId) {
+  return db.doc(`integrations/${getIntegrationId(userId, 'chat_bot', botId)}`);
+}
+
+function getSenderKey({ bot, senderId }) {
+  return `${bot.id}:${senderId}`;
+}
+
+/** A user has one valid code at a time. */
+export async function createLinkCode(botId, { userId, now }) {
+  const code = createSecret();
+  const expiresAt = now + LINK_CODE_LIFETIME_MINUTES * MINUTE_MS;
+  await db
+    .doc(`chatLinkCodes/${userId}`)
+    .set({ userId, botId, codeHash: hashSecret(code), expiresAt });
+  return code;
+}
+
+/** Consumes `code` and links the command's sender to its user, replacing any earlier link. */
+export function redeemLinkCode(code, command) {
+  const { bot, senderName, now } = command;
+  const codeQuery = db.collection('chatLinkCodes').where('codeHash', '==', hashSecret(code));
+
+  return db.runTransaction(async (transaction) => {
+    const [linkCode] = await readRows(codeQuery, transaction);
+    if (linkCode?.botId !== bot.id || linkCode.expiresAt <= now) {
+      throw new Refusal('not-found', 'invalid_link_code');
+    }
+    const { userId } = linkCode;
+    const earlierLinks = await transaction.get(queryBySecret('chat_bot', getSenderKey(command)));
+    earlierLinks.forEach(({ ref }) => transaction.delete(ref));
+    transaction.delete(db.doc(`chatLinkCodes/${userId}`));
+    transaction.set(
+      getLinkReference(userId, bot.id),
+      stamp({
+        userId,
+        kind: 'chat_bot',
+        enabled: true,
+        secretHash: hashSecret(getSenderKey(command)),
+        botId: bot.id,
+        provider: bot.provider,
+        senderName,
+        // Whoever holds the bot's secret can sign requests as any sender, so other members' links
+        // start with the team's shared projects only.
+        includesAllProjects: bot.createdBy === userId,
+        listedTaskIds: [],
+        createdAt: now,
+      })
+    );
+  });
+}
+
+/** Returns `{ link, user }` for the command's sender, who must still be in the bot's team. */
+export async function requireLink(command) {
+  const [match, team] = await Promise.all([
+    findBySecret('chat_bot', getSenderKey(command)),
+    readRow(`teams/${command.bot.teamId}`),
+  ]);
+  if (!match || !team?.memberIds.includes(match.user.id)) {
+    throw new Refusal('unauthenticated', 'not_linked');
+  }
+  return { link: match.integration, user: match.user };
+}

@@ -1,0 +1,105 @@
+import { createHash } from 'node:crypto';
+import { compile } from 'html-to-text';
+import PostalMime from 'postal-mime';
+
+const MAX_FORWARD_DEPTH = 5;
+// Inline and attached forwards then take one path, collectContent.
+const PARSER_OPTIONS = { forceRfc822Attachments: true };
+const HEADING_TAGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
+
+const convertHtmlToText = compile({
+  wordwrap: false,
+  limits: { maxInputLength: Infinity },
+  selectors: [
+    { selector: 'img', format: 'skip' },
+    { selector: 'a', options: { hideLinkHrefIfSameAsText: true, linkBrackets: ['(', ')'] } },
+    { selector: 'td', format: 'block' },
+    { selector: 'th', format: 'block' },
+    ...HEADING_TAGS.map((selector) => ({ selector, options: { uppercase: false } })),
+  ],
+});
+
+function getHeader(email, name) {
+  return email.headers.find((header) => header.key === name)?.value.toLowerCase() ?? '';
+}
+
+/**
+ * True for bounces, read receipts and auto-replies. `Auto-Submitted: auto-generated` is accepted,
+ * because alerts and forwarding rules carry it.
+ */
+function isAutomaticResponse(email) {
+  return (
+    getHeader(email, 'auto-submitted').startsWith('auto-replied') ||
+    getHeader(email, 'content-type').startsWith('multipart/report') ||
+    getHeader(email, 'precedence') === 'auto_reply' ||
+    getHeader(email, 'return-path') === '<>' ||
+    ['x-autoreply', 'x-autorespond', 'x-failed-recipients'].some((name) =>
+      getHeader(email, name)
+    ) ||
+    /^mailer-daemon@/i.test(email.from?.address ?? '')
+  );
+}
+
+function formatSender({ from }) {
+  if (!from?.address) return '';
+  return from.name ? `${from.name} <${from.address}>` : from.address;
+}
+
+function toFile(attachment) {
+  return {
+    fileName: attachment.filename || 'attachment',
+    mimeType: attachment.mimeType,
+    bytes: Buffer.from(attachment.content),
+  };
+}
+
+/** The text and files of `email`, including those of messages forwarded as attachments. */
+async function collectContent(email, depth = 0) {
+  const sections = [email.text?.trim() || convertHtmlToText(email.html ?? '').trim()];
+  const files = [];
+  for (const attachment of email.attachments) {
+    if (attachment.mimeType === 'message/rfc822' && depth < MAX_FORWARD_DEPTH) {
+      const forwarded = await PostalMime.parse(attachment.content, PARSER_OPTIONS);
+      const content = await collectContent(forwarded, depth + 1);
+      sections.push(formatForwardHeader(forwarded), content.text);
+      files.push(...content.files);
+    } else {
+      files.push(toFile(attachment));
+    }
+  }
+  return { text: sections.filter(Boolean).join('\n\n'), files };
+}
+
+function formatForwardHeader(email) {
+  const sender = formatSender(email);
+  const date = email.headers.find((header) => header.key === 'date')?.value;
+  return [
+    '**Forwarded message**',
+    sender && `From: ${sender}`,
+    date && `Date: ${date}`,
+    email.subject && `Subject: ${email.subject}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** Covers the content, since Message-ID can be missing or reused, but not the trace headers. */
+function computeFingerprint(email, { text, files }) {
+  const hash = createHash('sha256');
+  hash.update(JSON.stringify([email.messageId, email.date, email.from, email.subject, text]));
+  files.forEach((file) => hash.update(file.bytes));
+  return hash.digest('hex');
+}
+
+/** Parses a raw RFC 5322 message. Rejects when it exceeds the parser's structural limits. */
+export async function parseMessage(rawMessage) {
+  const email = await PostalMime.parse(rawMessage, PARSER_OPTIONS);
+  const content = await collectContent(email);
+  return {
+    ...content,
+    subject: email.subject?.trim() ?? '',
+    sender: formatSender(email),
+    fingerprint: computeFingerprint(email, content),
+    isAutomaticResponse: isAutomaticResponse(email),
+  };
+}

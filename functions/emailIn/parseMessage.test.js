@@ -1,0 +1,70 @@
+import { parseMessage } from './parseMessage.js';
+
+const buildMessage = (headers, body = 'Body') =>
+  Buffer.from([...headers, '', body].join('\r\n'), 'latin1');
+
+function buildForward(partHeaders, forwardedMessage) {
+  const part = buildMessage(['Content-Type: message/rfc822', ...partHeaders], forwardedMessage);
+  return buildMessage(
+    ['Subject: Fwd', 'Content-Type: multipart/mixed; boundary=b'],
+    `--b\r\n${part}\r\n--b--`
+  );
+}
+
+describe('parseMessage', () => {
+  test('decodes an encoded subject', async () => {
+    const message = await parseMessage(buildMessage(['Subject: =?iso-8859-2?Q?=A3=F3d=BC?=']));
+    expect(message.subject).toBe('Łódź');
+  });
+
+  test('decodes the charset of the body', async () => {
+    const rawMessage = buildMessage(['Content-Type: text/plain; charset=koi8-r'], '\xde\xc1\xca');
+    expect((await parseMessage(rawMessage)).text).toBe('чай');
+  });
+
+  test('reads HTML-only mail as text, with its links and without its styles', async () => {
+    const html =
+      '<style>p{margin:0}</style><h1>Plan</h1><p>See <a href="https://example.org/a">this</a></p>';
+    const message = await parseMessage(buildMessage(['Content-Type: text/html'], html));
+    expect(message.text).toBe('Plan\n\nSee this (https://example.org/a)');
+  });
+
+  test.each(['inline', 'attachment'])(
+    'uses a message forwarded as %s as the text',
+    async (disposition) => {
+      const original = buildMessage(
+        ['From: Kim <kim@example.org>', 'Subject: Quote'],
+        'It is 400.'
+      );
+      const message = await parseMessage(
+        buildForward([`Content-Disposition: ${disposition}`], original)
+      );
+      expect(message.text).toBe(
+        '**Forwarded message**\nFrom: Kim <kim@example.org>\nSubject: Quote\n\nIt is 400.'
+      );
+    }
+  );
+
+  test.each([
+    ['Auto-Submitted: auto-replied', true],
+    ['Content-Type: multipart/report; boundary=b', true],
+    ['From: MAILER-DAEMON@example.org', true],
+    ['X-Autoreply: yes', true],
+    ['Auto-Submitted: auto-generated', false],
+    ['Precedence: bulk', false],
+  ])('with "%s", isAutomaticResponse is %s', async (header, expected) => {
+    expect((await parseMessage(buildMessage([header]))).isAutomaticResponse).toBe(expected);
+  });
+
+  test('gives a retry without Message-ID the same fingerprint', async () => {
+    const first = await parseMessage(buildMessage(['Received: from a', 'Subject: Hi']));
+    const retry = await parseMessage(buildMessage(['Received: from b', 'Subject: Hi']));
+    expect(retry.fingerprint).toBe(first.fingerprint);
+  });
+
+  test('distinguishes messages that reuse a Message-ID', async () => {
+    const first = await parseMessage(buildMessage(['Message-ID: <1@example.org>'], 'One'));
+    const second = await parseMessage(buildMessage(['Message-ID: <1@example.org>'], 'Two'));
+    expect(second.fingerprint).not.toBe(first.fingerprint);
+  });
+});
