@@ -1,0 +1,1 @@
+export const MAX_CLIENT_LINK_COUNT = 20;
