@@ -12,6 +12,8 @@ import { runAll } from './core/runAll.js';
 import { createHistoryFeature } from './history/index.js';
 import { createNotificationsFeature } from './notifications/index.js';
 import { createReportsFeature } from './reports/index.js';
+import { createGanttFeature } from './gantt/index.js';
+import { createMovesFeature } from './moves/index.js';
 import { createRetentionFeature } from './retention/index.js';
 
 // Each returns any of `{ operations, functions, jobs, onTaskWritten }`.
@@ -24,6 +26,8 @@ const FEATURE_FACTORIES = [
   createNotificationsFeature,
   createReportsFeature,
   createHistoryFeature,
+  createGanttFeature,
+  createMovesFeature,
   createRetentionFeature,
 ];
 
