@@ -9,6 +9,7 @@ import { createCoachingFeature } from './coaching/index.js';
 import { createApi } from './core/api.js';
 import { toRow } from './core/database.js';
 import { runAll } from './core/runAll.js';
+import { createIntegrationsFeature } from './integrations/index.js';
 import { createHistoryFeature } from './history/index.js';
 import { createNotificationsFeature } from './notifications/index.js';
 import { createReportsFeature } from './reports/index.js';
@@ -22,6 +23,7 @@ const FEATURE_FACTORIES = [
   createAttachmentsFeature,
   createBillingFeature,
   createChangesFeature,
+  createIntegrationsFeature,
   createCoachingFeature,
   createNotificationsFeature,
   createReportsFeature,

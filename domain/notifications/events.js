@@ -8,7 +8,7 @@ function isForAnotherUser({ userId, actorId }) {
 }
 
 // Neither an imported task nor the next occurrence of a repeat is a new assignment.
-function isGenerated(before, after) {
+export function isGenerated(before, after) {
   return (!before && Boolean(after.importId)) || after.version === after.generatedVersion;
 }
 

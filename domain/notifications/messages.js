@@ -19,7 +19,7 @@ function formatDeadline(task, timeZone) {
   return format(task.deadline, 'EEE d MMM, HH:mm', { in: tz(timeZone) });
 }
 
-function formatContext(task, project, timeZone) {
+export function formatContext(task, project, timeZone) {
   if (task.deadline === null) return project.name;
   return `${project.name} · Due ${formatDeadline(task, timeZone)}`;
 }
