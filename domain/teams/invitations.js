@@ -1,4 +1,4 @@
-import { emailSchema } from '../accounts/credentials.js';
+import { emailSchema } from '../credentials.js';
 
 export const INVITATION_ROLES = ['editor', 'viewer'];
 export const INVITATION_LIFETIME_DAYS = 14;

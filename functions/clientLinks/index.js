@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 
-import { linkTokenSchema } from '../../domain/accounts/credentials.js';
 import { idSchema, nameSchema } from '../../domain/schemas.js';
 import { bindServices } from '../core/bindServices.js';
+import { linkTokenInput } from '../core/linkTokenInput.js';
 import { createLink, listLinks, revokeLink } from './manageLinks.js';
 import { openLink } from './openLink.js';
 
@@ -20,7 +20,7 @@ export function createClientLinksFeature(services) {
       },
       'clientLinks.open': {
         isPublic: true,
-        input: z.object({ token: linkTokenSchema }),
+        input: linkTokenInput,
         run: openLink,
       },
     }),

@@ -17,7 +17,7 @@ async function purgeProject({ projectId }, context) {
   // A task that has just moved to another project must keep its files.
   await reconcileAttachments(projectId, context.now);
   await removeAttachments(queryProjectAttachments(projectId), context);
-  await forEachDocument(queryByProject('tasks').select(), ({ ref }) => purgeTask(ref));
+  await forEachDocument(queryByProject('tasks').select(), ({ ref }) => purgeTask(ref, context));
   await deleteMatches(queryByProject('clientLinks'));
   await deleteMatches(queryByProject('integrations'));
   await db.doc(`projects/${projectId}`).delete();

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { emailSchema, linkTokenSchema } from '../../domain/accounts/credentials.js';
+import { emailSchema } from '../../domain/credentials.js';
 import { RETENTION_MS } from '../../domain/limits.js';
 import { idSchema, nameSchema } from '../../domain/schemas.js';
 import { INVITATION_ROLES, MAX_INVITATION_BATCH_SIZE } from '../../domain/teams/invitations.js';
@@ -8,6 +8,7 @@ import { countSeats } from '../../domain/teams/seats.js';
 import { bindServices } from '../core/bindServices.js';
 import { db, readRows, stamp } from '../core/database.js';
 import { deleteMatches } from '../core/deleteMatches.js';
+import { linkTokenInput } from '../core/linkTokenInput.js';
 import {
   acceptInvitation,
   declineInvitation,
@@ -21,7 +22,6 @@ import { requireTeam } from './teamRecords.js';
 
 const teamInput = z.object({ teamId: idSchema });
 const projectInput = z.object({ projectId: idSchema });
-const tokenInput = z.object({ token: linkTokenSchema });
 
 const sendInput = z.extend(projectInput, {
   emails: z.array(emailSchema).check(z.minLength(1), z.maxLength(MAX_INVITATION_BATCH_SIZE)),
@@ -59,10 +59,17 @@ export function createTeamsFeature(services) {
         run: revokeInvitation,
       },
       'invitations.listReceived': { input: z.object({}), run: listReceivedInvitations },
-      'invitations.accept': { input: z.union([tokenInput, projectInput]), run: acceptInvitation },
+      'invitations.accept': {
+        input: z.union([linkTokenInput, projectInput]),
+        run: acceptInvitation,
+      },
       'invitations.decline': { input: projectInput, run: declineInvitation },
-      'invitations.describeLink': { isPublic: true, input: tokenInput, run: describeInvitation },
-      'invitations.declineLink': { isPublic: true, input: tokenInput, run: declineInvitation },
+      'invitations.describeLink': {
+        isPublic: true,
+        input: linkTokenInput,
+        run: describeInvitation,
+      },
+      'invitations.declineLink': { isPublic: true, input: linkTokenInput, run: declineInvitation },
     }),
     jobs: {
       purgeInvitations,
