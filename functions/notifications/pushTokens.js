@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { Refusal } from '../../domain/errors.js';
+import { idSchema } from '../../domain/schemas.js';
 import { db } from '../core/database.js';
 import { hashSecret } from '../core/secrets.js';
 
@@ -9,6 +10,14 @@ const tokenInput = z.object({ token: z.string().check(z.minLength(1), z.maxLengt
 // One document per token: a device receives the pushes of the last account that registered it.
 function getRegistrationRef(token) {
   return db.doc(`pushTokens/${hashSecret(token)}`);
+}
+
+// Comparing `userId` keeps a delayed request from removing the next account's registration.
+function removeRegistration({ token, userId }) {
+  return db.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(getRegistrationRef(token));
+    if (snapshot.get('userId') === userId) transaction.delete(snapshot.ref);
+  });
 }
 
 export function createTokenOperations(push) {
@@ -22,11 +31,9 @@ export function createTokenOperations(push) {
     },
     // Public because it runs after sign-out. Possession of the token is the authorization.
     'notifications.unregisterToken': {
-      input: tokenInput,
+      input: z.extend(tokenInput, { userId: idSchema }),
       isPublic: true,
-      run: async ({ token }) => {
-        await getRegistrationRef(token).delete();
-      },
+      run: removeRegistration,
     },
   };
 }

@@ -25,7 +25,7 @@ export async function sendNotification(push, { id, ...content }, now) {
   const fields = { taskId: null, projectId: null, ...content };
   const isCreated = await createIfAbsent(
     `notifications/${id}`,
-    stamp({ ...fields, readAt: null, createdAt: now, deletedAt: null })
+    stamp({ ...fields, readAt: null, createdAt: now, deletedAt: null, version: 1 })
   );
   if (isCreated && push) await pushNotification(push, { id, ...fields });
   return isCreated;

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { NotificationRow } from '../components/Notifications/NotificationRow';
+import { PushNotice } from '../components/Notifications/PushNotice';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { SegmentedControl } from '../components/ui/SegmentedControl';
+import { Skeleton } from '../components/ui/Skeleton';
+import { useNotificationList } from '../hooks/notifications/useNotificationList';
+import { useOpenNotification } from '../hooks/notifications/useOpenNotification';
+import { spacing } from '../theme/tokens';
+
+// Scroll anchoring would insert a new notification above the viewport.
+const SCROLL_ANCHORING = { disabled: true };
+
+const getKey = ({ id }) => id;
+
+export function NotificationsScreen() {
+  const { t } = useTranslation('notifications');
+  const navigation = useNavigation();
+  const { notifications, unreadCount, isLoading, filter, setFilter, markAllRead } =
+    useNotificationList();
+  const openNotification = useOpenNotification();
+  const renderItem = useCallback(
+    ({ item }) => <NotificationRow notification={item} onPress={openNotification} />,
+    [openNotification]
+  );
+
+  const markAllButton = unreadCount > 0 && (
+    <Button variant="link" label={t('markAllRead')} onPress={markAllRead} />
+  );
+  const emptyState = (
+    <EmptyState
+      icon={filter === 'all' ? 'bell' : 'check'}
+      title={t(`empty.${filter}.title`)}
+      message={t(`empty.${filter}.message`)}
+      actionLabel={t(`empty.${filter}.action`)}
+      onAction={() => (filter === 'all' ? navigation.navigate('Settings') : setFilter('all'))}
+    />
+  );
+
+  return (
+    <Screen header={<ScreenHeader hasBack title={t('title')} actions={markAllButton} />}>
+      <SegmentedControl
+        label={t('filter.label')}
+        options={[
+          { value: 'all', label: t('filter.all') },
+          { value: 'unread', label: t('filter.unread'), count: unreadCount },
+        ]}
+        value={filter}
+        onChange={setFilter}
+        style={styles.filter}
+      />
+      <FlashList
+        data={notifications}
+        renderItem={renderItem}
+        keyExtractor={getKey}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        ListHeaderComponent={<PushNotice style={styles.notice} />}
+        ListEmptyComponent={isLoading ? <Skeleton height={92} /> : emptyState}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { marginHorizontal: spacing.gutter, marginBottom: spacing.lg },
+  notice: { marginBottom: spacing.lg },
+  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+});
