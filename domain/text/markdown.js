@@ -1,0 +1,74 @@
+import { Lexer } from 'marked';
+
+// The lexer's time grows with the square of this count.
+const MAX_MARKER_COUNT = 1000;
+const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)/i;
+const FORMATS = { strong: 'isBold', em: 'isItalic', del: 'isStruck' };
+
+function buildSpans(tokens, style = {}) {
+  return tokens.flatMap((token) => {
+    if (token.type in FORMATS) {
+      return buildSpans(token.tokens, { ...style, [FORMATS[token.type]]: true });
+    }
+    if (token.type === 'link' && SAFE_LINK.test(token.href)) {
+      return buildSpans(token.tokens, { ...style, href: token.href });
+    }
+    if (token.type === 'codespan') return { ...style, text: token.text, isCode: true };
+    if (token.type === 'escape') return { ...style, text: token.text };
+    return { ...style, text: token.raw };
+  });
+}
+
+function buildListBlocks(list, context) {
+  return list.items.flatMap((item, index) => {
+    const itemContext = { ...context, depth: context.depth + 1 };
+    const [first = { ...itemContext, spans: [] }, ...rest] = buildBlocks(item.tokens, itemContext);
+    const checkbox = item.tokens.find((token) => token.type === 'checkbox');
+    const spans = checkbox ? [{ text: checkbox.raw }, ...first.spans] : first.spans;
+    return [{ ...first, spans, marker: list.ordered ? `${list.start + index}.` : '•' }, ...rest];
+  });
+}
+
+function buildBlocks(tokens, context) {
+  return tokens.flatMap((token) => {
+    switch (token.type) {
+      case 'space':
+      case 'checkbox':
+        return [];
+      case 'list':
+        return buildListBlocks(token, context);
+      case 'blockquote':
+        return buildBlocks(token.tokens, { ...context, isQuote: true });
+      case 'heading':
+        return { ...context, spans: buildSpans(token.tokens, { isBold: true }) };
+      case 'paragraph':
+      case 'text':
+        return { ...context, spans: buildSpans(token.tokens) };
+      case 'code':
+        return { ...context, spans: [{ text: token.text, isCode: true }] };
+      default:
+        return { ...context, spans: [{ text: token.raw.trimEnd() }] };
+    }
+  });
+}
+
+/**
+ * Parses notes into a flat list of `{ depth, marker, isQuote, spans }` blocks. HTML, images,
+ * tables and links with other schemes stay as typed, as does text too complex to parse quickly.
+ */
+export function parseMarkdown(text) {
+  const plainBlocks = [{ depth: 0, spans: [{ text }] }];
+  if (text.replace(/[^*_~]/g, '').length > MAX_MARKER_COUNT) return plainBlocks;
+  try {
+    return buildBlocks(Lexer.lex(text, { gfm: true, breaks: true }), { depth: 0 });
+  } catch (error) {
+    if (error instanceof RangeError) return plainBlocks;
+    throw error;
+  }
+}
+
+/** The distinct link targets in `text`, bare addresses included. */
+export function findLinks(text) {
+  const spans = parseMarkdown(text).flatMap((block) => block.spans);
+  return [...new Set(spans.map((span) => span.href).filter(Boolean))];
+}

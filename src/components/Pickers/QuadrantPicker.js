@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QUADRANTS } from '../../../domain/tasks/quadrants';
+import { useQuadrantName } from '../../hooks/useQuadrantName';
+import { useTheme } from '../../theme/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
+import { Icon } from '../ui/Icon';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+function QuadrantTile({ quadrant, name, isSelected, onPress }) {
+  const { t } = useTranslation('common');
+  const { ink, tint } = useTheme().quadrants[quadrant];
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: tint, borderColor: isSelected ? ink : tint }]}>
+      <View style={styles.heading}>
+        <Text variant="card" color={ink} style={styles.name}>
+          {name}
+        </Text>
+        {isSelected && <Icon name="check" color={ink} />}
+      </View>
+      <Text variant="meta" color={ink}>
+        {t(`quadrants.${quadrant}.description`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function QuadrantPicker({ isVisible = true, project, quadrant, onSelect, onClose }) {
+  const { t } = useTranslation('task');
+  const getQuadrantName = useQuadrantName(project);
+
+  function selectQuadrant(value) {
+    onSelect(value);
+    onClose();
+  }
+
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose} title={t('fields.quadrant')}>
+      <View role="radiogroup" style={styles.grid}>
+        {QUADRANTS.map((value) => (
+          <QuadrantTile
+            key={value}
+            quadrant={value}
+            name={getQuadrantName(value)}
+            isSelected={value === quadrant}
+            onPress={() => selectQuadrant(value)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: {
+    flexBasis: '45%',
+    flexGrow: 1,
+    minHeight: 88,
+    padding: spacing.lg,
+    borderWidth: 2,
+    borderRadius: radius.task,
+  },
+  heading: { flexDirection: 'row', gap: spacing.xs },
+  name: { flex: 1 },
+});

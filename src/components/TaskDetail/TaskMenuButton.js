@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RETENTION_DAYS } from '../../../domain/limits';
+import { useServices } from '../../hooks/data/useServices';
+import { useTaskActions } from '../../hooks/data/useTaskActions';
+import { useCopyText } from '../../hooks/useCopyText';
+import { TaskMenu } from '../Matrix/TaskMenu';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { IconButton } from '../ui/IconButton';
+
+export function TaskMenuButton({ task, project, onDeleted }) {
+  const { t } = useTranslation('task');
+  const navigation = useNavigation();
+  const { config } = useServices();
+  const { deleteTask } = useTaskActions();
+  const copyText = useCopyText();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const extraActions = [
+    {
+      label: t('menu.openProject', { name: project.name }),
+      icon: 'grid',
+      onPress: () => navigation.navigate('Project', { projectId: project.id }),
+    },
+    {
+      label: t('menu.copyLink'),
+      icon: 'link',
+      onPress: () => copyText(`${config.appUrl}/tasks/${task.id}`),
+    },
+  ];
+
+  function confirmDeletion() {
+    setIsConfirming(false);
+    deleteTask(task);
+    onDeleted();
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="more-horizontal"
+        label={t('menu.label')}
+        onPress={() => setIsMenuVisible(true)}
+      />
+      <TaskMenu
+        task={task}
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        extraActions={extraActions}
+        onDelete={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('deletion.title')}
+        message={t('deletion.message', { title: task.title, dayCount: RETENTION_DAYS })}
+        confirmLabel={t('deletion.confirm')}
+        onConfirm={confirmDeletion}
+      />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useEngine } from '../../hooks/data/useEngine';
+import { useProjectAccess } from '../../hooks/data/useProjectAccess';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus';
+import { useTaskActions } from '../../hooks/data/useTaskActions';
+import { describeError } from '../../locales/describeError';
+import { Notice } from '../ui/Notice';
+
+export function TaskNotices({ task }) {
+  const { t } = useTranslation('task');
+  const engine = useEngine();
+  const { restoreTask } = useTaskActions();
+  const { canEdit, readOnlyReason } = useProjectAccess(task.projectId);
+  const wasMerged = useSyncStatus(
+    useCallback((status) => status.mergedIds.includes(task.id), [task.id])
+  );
+
+  return (
+    <>
+      {Boolean(task.deletedAt) && (
+        <Notice
+          tone="warning"
+          icon="trash-2"
+          message={t('trash.notice')}
+          actionLabel={canEdit && t('trash.restore')}
+          onAction={() => restoreTask(task)}
+        />
+      )}
+      {readOnlyReason && (
+        <Notice tone="neutral" icon="eye" message={describeError({ reason: readOnlyReason })} />
+      )}
+      {wasMerged && (
+        <Notice icon="users" message={t('merged')} onDismiss={() => engine.dismissMerge(task.id)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { useCallback } from 'react';
+
+import { isLive } from '../../../domain/tasks/states';
+import { useRows } from '../data/useRows';
+
+const compareByCreation = (a, b) => a.createdAt - b.createdAt;
+
+/** A task's rows of `entity` ('comment' or 'attachment'), oldest first. */
+export function useTaskChildren(entity, taskId) {
+  const belongsToTask = useCallback((row) => row.taskId === taskId && isLive(row), [taskId]);
+  return useRows(entity, belongsToTask, compareByCreation);
+}

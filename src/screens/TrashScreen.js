@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { RETENTION_DAYS } from '../../domain/limits';
+import { TrashRow } from '../components/Trash/TrashRow';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { Text } from '../components/ui/Text';
+import { useRow } from '../hooks/data/useRow';
+import { useTrashedTasks } from '../hooks/task/useTrashedTasks';
+import { useGoBack } from '../hooks/useGoBack';
+import { spacing } from '../theme/tokens';
+
+const renderTask = ({ item }) => <TrashRow task={item} />;
+
+export function TrashScreen({ route }) {
+  const { t } = useTranslation('task');
+  const { projectId } = route.params;
+  const project = useRow('project', projectId);
+  const tasks = useTrashedTasks(projectId);
+  const goBack = useGoBack();
+  const retentionMessage = t('trash.retention', { dayCount: RETENTION_DAYS });
+
+  return (
+    <Screen header={<ScreenHeader hasBack title={t('trash.title')} subtitle={project?.name} />}>
+      {tasks.length === 0 ? (
+        <EmptyState
+          icon="trash-2"
+          title={t('trash.empty')}
+          message={retentionMessage}
+          actionLabel={t('goBack')}
+          onAction={goBack}
+        />
+      ) : (
+        <FlashList
+          data={tasks}
+          renderItem={renderTask}
+          keyExtractor={(task) => task.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            <Text color="muted" style={styles.message}>
+              {retentionMessage}
+            </Text>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  message: { paddingBottom: spacing.lg },
+});

@@ -1,0 +1,20 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { sanitizeFileName } from '../../domain/fileNames';
+
+export async function measureFile(uri) {
+  return new File(uri).size;
+}
+
+/** Copies the file at `url` to the cache under its own name and offers it to other apps. */
+export async function openFile({ url, fileName, mimeType }) {
+  const directory = new Directory(Paths.cache, 'opened');
+  if (directory.exists) directory.delete();
+  directory.create();
+
+  const file = new File(directory, sanitizeFileName(fileName));
+  if (url.startsWith('file:')) await new File(url).copy(file);
+  else await File.downloadFileAsync(url, file);
+  await shareAsync(file.uri, { mimeType });
+}
