@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../days.js';
+import { isPro } from '../plans.js';
 
 // The stores retry a failed renewal payment for up to 60 days.
 const BILLING_RETRY_MS = 60 * DAY_MS;
@@ -32,5 +33,5 @@ export function derivePlan(subscriptions, now) {
 
 /** True if `holder` (a user, team or project) had Pro and it has expired. */
 export function hasProLapsed(holder, now) {
-  return typeof holder?.proExpiresAt === 'number' && holder.proExpiresAt <= now;
+  return Boolean(holder.proExpiresAt) && !isPro(holder, now);
 }
