@@ -3,6 +3,9 @@ import { isInPeriod } from './periods.js';
 /** The member id under which tasks without an assignee are counted. */
 export const UNASSIGNED_ID = 'unassigned';
 
+/** The metrics that a report shows for each member. */
+export const MEMBER_METRICS = ['created', 'completed', 'overdue'];
+
 // A day deadline is the same calendar day in every time zone.
 function isDueInPeriod(task, period) {
   if (task.dueDay) return task.dueDay >= period.firstDay && task.dueDay <= period.lastDay;

@@ -50,7 +50,7 @@ async function getTrend(input, caller) {
       completed: await countCompletedTasks(projects, period),
     }))
   );
-  return { points, generatedAt: caller.now };
+  return { period: points.at(-1).period, generatedAt: caller.now, points };
 }
 
 async function exportCsv(input, caller) {

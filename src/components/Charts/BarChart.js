@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+
+import { formatNumber } from '../../locales/format';
+import { useTheme } from '../../theme/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const DENSE_BAR_COUNT = 7;
+const EMPTY_BAR_HEIGHT = 2;
+const MIN_BAR_HEIGHT = 6;
+const MAX_FONT_SCALE = 1.3;
+
+function BarColumn({ bar, barHeight, plotHeight, isDense, onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const valueLabel = bar.valueLabel ?? formatNumber(bar.value);
+  const label =
+    bar.accessibilityLabel ?? t('labelWithValue', { label: bar.label, value: valueLabel });
+  const cornerRadius = isDense ? radius.chip / 2 : radius.chip;
+  const Container = onPress ? Touchable : View;
+  const containerProps = onPress
+    ? { onPress: () => onPress(bar) }
+    : { role: 'img', accessible: true };
+  const textProps = { align: 'center', numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+
+  return (
+    <Container
+      aria-label={label}
+      style={[styles.column, { paddingTop: plotHeight - barHeight }]}
+      {...containerProps}>
+      <Text
+        weight="bold"
+        color={bar.value > 0 ? 'text' : 'muted'}
+        style={isDense && styles.denseText}
+        {...textProps}>
+        {valueLabel}
+      </Text>
+      <View style={isDense ? styles.denseBar : styles.bar}>
+        {/* The rectangle overflows the viewport, which clips its bottom corners square. */}
+        <Svg width="100%" height={barHeight}>
+          <Rect
+            width="100%"
+            height={barHeight + cornerRadius}
+            rx={cornerRadius}
+            fill={bar.value > 0 ? bar.color : colors.border}
+          />
+        </Svg>
+      </View>
+      <Text variant="meta" color="muted" style={isDense && styles.denseText} {...textProps}>
+        {bar.label}
+      </Text>
+    </Container>
+  );
+}
+
+/** Vertical bars. A bar is { key, label, value, color, valueLabel?, accessibilityLabel? }. */
+export function BarChart({ bars, height = 120, maxValue, onPressBar, style }) {
+  const scaleMax = maxValue ?? Math.max(...bars.map(({ value }) => value));
+  const isDense = bars.length >= DENSE_BAR_COUNT;
+  const getBarHeight = (value) =>
+    value > 0
+      ? Math.max(MIN_BAR_HEIGHT, Math.round((value / scaleMax) * height))
+      : EMPTY_BAR_HEIGHT;
+
+  return (
+    <View style={[styles.chart, style]}>
+      {bars.map((bar) => (
+        <BarColumn
+          key={bar.key}
+          bar={bar}
+          barHeight={getBarHeight(bar.value)}
+          plotHeight={height}
+          isDense={isDense}
+          onPress={onPressBar}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  column: { flex: 1, minWidth: 0, gap: spacing.xs, borderRadius: radius.chip },
+  bar: { paddingHorizontal: spacing.sm },
+  denseBar: { paddingHorizontal: '12%' },
+  denseText: { fontSize: 11 },
+});

@@ -1,0 +1,74 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useTaskActions } from '../../hooks/data/useTaskActions';
+import { useAgendaRows } from '../../hooks/people/useAgendaRows';
+import { useOpenTask } from '../../hooks/useOpenTask';
+import { formatNumber } from '../../locales/format';
+import { spacing } from '../../theme/tokens';
+import { TaskListRow } from '../Task/TaskListRow';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { Text } from '../ui/Text';
+
+const COUNT_TONES = { late: 'danger', finished: 'success' };
+
+function AgendaHeading({ section, taskCount, name }) {
+  const { t } = useTranslation('people');
+  return (
+    <View style={styles.heading}>
+      <View style={styles.titleRow}>
+        <Text variant="section" style={styles.title}>
+          {t(`sections.${section}.title`, { name })}
+        </Text>
+        {taskCount > 0 && (
+          <Chip
+            size="small"
+            tone={COUNT_TONES[section] ?? 'primary'}
+            label={formatNumber(taskCount)}
+          />
+        )}
+      </View>
+      {taskCount === 0 && <Text color="muted">{t(`sections.${section}.empty`)}</Text>}
+    </View>
+  );
+}
+
+export function AgendaList({ personId, name, projectIds }) {
+  const { t } = useTranslation('people');
+  const { rows, expandSection } = useAgendaRows(personId, projectIds);
+  const { toggleDone } = useTaskActions();
+  const openTask = useOpenTask();
+  const handlePress = useCallback((task) => openTask(task.id), [openTask]);
+
+  function renderRow({ item: { type, section, taskCount, task } }) {
+    if (type === 'heading')
+      return <AgendaHeading section={section} taskCount={taskCount} name={name} />;
+    if (type === 'task')
+      return (
+        <TaskListRow task={task} onPress={handlePress} onToggle={toggleDone} style={styles.task} />
+      );
+    const label = t('showAll', { total: formatNumber(taskCount) });
+    return <Button variant="link" label={label} onPress={() => expandSection(section)} />;
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  heading: { gap: spacing.xs, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flexShrink: 1 },
+  task: { marginBottom: spacing.md },
+});

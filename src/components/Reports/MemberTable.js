@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MEMBER_METRICS } from '../../../domain/reports/metrics';
+import { useMemberLookup } from '../../hooks/reports/useMemberLookup';
+import { formatNumber } from '../../locales/format';
+import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
+import { Avatar } from '../ui/Avatar';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+// Three numeric columns have to fit beside a name on a 320-point screen.
+const COLUMN_TEXT_PROPS = { align: 'right', numberOfLines: 1, adjustsFontSizeToFit: true };
+
+function compareRows(a, b) {
+  return Number(!a.displayName) - Number(!b.displayName) || a.label.localeCompare(b.label);
+}
+
+function MemberRow({ row, onOpenFigure }) {
+  const { t } = useTranslation('reports');
+  const navigation = useNavigation();
+  const { memberId, displayName, label, hasPage, counts } = row;
+  const NameContainer = hasPage ? Touchable : View;
+
+  return (
+    <View style={styles.row}>
+      <NameContainer
+        onPress={() => navigation.navigate('Person', { userId: memberId })}
+        style={styles.member}>
+        <Avatar name={displayName ?? '–'} />
+        <Text
+          variant="row"
+          color={displayName ? 'text' : 'muted'}
+          numberOfLines={2}
+          style={styles.name}>
+          {label}
+        </Text>
+      </NameContainer>
+      {MEMBER_METRICS.map((metric) => (
+        <Touchable
+          key={metric}
+          label={[label, t(`metrics.${metric}`), counts[metric]].join(', ')}
+          onPress={() => onOpenFigure({ metric, memberId, label })}
+          style={[styles.column, styles.figure]}>
+          <Text
+            weight="bold"
+            color={metric === 'overdue' && counts.overdue > 0 ? 'danger' : 'text'}
+            {...COLUMN_TEXT_PROPS}>
+            {formatNumber(counts[metric])}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+export function MemberTable({ byMember, projects, onOpenFigure }) {
+  const { t } = useTranslation('reports');
+  const getMember = useMemberLookup(projects);
+  const rows = Object.entries(byMember)
+    .map(([memberId, counts]) => ({ memberId, counts, ...getMember(memberId) }))
+    .sort(compareRows);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Text role="heading" aria-level={2} variant="card" style={styles.name}>
+          {t('byMember')}
+        </Text>
+        {MEMBER_METRICS.map((metric) => (
+          <Text
+            key={metric}
+            aria-hidden
+            variant="meta"
+            color="muted"
+            style={styles.column}
+            {...COLUMN_TEXT_PROPS}>
+            {t(`shortMetrics.${metric}`)}
+          </Text>
+        ))}
+      </View>
+      {rows.map((row) => (
+        <MemberRow key={row.memberId} row={row} onOpenFigure={onOpenFigure} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingRight: spacing.lg, paddingBottom: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  member: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    borderRadius: radius.chip,
+  },
+  name: { flex: 1 },
+  column: { width: 56, paddingRight: spacing.xs },
+  figure: { minHeight: TOUCH_TARGET, justifyContent: 'center', borderRadius: radius.chip },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { getCompletionRate, MEMBER_METRICS } from '../../../domain/reports/metrics';
+import { formatNumber, formatPercent } from '../../locales/format';
+import { spacing } from '../../theme/tokens';
+import { FieldBox } from '../ui/FieldBox';
+import { Text } from '../ui/Text';
+
+const SINGLE_ROW_MIN_WIDTH = 360;
+
+export function TotalsRow({ totals, onOpenFigure }) {
+  const { t } = useTranslation('reports');
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < SINGLE_ROW_MIN_WIDTH ? '45%' : '20%';
+  const rate = getCompletionRate(totals);
+  const tiles = [
+    ...MEMBER_METRICS.map((metric) => ({
+      metric,
+      shortLabel: t(`shortMetrics.${metric}`),
+      label: t(`metrics.${metric}`),
+      value: formatNumber(totals[metric]),
+    })),
+    {
+      metric: 'openDue',
+      shortLabel: t('rate.short'),
+      label: t('rate.name'),
+      value: rate === null ? '—' : formatPercent(rate),
+    },
+  ];
+  const hasLongValue = tiles.some(({ value }) => value.length > 3);
+
+  return (
+    <View style={styles.row}>
+      {tiles.map(({ metric, shortLabel, label, value }) => (
+        <FieldBox
+          key={metric}
+          label={shortLabel}
+          accessibilityLabel={t('labelWithValue', { label, value })}
+          onPress={() => onOpenFigure({ metric })}
+          style={[styles.tile, { flexBasis }]}>
+          <Text
+            role="none"
+            variant={hasLongValue ? 'section' : 'title'}
+            numberOfLines={1}
+            adjustsFontSizeToFit>
+            {value}
+          </Text>
+        </FieldBox>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: { flexGrow: 1, paddingLeft: 10, paddingRight: 0 },
+});

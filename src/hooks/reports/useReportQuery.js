@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import debounce from 'lodash.debounce';
+import { useEffect } from 'react';
+
+import { useCallOperation } from '../data/useCallOperation';
+import { useEngine } from '../data/useEngine';
+import { useSyncStatus } from '../data/useSyncStatus';
+
+const REFRESH_DEBOUNCE_MS = 1000;
+
+const selectIsOnline = ({ isOnline }) => isOnline;
+
+function getFailure(isOnline, error) {
+  if (!isOnline) return 'offline';
+  return error ? 'failed' : null;
+}
+
+function useRefreshOnTaskChange(refetch, isEnabled) {
+  const { view } = useEngine();
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const refresh = debounce(() => refetch(), REFRESH_DEBOUNCE_MS);
+    const unsubscribe = view.subscribe((entity) => entity === 'task' && refresh());
+    return () => {
+      unsubscribe();
+      refresh.cancel();
+    };
+  }, [view, refetch, isEnabled]);
+}
+
+/**
+ * Fetches a report while its screen is focused, and stores the last one per unit and project.
+ * The stored report is returned while its period loads, and for any period on a `failure`.
+ */
+export function useReportQuery(operation, input) {
+  const { local } = useEngine();
+  const callOperation = useCallOperation();
+  const isOnline = useSyncStatus(selectIsOnline);
+  const isEnabled = useIsFocused() && isOnline;
+  const storageKey = `${operation}/${input.unit}`;
+  const storageScope = { projectId: input.projectId };
+
+  const {
+    data: fetched,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: [operation, input],
+    enabled: isEnabled,
+    async queryFn() {
+      const report = await callOperation(operation, input);
+      // Full storage loses only the offline copy.
+      await local.set(storageKey, report, storageScope).catch(() => {});
+      return report;
+    },
+  });
+  const { data: stored } = useQuery({
+    queryKey: ['storedReport', operation, input],
+    queryFn: async () => (await local.get(storageKey, storageScope)) ?? null,
+  });
+  useRefreshOnTaskChange(refetch, isEnabled);
+
+  const failure = getFailure(isOnline, error);
+  const isStoredUsable = failure !== null || stored?.period.firstDay === input.day;
+  return { report: fetched ?? (isStoredUsable ? stored : null), failure, error, reload: refetch };
+}
