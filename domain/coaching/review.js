@@ -6,7 +6,7 @@ const STALE_AFTER_DAYS = 7;
 const OLD_AFTER_DAYS = 30;
 
 export function countDaysInQuadrant(task, now) {
-  return Math.floor((now - task.quadrantChangedAt) / DAY_MS);
+  return Math.max(0, Math.floor((now - task.quadrantChangedAt) / DAY_MS));
 }
 
 // In review order. A task belongs to the first step that matches it.

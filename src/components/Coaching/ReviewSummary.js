@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { useReviewActionText } from '../../hooks/coaching/useReviewActionText';
+import { useRow } from '../../hooks/data/useRow';
+import { EmptyState } from '../ui/EmptyState';
+import { SettingsGroup } from '../ui/SettingsGroup';
+import { SettingsRow } from '../ui/SettingsRow';
+import { REVIEW_ACTION_ICONS } from './reviewIcons';
+
+function ChangeRow({ task, action }) {
+  const describeAction = useReviewActionText(useRow('project', task.projectId));
+  return (
+    <SettingsRow
+      icon={REVIEW_ACTION_ICONS[action.type]}
+      label={task.title}
+      description={describeAction(action).result}
+    />
+  );
+}
+
+export function ReviewSummary({ changes }) {
+  const { t } = useTranslation('coaching');
+  const hasChanges = changes.length > 0;
+  return (
+    <>
+      <EmptyState
+        isCompact={hasChanges}
+        icon="check"
+        title={t('review.finished')}
+        message={t('review.changeCount', { count: changes.length })}
+      />
+      {hasChanges && (
+        <SettingsGroup title={t('review.whatChanged')}>
+          {changes.map(({ task, action }) => (
+            <ChangeRow key={task.id} task={task} action={action} />
+          ))}
+        </SettingsGroup>
+      )}
+    </>
+  );
+}
