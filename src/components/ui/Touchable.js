@@ -2,15 +2,15 @@ import { Platform, Pressable, StyleSheet } from 'react-native';
 
 import { useTheme } from '../../theme/ThemeContext';
 
-// react-native-web activates only buttons with the space bar.
-const SPACE_KEY_ROLES = new Set(['checkbox', 'radio', 'switch', 'tab', 'menuitem']);
+// The activation key of each role that react-native-web leaves unhandled.
+const ACTIVATION_KEYS = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
 
 /** The base of every control. The focus ring is the platform's, in the theme's link colour. */
 export function Touchable({ label, role = 'button', disabled, onPress, style, ...pressableProps }) {
   const { colors } = useTheme();
 
   function handleKeyDown(event) {
-    if (event.key !== ' ' || event.target !== event.currentTarget) return;
+    if (event.key !== ACTIVATION_KEYS[role] || event.target !== event.currentTarget) return;
     event.preventDefault();
     onPress?.(event);
   }
@@ -20,14 +20,13 @@ export function Touchable({ label, role = 'button', disabled, onPress, style, ..
     return hasFill ? styles.hovered : { backgroundColor: colors.hover };
   }
 
-  const handlesSpaceKey = Platform.OS === 'web' && !disabled && SPACE_KEY_ROLES.has(role);
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
-      onKeyDown={handlesSpaceKey ? handleKeyDown : undefined}
+      onKeyDown={Platform.OS === 'web' && !disabled ? handleKeyDown : undefined}
       style={({ pressed, hovered, focused }) => [
         style,
         (hovered || pressed) && !disabled && getHighlightStyle(),

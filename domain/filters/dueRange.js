@@ -1,0 +1,15 @@
+import { getDayEnd, getDayStart } from '../days.js';
+
+/**
+ * Matches tasks due from the day `from` to the day `to`, inclusive, for a reader in `timeZone`.
+ * Either bound is optional. The bounds are converted once, so no task needs a zone conversion.
+ */
+export function createDueRangeFilter({ from, to }, timeZone) {
+  const start = from ? getDayStart(from, timeZone) : -Infinity;
+  const end = to ? getDayEnd(to, timeZone) : Infinity;
+  return ({ dueDay, deadline }) => {
+    if (deadline === null) return false;
+    if (dueDay) return (!from || dueDay >= from) && (!to || dueDay <= to);
+    return deadline >= start && deadline <= end;
+  };
+}

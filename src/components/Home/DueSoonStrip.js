@@ -1,0 +1,86 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { useRow } from '../../hooks/data/useRow';
+import { useDueSoonTasks } from '../../hooks/home/useHomeTasks';
+import { useDeadlineLabel } from '../../hooks/useDeadlineLabel';
+import { useLayout } from '../../hooks/useLayout';
+import { useOpenTask } from '../../hooks/useOpenTask';
+import { radius, spacing } from '../../theme/tokens';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Text } from '../ui/Text';
+
+const CARD_WIDTH = 150;
+const CARD_PITCH = CARD_WIDTH + spacing.md;
+
+const getItemLayout = (_tasks, index) => ({
+  length: CARD_PITCH,
+  offset: spacing.gutter + CARD_PITCH * index,
+  index,
+});
+
+const DueSoonCard = memo(function DueSoonCard({ task, onOpen }) {
+  const project = useRow('project', task.projectId);
+  const { label, tone } = useDeadlineLabel(task);
+  return (
+    <Card testID="due-soon-card" onPress={() => onOpen(task.id)} style={styles.card}>
+      <Chip
+        size="small"
+        label={label}
+        tone={tone === 'neutral' ? 'primary' : tone}
+        style={styles.chip}
+      />
+      <Text variant="row" weight="bold" numberOfLines={2} style={styles.title}>
+        {task.title}
+      </Text>
+      <Text variant="meta" color="muted" numberOfLines={1}>
+        {project?.name}
+      </Text>
+    </Card>
+  );
+});
+
+export function DueSoonStrip() {
+  const { t } = useTranslation('home');
+  const { isWide } = useLayout();
+  const tasks = useDueSoonTasks();
+  const openTask = useOpenTask();
+  return (
+    <>
+      <SectionTitle title={t('dueSoon.title')} />
+      {tasks.length === 0 ? (
+        <Text color="muted">{t('dueSoon.empty')}</Text>
+      ) : (
+        <FlatList
+          horizontal
+          data={tasks}
+          renderItem={({ item }) => <DueSoonCard task={item} onOpen={openTask} />}
+          getItemLayout={getItemLayout}
+          initialNumToRender={6}
+          windowSize={3}
+          showsHorizontalScrollIndicator={isWide}
+          style={styles.strip}
+          contentContainerStyle={styles.stripContent}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  stripContent: { paddingLeft: spacing.gutter, paddingRight: spacing.md },
+  card: {
+    width: CARD_WIDTH,
+    flexGrow: 1,
+    gap: spacing.xs,
+    marginRight: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.task,
+  },
+  chip: { alignSelf: 'flex-start', marginBottom: 2 },
+  title: { flexGrow: 1 },
+});

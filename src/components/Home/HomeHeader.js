@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { toTime } from '../../../domain/days';
+import { useNow } from '../../hooks/data/useNow';
+import { useProfile } from '../../hooks/data/useProfile';
+import { useToday } from '../../hooks/useToday';
+import { formatDay } from '../../locales/format';
+import { ScreenHeader } from '../ui/ScreenHeader';
+
+function getGreetingKey(time) {
+  if (time >= '18:00' || time < '04:00') return 'greeting.evening';
+  return time < '12:00' ? 'greeting.morning' : 'greeting.afternoon';
+}
+
+export function HomeHeader() {
+  const { t } = useTranslation('home');
+  const { timezone } = useProfile();
+  const now = useNow();
+  const today = useToday();
+  return (
+    <ScreenHeader
+      eyebrow={formatDay(today, 'long')}
+      title={t(getGreetingKey(toTime(now, timezone)))}
+      documentTitle={t('tabs.home')}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MAX_NAME_LENGTH } from '../../../domain/limits';
+import { nameSchema } from '../../../domain/schemas';
+import { useEngine } from '../../hooks/data/useEngine';
+import { useProfile } from '../../hooks/data/useProfile';
+import { useRows } from '../../hooks/data/useRows';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { getProjectIcon } from './projectIcon';
+
+const VISIBILITIES = ['private', 'shared'];
+
+const includeAll = () => true;
+const compareByName = (first, second) => first.name.localeCompare(second.name);
+
+function NewProjectForm({ onCreated }) {
+  const { t } = useTranslation('home');
+  const engine = useEngine();
+  const profile = useProfile();
+  const teams = useRows('team', includeAll, compareByName);
+  const [name, setName] = useState('');
+  const [visibility, setVisibility] = useState('private');
+  const [teamId, setTeamId] = useState(profile.teamId);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const isNameValid = nameSchema.safeParse(name).success;
+
+  function createProject() {
+    setWasSubmitted(true);
+    if (isNameValid) onCreated(engine.create('project', { name: name.trim(), visibility, teamId }));
+  }
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        label={t('newProject.name')}
+        placeholder={t('newProject.placeholder')}
+        value={name}
+        maxLength={MAX_NAME_LENGTH}
+        error={wasSubmitted && !isNameValid && t('newProject.nameRequired')}
+        returnKeyType="done"
+        onChangeText={setName}
+        onSubmitEditing={createProject}
+      />
+      <SegmentedControl
+        label={t('newProject.visibility')}
+        options={VISIBILITIES.map((value) => ({
+          value,
+          label: t(`visibility.${value}`),
+          icon: getProjectIcon({ visibility: value }),
+        }))}
+        value={visibility}
+        onChange={setVisibility}
+      />
+      <Text variant="meta" color="muted" align="center">
+        {t(`newProject.${visibility}Hint`)}
+      </Text>
+      {teams.length > 1 && (
+        <View role="group" aria-label={t('newProject.team')}>
+          <Text variant="label" color="muted">
+            {t('newProject.team')}
+          </Text>
+          <ChipRow>
+            {teams.map((team) => (
+              <Chip
+                key={team.id}
+                label={team.name}
+                isSelected={team.id === teamId}
+                onPress={() => setTeamId(team.id)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      <Button label={t('newProject.submit')} onPress={createProject} />
+    </>
+  );
+}
+
+export function NewProjectSheet({ isVisible, onClose, onCreated }) {
+  const { t } = useTranslation('home');
+
+  function handleCreated(projectId) {
+    onClose();
+    onCreated(projectId);
+  }
+
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose} title={t('newProject.title')}>
+      <NewProjectForm onCreated={handleCreated} />
+    </Sheet>
+  );
+}

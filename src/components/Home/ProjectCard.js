@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QUADRANTS } from '../../../domain/tasks/quadrants';
+import { useQuadrantName } from '../../hooks/useQuadrantName';
+import { formatNumber } from '../../locales/format';
+import { useTheme } from '../../theme/ThemeContext';
+import { spacing } from '../../theme/tokens';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { Text } from '../ui/Text';
+import { getProjectIcon } from './projectIcon';
+
+const MAX_TILE_COUNT = 99;
+
+function CountTile({ quadrant, count }) {
+  const { ink, tint } = useTheme().quadrants[quadrant];
+  return (
+    <View style={[styles.tile, { backgroundColor: tint }]}>
+      <Text variant="meta" weight="bold" color={ink} allowFontScaling={false}>
+        {count > MAX_TILE_COUNT ? `${MAX_TILE_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+/** `openCounts` lists the number of open tasks in quadrant order. */
+export function ProjectCard({ project, openCounts, onOpen }) {
+  const { t } = useTranslation('home');
+  const getQuadrantName = useQuadrantName(project);
+  const total = formatNumber(openCounts.reduce((sum, count) => sum + count, 0));
+  const visibility = t(`visibility.${project.visibility}`);
+  const countLabels = QUADRANTS.map(
+    (quadrant, index) => `${getQuadrantName(quadrant)} ${openCounts[index]}`
+  );
+
+  return (
+    <Card
+      testID="project-card"
+      label={[project.name, visibility, ...countLabels].join(', ')}
+      onPress={() => onOpen(project.id)}
+      style={styles.card}>
+      <View style={styles.tiles}>
+        {QUADRANTS.map((quadrant, index) => (
+          <CountTile key={quadrant} quadrant={quadrant} count={openCounts[index]} />
+        ))}
+      </View>
+      <View style={styles.text}>
+        <Text variant="card" numberOfLines={2}>
+          {project.name}
+        </Text>
+        <Text variant="meta" color="muted">
+          {t('projects.openCount', { total })}
+        </Text>
+      </View>
+      <Chip
+        size="small"
+        icon={getProjectIcon(project)}
+        label={visibility}
+        tone={project.visibility === 'shared' ? 'primary' : 'neutral'}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: 14 },
+  tiles: { width: 64, flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+  tile: { width: 30, height: 26, alignItems: 'center', justifyContent: 'center', borderRadius: 8 },
+  text: { flex: 1 },
+});

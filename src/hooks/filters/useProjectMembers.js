@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+
+import { useProjects } from '../data/useProjects';
+
+/** Returns `{ id, displayName }` by name for the members of `project`, or of every project. */
+export function useProjectMembers(project) {
+  const projects = useProjects();
+  return useMemo(() => {
+    const members = Object.assign(
+      {},
+      ...(project ? [project] : projects).map((row) => row.members)
+    );
+    return Object.entries(members)
+      .map(([id, { displayName }]) => ({ id, displayName }))
+      .sort((first, second) => first.displayName.localeCompare(second.displayName));
+  }, [project, projects]);
+}

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+
+import { createTaskComparator } from '../../../domain/filters/sorts';
+import { splitSearchTerms } from '../../../domain/search/foldText';
+import { searchTasks } from '../../../domain/search/searchTasks';
+import { isLive } from '../../../domain/tasks/states';
+import { useRows } from '../data/useRows';
+import { useFilteredTasks } from '../filters/useFilteredTasks';
+import { useProjectMembers } from '../filters/useProjectMembers';
+
+export function useSearchResults({ searchText, filter, sort }) {
+  const members = useProjectMembers();
+  const compare = useMemo(
+    () =>
+      createTaskComparator(
+        sort,
+        members.map(({ id }) => id)
+      ),
+    [sort, members]
+  );
+  // Filtered and sorted ahead of the text, so that a keystroke costs one scan.
+  const candidates = useFilteredTasks(filter, compare);
+  const comments = useRows('comment', isLive);
+  const terms = useMemo(() => splitSearchTerms(searchText), [searchText]);
+  const tasks = useMemo(
+    () => searchTasks(candidates, comments, terms),
+    [candidates, comments, terms]
+  );
+  return { tasks, comments, terms };
+}

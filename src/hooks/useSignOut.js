@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeError } from '../locales/describeError';
+import { hideToast, showToast } from '../services/toast';
+import { useSession } from './data/useSession';
+import { useSyncStatus } from './data/useSyncStatus';
+
+/**
+ * `requestSignOut` signs out at once, or asks first when edits would be lost. The caller renders
+ * `<ConfirmSheet {...confirmSheetProps} />`.
+ */
+export function useSignOut() {
+  const { t } = useTranslation('sync');
+  const session = useSession();
+  const unsentCount = useSyncStatus((status) => status.pendingCount + status.refused.length);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function signOut() {
+    setIsConfirming(false);
+    // An Undo or Retry action must not outlive its account.
+    hideToast();
+    try {
+      await session.signOut();
+    } catch (error) {
+      showToast({ message: describeError(error), tone: 'danger' });
+    }
+  }
+
+  return {
+    requestSignOut: () => (unsentCount > 0 ? setIsConfirming(true) : signOut()),
+    confirmSheetProps: {
+      isVisible: isConfirming,
+      title: t('signOut.title'),
+      message: t('signOut.message', { count: unsentCount }),
+      confirmLabel: t('signOut.confirm', { count: unsentCount }),
+      onConfirm: signOut,
+      onClose: () => setIsConfirming(false),
+    },
+  };
+}

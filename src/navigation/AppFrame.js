@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useCurrentRoute } from '../hooks/useCurrentRoute';
+import { useLayout } from '../hooks/useLayout';
+import { OpenTaskContext } from '../hooks/useOpenTask';
+import { getPlacement } from './routeTree';
+import { Sidebar } from './Sidebar';
+import { openTaskInPane, TaskPane } from './TaskPane';
+
+/** Lays out the sidebar and the task pane around the screens. */
+export function AppFrame({ isSignedIn, children }) {
+  const { isWide, hasDetailPane } = useLayout();
+  const isPublicRoute = useCurrentRoute((route) => getPlacement(route.name) === 'public');
+  const showsAccount = isSignedIn && !isPublicRoute;
+  return (
+    <OpenTaskContext value={hasDetailPane ? openTaskInPane : null}>
+      <View style={styles.frame}>
+        {showsAccount && isWide && <Sidebar />}
+        <View role="main" style={styles.main}>
+          {children}
+        </View>
+        {showsAccount && <TaskPane />}
+      </View>
+    </OpenTaskContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+});

@@ -1,0 +1,113 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getProjectIcon } from '../components/Home/projectIcon';
+import { SyncIndicator } from '../components/Sync/SyncIndicator';
+import { Logo } from '../components/ui/Logo';
+import { MenuRow } from '../components/ui/MenuRow';
+import { Text } from '../components/ui/Text';
+import { useProjects } from '../hooks/data/useProjects';
+import { useCurrentRoute } from '../hooks/useCurrentRoute';
+import { navigationRef } from '../services/navigationRef';
+import { useTheme } from '../theme/ThemeContext';
+import { radius, spacing, TOUCH_TARGET } from '../theme/tokens';
+import { HOME, HOME_ROOT_ROUTE, listRoutes } from './routeTree';
+
+const TABS = [HOME, ...listRoutes('tab')];
+
+function getLinkId({ name, params }) {
+  if (name === HOME_ROOT_ROUTE) return HOME.name;
+  const isTab = TABS.some((tab) => tab.name === name);
+  return isTab ? name : (params?.projectId ?? name);
+}
+
+function SidebarLink({ name, params, currentLinkId, ...rowProps }) {
+  const isCurrent = getLinkId({ name, params }) === currentLinkId;
+  return (
+    <MenuRow
+      role="link"
+      aria-current={isCurrent ? 'page' : undefined}
+      isSelected={isCurrent}
+      numberOfLines={1}
+      onPress={() => navigationRef.navigate(name, params, { pop: true })}
+      style={styles.link}
+      {...rowProps}
+    />
+  );
+}
+
+export function Sidebar() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const projects = useProjects();
+  const currentLinkId = useCurrentRoute(getLinkId);
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t('navigation.main')}
+      style={[
+        styles.sidebar,
+        { backgroundColor: colors.card, borderRightColor: colors.border },
+        { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left },
+      ]}>
+      <View style={styles.brand}>
+        <Logo size={26} />
+        <Text role="none" variant="title">
+          {t('appName')}
+        </Text>
+      </View>
+      <ScrollView contentContainerStyle={styles.links}>
+        {TABS.map(({ name, icon, labelKey }) => (
+          <SidebarLink
+            key={name}
+            name={name}
+            icon={icon}
+            label={t(labelKey)}
+            currentLinkId={currentLinkId}
+          />
+        ))}
+        {projects.length > 0 && (
+          <Text variant="label" color="muted" style={styles.sectionLabel}>
+            {t('navigation.projects')}
+          </Text>
+        )}
+        {projects.map((project) => (
+          <SidebarLink
+            key={project.id}
+            name="Project"
+            params={{ projectId: project.id }}
+            icon={getProjectIcon(project)}
+            label={project.name}
+            currentLinkId={currentLinkId}
+          />
+        ))}
+      </ScrollView>
+      <View style={styles.footer}>
+        <SyncIndicator style={styles.syncIndicator} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidebar: { width: 228, borderRightWidth: 1 },
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 22,
+    paddingVertical: 20,
+  },
+  links: { paddingHorizontal: spacing.lg },
+  link: { minHeight: TOUCH_TARGET, paddingHorizontal: 10 },
+  sectionLabel: { paddingHorizontal: 10, paddingTop: 20, paddingBottom: spacing.md },
+  footer: { gap: spacing.sm, padding: spacing.lg },
+  syncIndicator: {
+    justifyContent: 'flex-start',
+    paddingVertical: 10,
+    borderRadius: radius.control,
+  },
+});

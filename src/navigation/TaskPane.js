@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TaskDetail } from '../components/TaskDetail/TaskDetail';
+import { useCurrentRoute } from '../hooks/useCurrentRoute';
+import { useLayout } from '../hooks/useLayout';
+import { navigationRef } from '../services/navigationRef';
+import { useTheme } from '../theme/ThemeContext';
+import { renderScreenLayout } from './screenElements';
+
+/** The pane's task is the `task` param of the focused screen, so the URL keeps it. */
+export function openTaskInPane(taskId) {
+  if (navigationRef.getCurrentRoute().name === 'Task') navigationRef.navigate('Task', { taskId });
+  else navigationRef.setParams({ task: taskId });
+}
+
+function closePane() {
+  navigationRef.setParams({ task: undefined });
+}
+
+export function TaskPane() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { hasDetailPane } = useLayout();
+  const taskId = useCurrentRoute((route) => route.params?.task);
+
+  // After a resize, or with a link from a wider window, the task opens as a screen.
+  useEffect(() => {
+    if (!taskId || hasDetailPane) return;
+    closePane();
+    navigationRef.navigate('Task', { taskId });
+  }, [taskId, hasDetailPane]);
+
+  if (!taskId || !hasDetailPane) return null;
+  return (
+    <View
+      key={taskId}
+      role="complementary"
+      aria-label={t('navigation.taskPane')}
+      style={[styles.pane, { backgroundColor: colors.background, borderLeftColor: colors.border }]}>
+      {renderScreenLayout({ children: <TaskDetail isPane taskId={taskId} onClose={closePane} /> })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { width: 390, borderLeftWidth: 1 },
+});

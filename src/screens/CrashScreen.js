@@ -1,0 +1,21 @@
+import { reloadAppAsync } from 'expo';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+
+/** The error boundaries' fallback. It reloads the app, as React caches a failed lazy import. */
+export function CrashScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen isScrollable>
+      <EmptyState
+        icon="alert-triangle"
+        title={t('crash.title')}
+        message={t('crash.message')}
+        actionLabel={t('crash.action')}
+        onAction={reloadAppAsync}
+      />
+    </Screen>
+  );
+}
