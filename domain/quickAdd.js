@@ -51,11 +51,12 @@ function selectDatePhrases(phrases) {
  * @param {{id: string, displayName: string}[]} options.members Candidates for "@name", unless
  *   "+project" names one of `projects` that has its own `members`.
  * @param {string} [options.userId] The user whom "@me" names.
+ * @param {string} [options.defaultDay] The day for a time or a repeat that names no day.
  * @param {string[]} [options.ignoredKeys] The `key` of each token that must stay in `title`.
  */
 export function parseQuickAdd(text, options) {
   const { now, timeZone, members = [], projects = [], userId, ignoredKeys = [] } = options;
-  const clock = { now, timeZone, today: toDay(now, timeZone) };
+  const clock = { now, timeZone, today: toDay(now, timeZone), defaultDay: options.defaultDay };
   const { extractTokens, getTokens } = createTokenizer(text, ignoredKeys);
 
   const [projectId = null] = extractTokens('project', (rest) =>

@@ -1,27 +1,23 @@
+import { foldText } from '../search/foldText.js';
+
 const MAX_NAME_WORD_COUNT = 8;
 const MIN_PREFIX_LENGTH = 2;
 const TRAILING_PUNCTUATION_PATTERN = /[,.;:!?]+$/;
 
-const splitNameWords = (name) =>
-  name
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .match(/[\p{L}\p{N}]+/gu) ?? [];
+const splitNameWords = (name) => foldText(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
 const getNameKey = (name) => splitNameWords(name).join('');
 
 const isFullName = (words, key) => words.join('') === key;
+const isNamePrefix = (words, key) =>
+  [words.join(''), ...words].some((word) => word.startsWith(key));
 
 // In order of confidence. The first rule that matches anything decides, so a tie matches nothing.
 const MATCH_RULES = [
   isFullName,
   (words, key) => /^\D/.test(key) && words.includes(key),
   (words, key) => words.length > 1 && words[0][0] + words[words.length - 1][0] === key,
-  (words, key) =>
-    /^\D/.test(key) &&
-    key.length >= MIN_PREFIX_LENGTH &&
-    [words.join(''), ...words].some((word) => word.startsWith(key)),
+  (words, key) => /^\D/.test(key) && key.length >= MIN_PREFIX_LENGTH && isNamePrefix(words, key),
 ];
 
 function findUniqueId(entries, phrase, rules) {
@@ -50,4 +46,15 @@ export function findNamePhrases(text, sigil, candidates) {
     }
     return [];
   });
+}
+
+/** Returns `{ id, name, text }` for each candidate that completes a name typed at the end of `text`. */
+export function listNameCompletions(text, sigil, candidates) {
+  const lastWord = text.split(/\s/).pop();
+  if (!lastWord.startsWith(sigil)) return [];
+  const key = getNameKey(lastWord);
+  const head = text.slice(0, -lastWord.length);
+  return candidates
+    .filter(({ name }) => isNamePrefix(splitNameWords(name), key))
+    .map(({ id, name }) => ({ id, name, text: `${head}${sigil}${name} ` }));
 }

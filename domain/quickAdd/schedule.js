@@ -17,7 +17,7 @@ function buildRepeat({ repeat, dayOfMonth }, { day, isDayStated, hasTime, timeZo
 }
 
 /** Combines the recognised date parts and repeat phrase into `{ dueDay, deadline, repeat }`. */
-export function resolveSchedule(date, repeatPhrase, { now, today, timeZone }) {
+export function resolveSchedule(date, repeatPhrase, { now, today, timeZone, defaultDay }) {
   if (date.instant) {
     const repeat = repeatPhrase ? { ...repeatPhrase.repeat, timeZone } : null;
     return { dueDay: null, deadline: date.instant, repeat };
@@ -32,9 +32,9 @@ export function resolveSchedule(date, repeatPhrase, { now, today, timeZone }) {
 
   const hasTime = Boolean(date.time);
   const isDayStated = Boolean(date.day);
-  let day = date.day ?? getFirstDay(repeatPhrase, today);
+  let day = date.day ?? getFirstDay(repeatPhrase, defaultDay ?? today);
   if (hasTime && getInstant(day) <= now) {
-    if (!isDayStated) day = getFirstDay(repeatPhrase, addDaysToDay(today, 1));
+    if (!isDayStated && !defaultDay) day = getFirstDay(repeatPhrase, addDaysToDay(today, 1));
     else if (date.isWeekday) day = addDaysToDay(day, 7);
   }
   return {

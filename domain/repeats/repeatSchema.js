@@ -25,3 +25,11 @@ export const repeatSchema = z.strictObject({
     })
   ),
 });
+
+export function isWorkingWeek({ interval, weekdays = [] }) {
+  return (
+    interval === 1 &&
+    weekdays.length === WORKING_WEEKDAYS.length &&
+    WORKING_WEEKDAYS.every((weekday) => weekdays.includes(weekday))
+  );
+}

@@ -1,10 +1,17 @@
 import { create } from 'zustand';
 
-export const useQuickAddStore = create(() => ({ isVisible: false, defaults: {} }));
+export const useQuickAddStore = create(() => ({
+  isVisible: false,
+  defaults: {},
+  staysOpen: false,
+}));
 
-/** `defaults` has any of `projectId`, `quadrant` and `dueDay`. What the user types overrides it. */
-export function openQuickAdd(defaults = {}) {
-  useQuickAddStore.setState({ isVisible: true, defaults });
+/**
+ * `defaults` has any of `projectId`, `quadrant`, `ownerId` and `dueDay`; typed text overrides it.
+ * With `staysOpen`, the Enter key adds the task and leaves the sheet open for another.
+ */
+export function openQuickAdd(defaults = {}, { staysOpen = false } = {}) {
+  useQuickAddStore.setState({ isVisible: true, defaults, staysOpen });
 }
 
 export function closeQuickAdd() {

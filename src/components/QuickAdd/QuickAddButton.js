@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import { openQuickAdd } from '../../store/quickAddStore';
+import { FloatingButton } from '../ui/FloatingButton';
+
+export function QuickAddButton({ defaults }) {
+  const { t } = useTranslation('capture');
+  return <FloatingButton label={t('quickAdd.title')} onPress={() => openQuickAdd(defaults)} />;
+}
