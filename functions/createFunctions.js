@@ -1,4 +1,3 @@
-import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { createAccountFeature } from './account/index.js';
@@ -7,8 +6,8 @@ import { createBillingFeature } from './billing/index.js';
 import { createChangesFeature } from './changes/index.js';
 import { createCoachingFeature } from './coaching/index.js';
 import { createApi } from './core/api.js';
-import { toRow } from './core/database.js';
 import { runAll } from './core/runAll.js';
+import { onRowWritten } from './core/triggers.js';
 import { createIntegrationsFeature } from './integrations/index.js';
 import { createHistoryFeature } from './history/index.js';
 import { createNotificationsFeature } from './notifications/index.js';
@@ -61,8 +60,6 @@ export function createFunctions(services) {
     sweep: onSchedule({ schedule: 'every 1 minutes', timeoutSeconds: 300 }, () =>
       server.sweep(Date.now())
     ),
-    onTaskWritten: onDocumentWritten({ document: 'tasks/{taskId}', retry: true }, ({ data }) =>
-      server.handleTaskWrite({ before: toRow(data.before), after: toRow(data.after) })
-    ),
+    onTaskWritten: onRowWritten('tasks/{taskId}', server.handleTaskWrite),
   };
 }

@@ -1,0 +1,39 @@
+import * as z from 'zod/mini';
+
+import { Refusal } from '../../domain/errors.js';
+import { nameSchema, timeZoneSchema } from '../../domain/schemas.js';
+import { buildOwnTeam, buildUser, getDefaultDisplayName, hasAccount } from '../../domain/users.js';
+import { findAuthUser } from '../auth/authUsers.js';
+import { db, readRow, stamp } from '../core/database.js';
+
+async function createAccount(profile, { userId, now }) {
+  // The token of a deleted account stays valid for an hour, and must not bring the account back.
+  const authUser = await findAuthUser({ uid: userId });
+  if (!authUser?.email) throw new Refusal('unauthenticated', 'session_expired');
+
+  const { email } = authUser;
+  const displayName = profile.displayName ?? getDefaultDisplayName(email);
+  const user = buildUser({ ...profile, id: userId, email, displayName }, now);
+  await db.runTransaction(async (transaction) => {
+    const stored = await readRow(`users/${userId}`, transaction);
+    if (hasAccount(stored)) return;
+    transaction.set(db.doc(`users/${userId}`), stamp({ ...user, ...stored }));
+    transaction.set(db.doc(`teams/${user.teamId}`), stamp(buildOwnTeam(user, now)));
+  });
+}
+
+/** A device's first call on each connection: creates a new account, and tells the server's time. */
+export const openAccount = {
+  isAccountOptional: true,
+  // These are only defaults, so a bad value must not keep the device from connecting.
+  input: z.object({
+    displayName: z.catch(z.nullish(nameSchema), null),
+    timezone: z.catch(timeZoneSchema, 'UTC'),
+    weekStart: z.catch(z.int().check(z.gte(0), z.lte(6)), 1),
+  }),
+
+  async run(profile, caller) {
+    if (!hasAccount(caller.user)) await createAccount(profile, caller);
+    return { now: caller.now };
+  },
+};

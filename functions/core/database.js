@@ -1,0 +1,28 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+
+import { toRow as convertDocument } from '../../domain/rows.js';
+
+if (getApps().length === 0) initializeApp();
+
+export const db = getFirestore();
+
+/** Undefined when the document does not exist. */
+export function toRow(snapshot) {
+  return convertDocument(snapshot.id, snapshot.data());
+}
+
+export async function readRow(path, transaction) {
+  const reference = db.doc(path);
+  return toRow(await (transaction ? transaction.get(reference) : reference.get()));
+}
+
+export async function readRows(query, transaction) {
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.docs.map(toRow);
+}
+
+/** Document data from `fields`: without `id`, and with the `updatedAt` that devices sync by. */
+export function stamp({ id: _id, ...fields }) {
+  return { ...fields, updatedAt: FieldValue.serverTimestamp() };
+}
