@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+
+import { SessionProvider } from './hooks/data/SessionProvider';
+import { AppShell } from './navigation/AppShell';
+import { watchConnectivity } from './services/connectivity';
+import { createAppSession } from './sync/createAppSession';
+
+/** `services` holds any of `billing`, `push` and `fileStore`. */
+export function App({ config, services }) {
+  const [session] = useState(() => createAppSession(config));
+
+  useEffect(() => {
+    session.start();
+    const stopWatching = watchConnectivity(session.reconnect);
+    return () => {
+      stopWatching();
+      session.stop();
+    };
+  }, [session]);
+
+  return (
+    <SessionProvider session={session} config={config} services={services}>
+      <AppShell />
+    </SessionProvider>
+  );
+}

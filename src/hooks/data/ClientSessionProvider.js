@@ -1,0 +1,37 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { followClientLink } from '../../sync/followClientLink';
+import { createReadOnlyEngine } from '../../sync/readOnlyEngine';
+import { DataContext } from './contexts';
+import { NO_ACCOUNT } from './SessionProvider';
+import { useServices } from './useServices';
+
+/**
+ * Runs the data hooks below it on a client link's project, read-only. Mount one for each token.
+ * `onClosed(error)` is called when the link is revoked, Pro lapses or signing in fails.
+ */
+export function ClientSessionProvider({
+  token,
+  projectId,
+  includesDiscussion,
+  onClosed,
+  children,
+}) {
+  const { config } = useServices();
+  const [data] = useState(() => ({
+    account: { ...NO_ACCOUNT, isClient: true, includesDiscussion },
+    engine: createReadOnlyEngine(),
+  }));
+  const reportClosed = useEffectEvent(onClosed);
+
+  useEffect(() => {
+    const link = { token, projectId, includesDiscussion };
+    return followClientLink(link, {
+      config,
+      engine: data.engine,
+      onClosed: (error) => reportClosed(error),
+    });
+  }, [config, data, token, projectId, includesDiscussion]);
+
+  return <DataContext value={data}>{children}</DataContext>;
+}

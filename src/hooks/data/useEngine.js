@@ -1,0 +1,7 @@
+import { use } from 'react';
+
+import { DataContext } from './contexts';
+
+export function useEngine() {
+  return use(DataContext).engine;
+}

@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+
+import { useEngine } from './useEngine';
+
+export function useRow(entity, id) {
+  const { view } = useEngine();
+  return useSyncExternalStore(view.subscribe, () => view.getRow(entity, id));
+}

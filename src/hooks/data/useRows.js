@@ -1,0 +1,14 @@
+import { useMemo, useSyncExternalStore } from 'react';
+
+import { createLiveList } from '../../sync/liveQueries';
+import { useEngine } from './useEngine';
+
+/** Includes soft-deleted rows. A new `filter` or `compare` function rebuilds the list. */
+export function useRows(entity, filter, compare) {
+  const { view } = useEngine();
+  const list = useMemo(
+    () => createLiveList(view, entity, filter, compare),
+    [view, entity, filter, compare]
+  );
+  return useSyncExternalStore(list.subscribe, list.getSnapshot);
+}

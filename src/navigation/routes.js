@@ -1,0 +1,25 @@
+import { HomeScreen } from '../screens/HomeScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { TaskScreen } from '../screens/TaskScreen';
+import { loadLazily } from './lazyScreens';
+
+// `placement` is 'tab', 'home' (in Home's stack, with the tab bar), 'stack' (over the tabs),
+// 'signedOut', or 'public' (reachable signed in or out).
+export const ROUTES = [
+  {
+    name: 'Home',
+    path: '/',
+    placement: 'tab',
+    icon: 'home',
+    labelKey: 'tabs.home',
+    getComponent: () => HomeScreen,
+  },
+  { name: 'Task', path: '/tasks/:taskId', placement: 'stack', getComponent: () => TaskScreen },
+  {
+    name: 'Notifications',
+    path: '/notifications',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/NotificationsScreen')),
+  },
+  { name: 'SignIn', path: '/sign-in', placement: 'signedOut', getComponent: () => SignInScreen },
+];

@@ -1,0 +1,6 @@
+export function getDeviceCalendar() {
+  const { locale, timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  // `firstDay` is 1 for Monday to 7 for Sunday. Firefox has no `getWeekInfo`.
+  const firstDay = new Intl.Locale(locale).getWeekInfo?.().firstDay ?? 1;
+  return { timezone: timeZone, weekStart: firstDay % 7 };
+}

@@ -1,0 +1,28 @@
+/** Part of every key, so that a build never reads values in a format that it does not know. */
+const FORMAT_VERSION = 1;
+
+/** Undefined for a missing or damaged value. */
+export function parseStoredJson(text) {
+  try {
+    return JSON.parse(text) ?? undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** The part of the device's key-value store that belongs to one account. */
+export function createAccountStorage(store, userId) {
+  const root = `v${FORMAT_VERSION}/${userId}/`;
+  const addRoot = (key) => root + key;
+  const removeRoot = (key) => key.slice(root.length);
+
+  return {
+    get: (key) => store.get(addRoot(key)),
+    getKeys: async (prefix) => (await store.getKeys(addRoot(prefix))).map(removeRoot),
+    getEntries: async (prefix) =>
+      (await store.getEntries(addRoot(prefix))).map(([key, value]) => [removeRoot(key), value]),
+    setMany: (entries) => store.setMany(entries.map(([key, value]) => [addRoot(key), value])),
+    removeMany: (keys) => store.removeMany(keys.map(addRoot)),
+    removePrefix: async (prefix) => store.removeMany(await store.getKeys(addRoot(prefix))),
+  };
+}

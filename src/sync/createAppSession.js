@@ -1,0 +1,56 @@
+import { clock } from '../services/clock';
+import { getDeviceCalendar } from '../services/deviceCalendarSettings';
+import { createServiceError } from '../services/firebase/errors';
+import { createId } from '../services/ids';
+import { keyValueStore } from '../services/keyValueStore';
+import { openTabChannel } from '../services/tabChannel';
+import { createSession } from './createSession';
+import { openEngine } from './openEngine';
+import { waitUntilSent } from './waitUntilSent';
+
+/** A session on this device's storage and on the Firebase project that `config` names. */
+export function createAppSession(config) {
+  let backendRequest;
+  let backend;
+
+  // The SDK loads after the stored copy is on screen, so that starting never waits for it.
+  async function loadBackend() {
+    backendRequest ??= import('../services/firebase/backend').then(({ createBackend }) =>
+      createBackend(config)
+    );
+    try {
+      backend = await backendRequest;
+      return backend;
+    } catch (error) {
+      backendRequest = undefined;
+      throw createServiceError({ code: 'unavailable', message: error.message });
+    }
+  }
+
+  // An engine calls `openAccount` first, so the other methods find the backend loaded.
+  const createRemote = ({ userId, displayName }) => ({
+    openAccount: async () =>
+      (await loadBackend()).openAccount(userId, { displayName, ...getDeviceCalendar() }),
+    listen: (query, handlers) => backend.listen(query, handlers),
+    fetchPage: (query, pageToken) => backend.fetchPage(query, pageToken),
+    sendChanges: (changes, context) => backend.sendChanges(changes, context),
+  });
+
+  function openAccountEngine(account) {
+    const tabs = openTabChannel(account.userId);
+    const remote = createRemote(account);
+    return openEngine(account.userId, { keyValueStore, tabs, remote, clock, createId });
+  }
+
+  const session = createSession({ keyValueStore, loadBackend, openAccountEngine });
+
+  return {
+    ...session,
+    loadBackend,
+    async callOperation(name, input) {
+      const { engine } = session.store.getState();
+      if (engine) await waitUntilSent(engine.status);
+      return (await loadBackend()).callOperation(name, input);
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { listProjectFeeds, listUserFeeds, listWholeFeeds, PROJECT_ENTITIES } from './feeds';
+import { followIncrementalFeed, followWholeFeeds } from './followFeed';
+
+/**
+ * Mirrors everything that a user can read, for the length of one connection.
+ * `onCurrent` is called once the profile and the project list are. Returns a stop function.
+ */
+export function followAccount(userId, options) {
+  const { copy, getPastServerTime, onProjectProgress, onCurrent } = options;
+  const stopFunctionsByProjectId = new Map();
+  const stopFunctions = [];
+
+  const followFromCursor = (feed, onProgress) =>
+    followIncrementalFeed(feed, { ...options, startTime: getPastServerTime(), onProgress });
+
+  function followProject(projectId) {
+    const reportProgress = (rowCount) => onProjectProgress(projectId, rowCount);
+    const stops = listProjectFeeds(projectId).map((feed) =>
+      followFromCursor(feed, feed.entity === 'task' ? reportProgress : undefined)
+    );
+    stopFunctionsByProjectId.set(projectId, stops);
+  }
+
+  function stopProject(projectId) {
+    stopFunctionsByProjectId.get(projectId).forEach((stop) => stop());
+    stopFunctionsByProjectId.delete(projectId);
+  }
+
+  function handleCopyUpdate(entity, updates) {
+    if (entity !== 'project') return;
+    for (const { id, before, after } of updates) {
+      if (!before) followProject(id);
+      if (!after) {
+        stopProject(id);
+        onProjectProgress(id, null);
+      }
+    }
+  }
+
+  function followIncrementalFeeds() {
+    const userFeeds = listUserFeeds(userId);
+    for (const entity of [...PROJECT_ENTITIES, ...userFeeds.map((feed) => feed.entity)]) {
+      copy.removeExpired(entity, getPastServerTime());
+    }
+    copy.getRows('project').forEach((project) => followProject(project.id));
+    stopFunctions.push(copy.subscribe(handleCopyUpdate));
+    stopFunctions.push(...userFeeds.map((feed) => followFromCursor(feed)));
+  }
+
+  function handleCurrent() {
+    followIncrementalFeeds();
+    onCurrent();
+  }
+  stopFunctions.push(
+    followWholeFeeds(listWholeFeeds(userId), { ...options, onCurrent: handleCurrent })
+  );
+
+  return () => {
+    stopFunctions.forEach((stop) => stop());
+    [...stopFunctionsByProjectId.keys()].forEach(stopProject);
+  };
+}

@@ -1,0 +1,33 @@
+import { PROJECT_ENTITIES } from './feeds';
+import { followWholeFeeds } from './followFeed';
+
+// Rules hide trashed tasks from clients, so their queries must exclude them.
+function listClientFeeds({ projectId, includesDiscussion }) {
+  const entities = includesDiscussion ? PROJECT_ENTITIES : ['task'];
+  const where = [
+    ['projectId', '==', projectId],
+    ['deletedAt', '==', null],
+  ];
+  return [{ entity: 'project', id: projectId }, ...entities.map((entity) => ({ entity, where }))];
+}
+
+/** Mirrors a client link's project into a read-only `engine`. Returns a function that stops it. */
+export function followClientLink(link, { config, engine, onClosed }) {
+  async function start() {
+    const { createClientBackend } = await import('../services/firebase/backend');
+    const remote = await createClientBackend(config, link.token);
+    const stopFeeds = followWholeFeeds(listClientFeeds(link), {
+      remote,
+      copy: engine.view,
+      onCurrent: () => engine.status.setState({ isCurrent: true }),
+      onError: onClosed,
+    });
+    return () => {
+      stopFeeds();
+      remote.close();
+    };
+  }
+
+  const started = start().catch((error) => void onClosed(error));
+  return () => void started.then((stop) => stop?.());
+}
