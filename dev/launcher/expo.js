@@ -1,0 +1,54 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { getServiceUrl, PORTS } from '../addresses.js';
+import { shutDown } from './lifecycle.js';
+import { isPortInUse } from './ports.js';
+import { captureProcess, startProcess } from './processes.js';
+import { SetupError } from './setupError.js';
+
+const POLL_INTERVAL_MS = 200;
+
+function getExpoEnvironment({ isInteractive }) {
+  return {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: isInteractive ? '0' : '1',
+  };
+}
+
+// Metro bundles on the first request, during which a browser would show a blank page.
+async function preloadWebBundle() {
+  const appUrl = getServiceUrl('app');
+  const html = await (await fetch(appUrl)).text();
+  const [, bundlePath] = html.match(/<script src="([^"]+)"/);
+  await (await fetch(new URL(bundlePath, appUrl))).arrayBuffer();
+}
+
+/** Serves the development entry. `exited` resolves to Expo's exit code. */
+export async function startDevServer({ isLan }) {
+  const { exited } = startProcess(
+    ['expo', 'start', 'dev', isLan ? '--lan' : '--localhost', '--port', String(PORTS.app)],
+    {
+      env: {
+        ...getExpoEnvironment({ isInteractive: process.stdout.isTTY }),
+        // One bundle, as in a phone release, so that every screen opens offline.
+        EXPO_NO_METRO_LAZY: '1',
+      },
+    }
+  );
+  // In a terminal Expo reads Ctrl-C as a key, so this process receives no signal.
+  exited.then(shutDown);
+
+  while (!(await isPortInUse(PORTS.app))) await delay(POLL_INTERVAL_MS);
+  await preloadWebBundle();
+  return { exited };
+}
+
+/** Writes optimized bundles of the Expo project in `projectDirectory` to `outputDirectory`. */
+export async function exportApp({ projectDirectory, platform, outputDirectory, env }) {
+  const { exitCode, output } = await captureProcess(
+    ['expo', 'export', projectDirectory, '--platform', platform, '--output-dir', outputDirectory],
+    { env: { ...getExpoEnvironment({ isInteractive: false }), ...env } }
+  );
+  if (exitCode !== 0) throw new SetupError(`${output}\nexpo export exited with code ${exitCode}.`);
+}
