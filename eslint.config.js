@@ -99,7 +99,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', '**/*.cjs', '{bench,dev,functions,plugins,scripts,test}/**'],
+    files: ['*.config.{js,mjs}', '**/*.cjs', '{bench,dev,functions,plugins,scripts,test}/**'],
     languageOptions: { globals: globals.node },
   },
   {

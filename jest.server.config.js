@@ -7,4 +7,6 @@ module.exports = {
   setupFiles: ['<rootDir>/dev/emulatorEnvironment.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/closeConnections.js'],
   testTimeout: 60_000,
+  // A sweep in one file would process the documents of another.
+  maxWorkers: 1,
 };

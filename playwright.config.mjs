@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+
+import { getServiceUrl } from './dev/addresses.js';
+import { getLaunchOptions, PHONE } from './test/support/chromium.js';
+
+// Runs against `npm run dev` can overlap, so each has its own output directory.
+const runId = process.env.DEV_SERVER_RUN_ID;
+
+export default defineConfig({
+  testDir: 'test/browser',
+  outputDir: runId ? `test/.output/browser-${runId}` : 'test/.output/browser',
+  workers: runId ? 1 : '50%',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    ...PHONE,
+    baseURL: getServiceUrl('app', 'localhost'),
+    launchOptions: getLaunchOptions(),
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    contextOptions: { reducedMotion: 'reduce' },
+    actionTimeout: 30_000,
+    navigationTimeout: 90_000,
+    screenshot: 'only-on-failure',
+  },
+});
