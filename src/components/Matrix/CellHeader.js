@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatNumber } from '../../locales/format';
+import { useTheme } from '../../theme/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+// A cell is a quarter of the screen: at larger text sizes its header would crowd out the tasks.
+const MAX_FONT_SCALE = 1.4;
+
+export function CellHeader({ quadrant, name, taskCount, isExpanded, onPress, onAdd }) {
+  const { t } = useTranslation('matrix');
+  const { ink } = useTheme().quadrants[quadrant];
+  const textProps = { color: ink, numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+
+  return (
+    <View style={styles.header}>
+      <Touchable
+        aria-expanded={isExpanded}
+        accessibilityHint={t(isExpanded ? 'collapseHint' : 'expandHint')}
+        onPress={onPress}
+        style={[styles.toggle, !onAdd && styles.lastControl]}>
+        <View style={styles.labels}>
+          <View style={styles.titleRow}>
+            <Text weight="bold" style={styles.name} {...textProps}>
+              {name}
+            </Text>
+            <Text {...textProps}>{formatNumber(taskCount)}</Text>
+          </View>
+          <Text style={styles.description} {...textProps} numberOfLines={2}>
+            {t(`common:quadrants.${quadrant}.description`)}
+          </Text>
+        </View>
+        {isExpanded && <Icon name="minimize-2" size={17} color={ink} />}
+      </Touchable>
+      {onAdd && <IconButton icon="plus" color={ink} label={t('addTo', { name })} onPress={onAdd} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  toggle: {
+    flex: 1,
+    minHeight: 49,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.xs,
+    paddingLeft: spacing.lg,
+    borderRadius: radius.task,
+    backgroundColor: 'transparent',
+  },
+  lastControl: { paddingRight: spacing.lg },
+  labels: { flex: 1 },
+  titleRow: { flexDirection: 'row', gap: spacing.sm },
+  name: { flexShrink: 1 },
+  description: { fontSize: 11, lineHeight: 14 },
+});

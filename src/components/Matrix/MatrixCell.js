@@ -1,0 +1,99 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback, useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCellTasks } from '../../hooks/matrix/useCellTasks';
+import { useQuadrantName } from '../../hooks/useQuadrantName';
+import { useTheme } from '../../theme/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
+import { DragSurface } from '../Drag/DragSurface';
+import { DropMarker } from '../Drag/DropMarker';
+import { DropZone } from '../Drag/DropZone';
+import { useListDropTarget } from '../Drag/useListDropTarget';
+import { CellHeader } from './CellHeader';
+import { EmptyCell } from './EmptyCell';
+import { useMatrixContext } from './MatrixContext';
+import { MatrixRow } from './MatrixRow';
+
+// With the default, a task dropped or added at the top would be above the viewport.
+const KEEP_SCROLL_OFFSET = { disabled: true };
+const DRAW_DISTANCE = 120;
+
+const getTaskId = (task) => task.id;
+
+export const MatrixCell = memo(function MatrixCell({
+  quadrant,
+  filter,
+  emptyReason,
+  isOneLine,
+  isExpanded,
+  onToggleExpanded,
+  onAddTask,
+}) {
+  const { ink, tint } = useTheme().quadrants[quadrant];
+  const { project, registry } = useMatrixContext();
+  const name = useQuadrantName(project)(quadrant);
+  const tasks = useCellTasks(quadrant, filter);
+  const { listRef, viewportRef, resolveTarget } = useListDropTarget();
+
+  useLayoutEffect(() => {
+    // A task moved here by keyboard goes to the top, and its row must be mounted to take the focus.
+    if (tasks[0]?.id === registry.focusStore.getState().taskId) listRef.current?.scrollToTop();
+    return registry.registerCell(quadrant, tasks);
+  }, [listRef, quadrant, registry, tasks]);
+
+  const renderItem = useCallback(
+    ({ item }) => <MatrixRow task={item} isOneLine={isOneLine} />,
+    [isOneLine]
+  );
+
+  function addTask() {
+    listRef.current?.scrollToTop();
+    onAddTask(quadrant);
+  }
+
+  return (
+    <DropZone
+      zoneId={quadrant}
+      resolveTarget={resolveTarget}
+      role="region"
+      aria-label={name}
+      testID={`quadrant-${quadrant}`}
+      style={[styles.cell, { backgroundColor: tint }]}
+      outlineStyle={{ borderColor: ink, borderRadius: radius.task }}>
+      <CellHeader
+        quadrant={quadrant}
+        name={name}
+        taskCount={tasks.length}
+        isExpanded={isExpanded}
+        onPress={() => onToggleExpanded(quadrant)}
+        onAdd={onAddTask && addTask}
+      />
+      <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+        <DragSurface style={styles.surface}>
+          {tasks.length > 0 ? (
+            <FlashList
+              ref={listRef}
+              data={tasks}
+              renderItem={renderItem}
+              keyExtractor={getTaskId}
+              drawDistance={DRAW_DISTANCE}
+              maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+              contentContainerStyle={styles.listContent}
+            />
+          ) : (
+            <EmptyCell quadrant={quadrant} reason={emptyReason} />
+          )}
+        </DragSurface>
+        <DropMarker zoneId={quadrant} color={ink} />
+      </View>
+    </DropZone>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, borderRadius: radius.task, overflow: 'hidden' },
+  viewport: { flex: 1, overflow: 'hidden' },
+  surface: { flex: 1 },
+  listContent: { paddingBottom: spacing.xs },
+});

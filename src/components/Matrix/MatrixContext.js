@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+
+/** `{ project, actions, registry, selectionScope }`. `project` is undefined across projects. */
+export const MatrixContext = createContext(null);
+
+export function useMatrixContext() {
+  return useContext(MatrixContext);
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useEditableProjects } from '../../hooks/capture/useEditableProjects';
+import { useOperation } from '../../hooks/data/useOperation';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus';
+import { showToast } from '../../services/toast';
+import { useTheme } from '../../theme/ThemeContext';
+import { spacing } from '../../theme/tokens';
+import { getProjectIcon } from '../Home/projectIcon';
+import { EmptyState } from '../ui/EmptyState';
+import { MenuRow } from '../ui/MenuRow';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+export function MoveToProjectSheet({ task, onClose }) {
+  const { t } = useTranslation('matrix');
+  const { colors } = useTheme();
+  const isOnline = useSyncStatus((status) => status.isOnline);
+  const projects = useEditableProjects().filter(({ id }) => id !== task.projectId);
+  const move = useOperation('tasks.move', {
+    onSuccess(_result, { projectId }) {
+      const name = projects.find(({ id }) => id === projectId)?.name;
+      showToast({ message: t('movedTo', { name }) });
+    },
+    onSettled: onClose,
+  });
+
+  return (
+    <Sheet isVisible onClose={onClose} title={t('moveToProject.title')}>
+      {projects.length === 0 ? (
+        <EmptyState isCompact icon="folder" message={t('moveToProject.empty')} />
+      ) : (
+        <Text color="muted">{t('moveToProject.message')}</Text>
+      )}
+      {!isOnline && <Notice tone="warning" icon="wifi-off" message={t('moveToProject.offline')} />}
+      <View style={styles.list}>
+        {projects.map((project) => (
+          <MenuRow
+            key={project.id}
+            icon={getProjectIcon(project)}
+            label={project.name}
+            disabled={!isOnline || move.isPending}
+            trailing={
+              move.isPending &&
+              move.variables.projectId === project.id && <ActivityIndicator color={colors.link} />
+            }
+            onPress={() => move.mutate({ taskId: task.id, projectId: project.id })}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -spacing.md },
+});

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useProjectAccess } from '../../hooks/data/useProjectAccess';
+import { useTaskActions } from '../../hooks/data/useTaskActions';
+import { useDuplicateTask } from '../../hooks/matrix/useDuplicateTask';
+import { usePlaceTask } from '../../hooks/matrix/usePlaceTask';
+import { QuadrantPicker } from '../Pickers/QuadrantPicker';
+import { ActionMenu } from '../ui/ActionMenu';
+import { MoveToProjectSheet } from './MoveToProjectSheet';
+
+/** A task's actions. Keep it mounted after `onClose`, because an action may open another sheet. */
+export function TaskMenu({ task, isVisible, onClose, extraActions = [], onDelete }) {
+  const { t } = useTranslation('matrix');
+  const { project, canEdit } = useProjectAccess(task.projectId);
+  const { toggleDone, deleteTask } = useTaskActions();
+  const { moveToQuadrant } = usePlaceTask(project);
+  const duplicateTask = useDuplicateTask();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const isDone = task.status === 'done';
+
+  const editorActions = [
+    {
+      label: t(isDone ? 'menu.reopen' : 'menu.complete'),
+      icon: isDone ? 'rotate-ccw' : 'check-circle',
+      onPress: () => toggleDone(task),
+    },
+    { label: t('menu.moveTo'), icon: 'grid', onPress: () => setOpenSheet('quadrant') },
+    { label: t('menu.moveToProject'), icon: 'folder', onPress: () => setOpenSheet('project') },
+    ...extraActions,
+    { label: t('menu.duplicate'), icon: 'copy', onPress: () => duplicateTask(task) },
+    {
+      label: t('common:delete'),
+      icon: 'trash-2',
+      isDestructive: true,
+      onPress: () => (onDelete ?? deleteTask)(task),
+    },
+  ];
+
+  return (
+    <>
+      <ActionMenu
+        isVisible={isVisible}
+        onClose={onClose}
+        title={task.title}
+        actions={canEdit ? editorActions : extraActions}
+      />
+      {openSheet === 'quadrant' && (
+        <QuadrantPicker
+          project={project}
+          quadrant={task.quadrant}
+          onSelect={(quadrant) => moveToQuadrant(task, quadrant)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'project' && <MoveToProjectSheet task={task} onClose={closeSheet} />}
+    </>
+  );
+}

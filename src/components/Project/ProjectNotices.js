@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useEngine } from '../../hooks/data/useEngine';
+import { useProjectAccess } from '../../hooks/data/useProjectAccess';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus';
+import { useLayout } from '../../hooks/useLayout';
+import { formatNumber } from '../../locales/format';
+import { spacing } from '../../theme/tokens';
+import { Notice } from '../ui/Notice';
+
+/** Says why a project is read-only, and when the device holds only part of it. */
+export function ProjectNotices({ projectId }) {
+  const { t } = useTranslation('matrix');
+  const { isWide } = useLayout();
+  const engine = useEngine();
+  const { readOnlyReason, isOwner } = useProjectAccess(projectId);
+  const loadedCount = useSyncStatus((status) => status.loadingProjects[projectId]);
+  const isOnline = useSyncStatus((status) => status.isOnline);
+  const isArchived = readOnlyReason === 'project_archived';
+
+  return (
+    <View style={{ paddingHorizontal: isWide ? spacing.gutter : spacing.md }}>
+      {readOnlyReason && (
+        <Notice
+          icon={isArchived ? 'archive' : 'eye'}
+          message={t(`readOnly.${readOnlyReason}`)}
+          actionLabel={isArchived && isOwner ? t('unarchive') : undefined}
+          onAction={() => engine.update('project', projectId, { archived: false })}
+          style={styles.notice}
+        />
+      )}
+      {loadedCount !== undefined && !isOnline && (
+        <Notice tone="warning" icon="wifi-off" message={t('partial')} style={styles.notice} />
+      )}
+      {loadedCount > 0 && isOnline && (
+        <Notice
+          icon="download-cloud"
+          message={t('loadingProgress', { loadedCount: formatNumber(loadedCount) })}
+          style={styles.notice}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: spacing.md },
+});

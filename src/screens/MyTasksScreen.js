@@ -1,0 +1,53 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TASK_SCOPES } from '../../domain/matrix/scopes';
+import { Matrix } from '../components/Matrix/Matrix';
+import { ViewHeader } from '../components/Project/ViewHeader';
+import { Screen } from '../components/ui/Screen';
+import { useAccount } from '../hooks/data/useAccount';
+import { useMyTasksFilter } from '../hooks/matrix/useMyTasksFilter';
+import { useMatrixStore } from '../store/matrixStore';
+import { openQuickAdd } from '../store/quickAddStore';
+import { useSelectionStore } from '../store/selectionStore';
+
+const SELECTION_SCOPE = 'myTasks';
+
+export function MyTasksScreen() {
+  const { t } = useTranslation('matrix');
+  const { userId } = useAccount();
+  const { myTasksScope: scope, setMyTasksScope } = useMatrixStore();
+  const { filter, emptyReason, filterProps } = useMyTasksFilter(scope);
+  const startSelection = useSelectionStore((state) => state.start);
+  const addTask = useCallback(
+    (quadrant) => openQuickAdd({ quadrant, ownerId: userId }, { staysOpen: true }),
+    [userId]
+  );
+
+  const options = TASK_SCOPES.map((value) => ({ value, label: t(`scopes.${value}`) }));
+  const selectAction = {
+    label: t('selectTasks'),
+    icon: 'check-square',
+    onPress: () => startSelection(SELECTION_SCOPE),
+  };
+  const header = (
+    <ViewHeader
+      title={t('common:tabs.myTasks')}
+      switcher={{ label: t('scopes.label'), options, value: scope, onChange: setMyTasksScope }}
+      filterProps={filterProps}
+      menuLabel={t('common:more')}
+      menuActions={[selectAction]}
+    />
+  );
+
+  return (
+    <Screen maxWidth={null} header={header}>
+      <Matrix
+        filter={filter}
+        emptyReason={emptyReason}
+        onAddTask={scope === 'delegated' ? undefined : addTask}
+        selectionScope={SELECTION_SCOPE}
+      />
+    </Screen>
+  );
+}
