@@ -1,9 +1,12 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { createAccountFeature } from './account/index.js';
+import { createAccountDeletionFeature } from './accountDeletion/index.js';
 import { createAttachmentsFeature } from './attachments/index.js';
+import { createAuthFeature } from './auth/index.js';
 import { createBillingFeature } from './billing/index.js';
 import { createChangesFeature } from './changes/index.js';
+import { createClientLinksFeature } from './clientLinks/index.js';
 import { createCoachingFeature } from './coaching/index.js';
 import { createApi } from './core/api.js';
 import { runAll } from './core/runAll.js';
@@ -11,14 +14,21 @@ import { onRowWritten } from './core/triggers.js';
 import { createIntegrationsFeature } from './integrations/index.js';
 import { createHistoryFeature } from './history/index.js';
 import { createNotificationsFeature } from './notifications/index.js';
+import { createProjectsFeature } from './projects/index.js';
 import { createReportsFeature } from './reports/index.js';
 import { createGanttFeature } from './gantt/index.js';
 import { createMovesFeature } from './moves/index.js';
 import { createRetentionFeature } from './retention/index.js';
+import { createTeamsFeature } from './teams/index.js';
 
 // Each returns any of `{ operations, functions, jobs, onTaskWritten }`.
 const FEATURE_FACTORIES = [
   createAccountFeature,
+  createAccountDeletionFeature,
+  createAuthFeature,
+  createClientLinksFeature,
+  createProjectsFeature,
+  createTeamsFeature,
   createAttachmentsFeature,
   createBillingFeature,
   createChangesFeature,

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { Refusal } from '../../domain/errors.js';
 import { nameSchema, timeZoneSchema } from '../../domain/schemas.js';
-import { buildOwnTeam, buildUser, getDefaultDisplayName, hasAccount } from '../../domain/users.js';
+import { buildOwnTeam, buildUser, getDefaultDisplayName } from '../../domain/users.js';
 import { findAuthUser } from '../auth/authUsers.js';
 import { db, readRow, stamp } from '../core/database.js';
 
@@ -14,10 +14,11 @@ async function createAccount(profile, { userId, now }) {
   const { email } = authUser;
   const displayName = profile.displayName ?? getDefaultDisplayName(email);
   const user = buildUser({ ...profile, id: userId, email, displayName }, now);
+  // Sessions can have been revoked before the user document existed.
+  const sessionsValidFrom = new Date(authUser.tokensValidAfterTime ?? 0).getTime() / 1000;
   await db.runTransaction(async (transaction) => {
-    const stored = await readRow(`users/${userId}`, transaction);
-    if (hasAccount(stored)) return;
-    transaction.set(db.doc(`users/${userId}`), stamp({ ...user, ...stored }));
+    if (await readRow(`users/${userId}`, transaction)) return;
+    transaction.set(db.doc(`users/${userId}`), stamp({ ...user, sessionsValidFrom }));
     transaction.set(db.doc(`teams/${user.teamId}`), stamp(buildOwnTeam(user, now)));
   });
 }
@@ -33,7 +34,7 @@ export const openAccount = {
   }),
 
   async run(profile, caller) {
-    if (!hasAccount(caller.user)) await createAccount(profile, caller);
+    if (!caller.user) await createAccount(profile, caller);
     return { now: caller.now };
   },
 };

@@ -4,9 +4,9 @@ import { updateAttachment } from './writeAttachment.js';
 
 async function getMovedFields(attachment, transaction, now) {
   const task = await readRow(`tasks/${attachment.taskId}`, transaction);
-  if (!task || task.projectId === attachment.projectId) return null;
-  const project = await readRow(`projects/${task.projectId}`, transaction);
+  const project = task && (await readRow(`projects/${task.projectId}`, transaction));
   if (!project) return null;
+  if (project.id === attachment.projectId && project.teamId === attachment.teamId) return null;
 
   // A file that does not fit the new team stays charged to the old one, so no move exceeds a quota.
   const team = await readRow(`teams/${project.teamId}`, transaction);

@@ -15,7 +15,7 @@ async function deleteExpired(query, field, cutoff) {
   await Promise.all(references.map((reference) => reference.delete()));
 }
 
-async function purgeTask(reference, context) {
+export async function purgeTask(reference, context) {
   await removeAttachments(
     db.collection('attachments').where('taskId', '==', reference.id),
     context
