@@ -7,7 +7,7 @@ import { createAppSession } from './sync/createAppSession';
 
 /** `services` holds any of `billing`, `push` and `fileStore`. */
 export function App({ config, services }) {
-  const [session] = useState(() => createAppSession(config));
+  const [session] = useState(() => createAppSession(config, services));
 
   useEffect(() => {
     session.start();

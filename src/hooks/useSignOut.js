@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeError } from '../locales/describeError';
 import { hideToast, showToast } from '../services/toast';
+import { useQueuedUploads } from './attachments/useQueuedUploads';
 import { useSession } from './data/useSession';
 import { useSyncStatus } from './data/useSyncStatus';
 
@@ -13,7 +14,8 @@ import { useSyncStatus } from './data/useSyncStatus';
 export function useSignOut() {
   const { t } = useTranslation('sync');
   const session = useSession();
-  const unsentCount = useSyncStatus((status) => status.pendingCount + status.refused.length);
+  const changeCount = useSyncStatus((status) => status.pendingCount + status.refused.length);
+  const unsentCount = changeCount + useQueuedUploads().length;
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function signOut() {

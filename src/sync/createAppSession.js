@@ -4,12 +4,14 @@ import { createServiceError } from '../services/firebase/errors';
 import { createId } from '../services/ids';
 import { keyValueStore } from '../services/keyValueStore';
 import { openTabChannel } from '../services/tabChannel';
+import { createUploadStorage } from '../services/uploadStorage';
 import { createSession } from './createSession';
 import { openEngine } from './openEngine';
 import { waitUntilSent } from './waitUntilSent';
+import { withUploads } from './withUploads';
 
 /** A session on this device's storage and on the Firebase project that `config` names. */
-export function createAppSession(config) {
+export function createAppSession(config, { fileStore } = {}) {
   let backendRequest;
   let backend;
 
@@ -36,10 +38,24 @@ export function createAppSession(config) {
     sendChanges: (changes, context) => backend.sendChanges(changes, context),
   });
 
-  function openAccountEngine(account) {
+  async function callOperation(name, input) {
+    const { engine } = session.store.getState();
+    if (engine) await waitUntilSent(engine.status);
+    return (await loadBackend()).callOperation(name, input);
+  }
+
+  async function openAccountEngine(account) {
     const tabs = openTabChannel(account.userId);
     const remote = createRemote(account);
-    return openEngine(account.userId, { keyValueStore, tabs, remote, clock, createId });
+    const engine = await openEngine(account.userId, {
+      keyValueStore,
+      tabs,
+      remote,
+      clock,
+      createId,
+    });
+    const storage = createUploadStorage(account.userId);
+    return withUploads(engine, { storage, fileStore, callOperation });
   }
 
   const session = createSession({ keyValueStore, loadBackend, openAccountEngine });
@@ -47,10 +63,6 @@ export function createAppSession(config) {
   return {
     ...session,
     loadBackend,
-    async callOperation(name, input) {
-      const { engine } = session.store.getState();
-      if (engine) await waitUntilSent(engine.status);
-      return (await loadBackend()).callOperation(name, input);
-    },
+    callOperation,
   };
 }

@@ -12,10 +12,11 @@ function listClientFeeds({ projectId, includesDiscussion }) {
 }
 
 /** Mirrors a client link's project into a read-only `engine`. Returns a function that stops it. */
-export function followClientLink(link, { config, engine, onClosed }) {
+export function followClientLink(link, { config, engine, onConnected, onClosed }) {
   async function start() {
     const { createClientBackend } = await import('../services/firebase/backend');
     const remote = await createClientBackend(config, link.token);
+    onConnected(remote);
     const stopFeeds = followWholeFeeds(listClientFeeds(link), {
       remote,
       copy: engine.view,

@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { use, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { followClientLink } from '../../sync/followClientLink';
 import { createReadOnlyEngine } from '../../sync/readOnlyEngine';
-import { DataContext } from './contexts';
+import { DataContext, SessionContext } from './contexts';
 import { NO_ACCOUNT } from './SessionProvider';
 import { useServices } from './useServices';
 
@@ -23,15 +23,26 @@ export function ClientSessionProvider({
     engine: createReadOnlyEngine(),
   }));
   const reportClosed = useEffectEvent(onClosed);
+  const appSession = use(SessionContext);
+  const [remote, setRemote] = useState(null);
+  const session = useMemo(
+    () => ({ ...appSession, callOperation: remote?.callOperation }),
+    [appSession, remote]
+  );
 
   useEffect(() => {
     const link = { token, projectId, includesDiscussion };
     return followClientLink(link, {
       config,
       engine: data.engine,
+      onConnected: setRemote,
       onClosed: (error) => reportClosed(error),
     });
   }, [config, data, token, projectId, includesDiscussion]);
 
-  return <DataContext value={data}>{children}</DataContext>;
+  return (
+    <SessionContext value={session}>
+      <DataContext value={data}>{children}</DataContext>
+    </SessionContext>
+  );
 }

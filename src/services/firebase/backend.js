@@ -5,7 +5,7 @@ import { getFunctions, httpsCallable } from 'firebase/functions';
 
 import { createAuthService } from './auth';
 import { authPersistence } from './authPersistence';
-import { createServiceError } from './errors';
+import { createServiceError, throwServiceError } from './errors';
 import { fetchPage, listen, watchRows } from './queries';
 import { sendChanges } from './sendChanges';
 
@@ -82,7 +82,13 @@ export async function createBackend(config) {
 export async function createClientBackend(config, token) {
   clientAppCount += 1;
   const options = { appName: `client-${clientAppCount}`, persistence: inMemoryPersistence };
-  const { app, auth, db } = await initializeServices(config, options);
+  const { app, auth, db, functions } = await initializeServices(config, options);
   await createAuthService(auth).signInWithToken(token);
-  return { listen: (query, handlers) => listen(db, query, handlers), close: () => deleteApp(app) };
+  const callApi = httpsCallable(functions, 'api');
+  return {
+    listen: (query, handlers) => listen(db, query, handlers),
+    callOperation: (operation, input) =>
+      callApi({ operation, input }).then(({ data }) => data, throwServiceError),
+    close: () => deleteApp(app),
+  };
 }
