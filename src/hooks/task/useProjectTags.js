@@ -9,7 +9,7 @@ export function useProjectTags(projectId) {
   return useMemo(() => {
     const tasks = engine
       .getRows('task')
-      .filter((task) => task.projectId === projectId && isLive(task));
+      .filter((task) => (!projectId || task.projectId === projectId) && isLive(task));
     return [...new Set(tasks.flatMap((task) => task.tags))].sort((a, b) => a.localeCompare(b));
   }, [engine, projectId]);
 }
