@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { QuickAddHost } from '../components/QuickAdd/QuickAddHost';
 import { useCurrentRoute } from '../hooks/useCurrentRoute';
 import { useLayout } from '../hooks/useLayout';
 import { OpenTaskContext } from '../hooks/useOpenTask';
@@ -20,6 +21,7 @@ export function AppFrame({ isSignedIn, children }) {
           {children}
         </View>
         {showsAccount && <TaskPane />}
+        {showsAccount && <QuickAddHost />}
       </View>
     </OpenTaskContext>
   );

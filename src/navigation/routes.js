@@ -7,6 +7,12 @@ import { loadLazily } from './lazyScreens';
 // 'signedOut', or 'public' (reachable signed in or out).
 export const ROUTES = [
   {
+    name: 'Trash',
+    path: '/projects/:projectId/trash',
+    placement: 'home',
+    getComponent: loadLazily(() => import('../screens/TrashScreen')),
+  },
+  {
     name: 'Home',
     path: '/',
     placement: 'tab',
@@ -22,4 +28,22 @@ export const ROUTES = [
     getComponent: loadLazily(() => import('../screens/NotificationsScreen')),
   },
   { name: 'SignIn', path: '/sign-in', placement: 'signedOut', getComponent: () => SignInScreen },
+  {
+    name: 'SortInbox',
+    path: '/inbox/sort',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/SortInboxScreen')),
+  },
+  {
+    name: 'Coaching',
+    path: '/coaching',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/CoachingScreen')),
+  },
+  {
+    name: 'WeeklyReview',
+    path: '/coaching/review',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/WeeklyReviewScreen')),
+  },
 ];

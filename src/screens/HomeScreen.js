@@ -7,6 +7,8 @@ import { HomeHeader } from '../components/Home/HomeHeader';
 import { NewProjectSheet } from '../components/Home/NewProjectSheet';
 import { ProjectList } from '../components/Home/ProjectList';
 import { TodayBanner } from '../components/Home/TodayBanner';
+import { InboxNotice } from '../components/Inbox/InboxNotice';
+import { QuickAddButton } from '../components/QuickAdd/QuickAddButton';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
@@ -30,10 +32,11 @@ export function HomeScreen() {
   );
 
   return (
-    <Screen isScrollable header={<HomeHeader />}>
+    <Screen isScrollable header={<HomeHeader />} overlay={<QuickAddButton />}>
       {hasProjects && (
         <>
           <TodayBanner />
+          <InboxNotice />
           <DueSoonStrip />
           <SectionTitle
             title={t('projects.title')}

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import { nameSchema } from '../../../domain/schemas';
-import { useEngine } from '../../hooks/data/useEngine';
+import { useProjectStarter } from '../../hooks/capture/useProjectStarter';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useRows } from '../../hooks/data/useRows';
+import { StartFromField } from '../Templates/StartFromField';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
@@ -23,7 +24,7 @@ const compareByName = (first, second) => first.name.localeCompare(second.name);
 
 function NewProjectForm({ onCreated }) {
   const { t } = useTranslation('home');
-  const engine = useEngine();
+  const starter = useProjectStarter();
   const profile = useProfile();
   const teams = useRows('team', includeAll, compareByName);
   const [name, setName] = useState('');
@@ -34,7 +35,7 @@ function NewProjectForm({ onCreated }) {
 
   function createProject() {
     setWasSubmitted(true);
-    if (isNameValid) onCreated(engine.create('project', { name: name.trim(), visibility, teamId }));
+    if (isNameValid) onCreated(starter.createProject({ name: name.trim(), visibility, teamId }));
   }
 
   return (
@@ -80,6 +81,7 @@ function NewProjectForm({ onCreated }) {
           </ChipRow>
         </View>
       )}
+      <StartFromField source={starter.source} onChange={starter.setSource} />
       <Button label={t('newProject.submit')} onPress={createProject} />
     </>
   );

@@ -10,7 +10,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-function QuadrantTile({ quadrant, name, isSelected, onPress }) {
+export function QuadrantTile({ quadrant, name, isSelected, onPress, style }) {
   const { t } = useTranslation('common');
   const { ink, tint } = useTheme().quadrants[quadrant];
   return (
@@ -18,7 +18,7 @@ function QuadrantTile({ quadrant, name, isSelected, onPress }) {
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: tint, borderColor: isSelected ? ink : tint }]}>
+      style={[styles.tile, { backgroundColor: tint, borderColor: isSelected ? ink : tint }, style]}>
       <View style={styles.heading}>
         <Text variant="card" color={ink} style={styles.name}>
           {name}

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isInboxId } from '../../../domain/projects';
 import { useEngine } from '../../hooks/data/useEngine';
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { useLayout } from '../../hooks/useLayout';
 import { formatNumber } from '../../locales/format';
 import { spacing } from '../../theme/tokens';
+import { InboxNotice } from '../Inbox/InboxNotice';
 import { Notice } from '../ui/Notice';
 
 /** Says why a project is read-only, and when the device holds only part of it. */
@@ -21,6 +23,7 @@ export function ProjectNotices({ projectId }) {
 
   return (
     <View style={{ paddingHorizontal: isWide ? spacing.gutter : spacing.md }}>
+      {isInboxId(projectId) && <InboxNotice style={styles.notice} />}
       {readOnlyReason && (
         <Notice
           icon={isArchived ? 'archive' : 'eye'}
