@@ -4,6 +4,7 @@ import { toDay } from '../../../domain/days';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useToday } from '../../hooks/useToday';
 import { formatDay, formatTime } from '../../locales/format';
+import { UrgencyChip } from '../Coaching/UrgencyChip';
 import { BlockedChip } from '../Gantt/BlockedChip';
 import { DeadlineChip } from '../Task/DeadlineChip';
 import { Chip } from '../ui/Chip';
@@ -23,6 +24,7 @@ export function MatrixRowChips({ task }) {
   return (
     <>
       {task.deadline !== null && <DeadlineChip task={task} />}
+      {task.deadline !== null && <UrgencyChip task={task} />}
       {task.blockedBy.length > 0 && <BlockedChip task={task} />}
     </>
   );

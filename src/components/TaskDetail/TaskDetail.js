@@ -9,7 +9,9 @@ import { spacing } from '../../theme/tokens';
 import { AttachChip } from '../Attachments/AttachButtons';
 import { AttachmentList } from '../Attachments/AttachmentList';
 import { FileDropZone } from '../Attachments/FileDropZone';
+import { UrgencyNotice } from '../Coaching/UrgencyNotice';
 import { CommentComposer } from '../Comments/CommentComposer';
+import { RepeatField } from '../Repeat/RepeatField';
 import { ChipRow } from '../ui/ChipRow';
 import { KeyboardAwareScrollView } from '../ui/keyboard';
 import { Screen } from '../ui/Screen';
@@ -59,9 +61,11 @@ function TaskSections({ task, onClose, isPane }) {
           contentContainerStyle={styles.sections}>
           <TaskNotices task={task} />
           <TaskTitle {...sectionProps} />
+          <UrgencyNotice task={task} />
           <TaskFields {...sectionProps} />
           <ChipRow>
             <StartDateChip {...sectionProps} />
+            <RepeatField {...sectionProps} />
             <TagChips {...sectionProps} />
             {canEdit && !hasChecklist && (
               <ChecklistChip onPress={() => setIsChecklistStarted(true)} />
