@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import { SMTPServer } from 'smtp-server';
 
 // Equal to the limit of the mail endpoint. Repeated because the bridge is deployed on its own.

@@ -1,22 +1,24 @@
 import { readFileSync } from 'node:fs';
+import { env } from 'node:process';
+
 import { createBridge } from './createBridge.js';
 
 function requireVariable(name) {
-  const value = process.env[name];
+  const value = env[name];
   if (!value) throw new Error(`Environment variable ${name} is required.`);
   return value;
 }
 
 function readTlsOptions() {
-  if (!process.env.BRIDGE_TLS_CERT) return undefined;
+  if (!env.BRIDGE_TLS_CERT) return undefined;
   return {
-    cert: readFileSync(process.env.BRIDGE_TLS_CERT),
+    cert: readFileSync(env.BRIDGE_TLS_CERT),
     key: readFileSync(requireVariable('BRIDGE_TLS_KEY')),
   };
 }
 
-const host = process.env.BRIDGE_HOST ?? '127.0.0.1';
-const port = Number(process.env.BRIDGE_PORT ?? 2525);
+const host = env.BRIDGE_HOST ?? '127.0.0.1';
+const port = Number(env.BRIDGE_PORT ?? 2525);
 
 createBridge({
   functionsUrl: requireVariable('FUNCTIONS_URL'),

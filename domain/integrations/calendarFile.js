@@ -2,6 +2,7 @@ import ical from 'ical-generator';
 
 import { addDaysToDay } from '../days.js';
 import { toSingleLine } from '../tasks/fitTaskText.js';
+import { getAlarmOffsetMs } from './deviceEntries.js';
 import { getTaskUrl } from './taskLinks.js';
 
 const REFRESH_INTERVAL_SECONDS = 60 * 60;
@@ -12,11 +13,16 @@ function getEventTimes({ dueDay, deadline }) {
   return { allDay: true, start: new Date(dueDay), end: new Date(addDaysToDay(dueDay, 1)) };
 }
 
+function buildAlarm(task, leadHours) {
+  return { type: 'display', triggerBefore: -getAlarmOffsetMs(task, leadHours) / 1000 };
+}
+
 /**
  * An iCalendar document with a VEVENT for each of `tasks`, which must have deadlines; calendar apps
- * ignore VTODO. Equal input gives equal text, so its hash can serve as an ETag.
+ * ignore VTODO. Equal input gives equal text, so its hash can serve as an ETag. With `leadHours`,
+ * each event has an alarm.
  */
-export function formatCalendarFile({ name, tasks, projects, appUrl }) {
+export function formatCalendarFile({ name, tasks, projects, appUrl, leadHours }) {
   const projectNames = new Map(projects.map((project) => [project.id, project.name]));
   const events = tasks.map((task) => ({
     ...getEventTimes(task),
@@ -27,6 +33,7 @@ export function formatCalendarFile({ name, tasks, projects, appUrl }) {
     // Google Calendar does not show URL, so the description repeats the link.
     description: `${projectNames.get(task.projectId)}\n${getTaskUrl(appUrl, task.id)}`,
     url: getTaskUrl(appUrl, task.id),
+    alarms: leadHours ? [buildAlarm(task, leadHours)] : [],
     transparency: 'TRANSPARENT',
   }));
   return ical({

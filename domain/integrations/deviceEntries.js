@@ -1,27 +1,35 @@
-import { HOUR_MS, MINUTE_MS, toInstant } from '../days.js';
+import { DAY_MS, getDayStart, HOUR_MS, MINUTE_MS } from '../days.js';
 import { getTaskUrl } from './taskLinks.js';
 
 // An entry is a reminder on iOS and a calendar event on Android:
 // { title, notes, url, dueDay, dueAt, alarmAt }. `dueAt` is local midnight for a day deadline.
 
 export const MAX_DEVICE_ENTRY_COUNT = 500;
+export const DEVICE_ENTRY_HORIZON_MS = 5 * 365 * DAY_MS;
 const TASK_LINK = /\/tasks\/[\w~-]+\s*$/;
-const DAY_ALARM_TIME = '09:00';
+const DAY_DEADLINE_HOUR = 9;
 
-function getEntryTimes({ dueDay, deadline }, { leadHours, deviceTimeZone }) {
-  if (!dueDay) {
-    const dueAt = deadline - (deadline % MINUTE_MS);
-    return { dueAt, alarmAt: dueAt - leadHours * HOUR_MS };
-  }
-  // Counting the lead time from the end of the day would ring at midnight.
-  const alarmAt = toInstant(dueDay, DAY_ALARM_TIME, deviceTimeZone) - leadHours * HOUR_MS;
-  return { dueAt: toInstant(dueDay, '00:00', deviceTimeZone), alarmAt };
+/** A day deadline counts from the morning: counting from the day's end would ring at midnight. */
+export function getAlarmOffsetMs({ dueDay }, leadHours) {
+  return ((dueDay ? DAY_DEADLINE_HOUR : 0) - leadHours) * HOUR_MS;
 }
 
-export function buildDeviceEntry(task, { project, appUrl, ...clock }) {
+function buildDeviceEntry(task, { projects, appUrl, leadHours, deviceTimeZone }) {
+  const { title, dueDay, deadline } = task;
   const url = getTaskUrl(appUrl, task.id);
-  const notes = `${project.name}\n${url}`;
-  return { title: task.title, notes, url, dueDay: task.dueDay, ...getEntryTimes(task, clock) };
+  const notes = `${projects.find(({ id }) => id === task.projectId).name}\n${url}`;
+  const dueAt = dueDay ? getDayStart(dueDay, deviceTimeZone) : deadline - (deadline % MINUTE_MS);
+  return { title, notes, url, dueDay, dueAt, alarmAt: dueAt + getAlarmOffsetMs(task, leadHours) };
+}
+
+/** The entries for the `tasks` whose deadlines are nearest to `now`. */
+export function buildDeviceEntries(tasks, { now, ...options }) {
+  const getDistance = ({ deadline }) => Math.abs(deadline - now);
+  return tasks
+    .filter((task) => getDistance(task) < DEVICE_ENTRY_HORIZON_MS)
+    .sort((a, b) => getDistance(a) - getDistance(b))
+    .slice(0, MAX_DEVICE_ENTRY_COUNT)
+    .map((task) => buildDeviceEntry(task, options));
 }
 
 const getEntryKey = ({ title, notes, dueAt, alarmAt }) =>

@@ -1,22 +1,29 @@
-import { buildDeviceEntry, planDeviceSync } from './deviceEntries.js';
+import { buildDeviceEntries, planDeviceSync } from './deviceEntries.js';
 
+const NOW = Date.parse('2027-03-10T18:00Z');
 const OPTIONS = {
-  project: { name: 'Launch' },
+  now: NOW,
+  projects: [{ id: 'p1', name: 'Launch' }],
   appUrl: 'https://app.test',
   leadHours: 24,
   deviceTimeZone: 'America/New_York',
 };
-const TASK = { id: 't1', title: 'Ship', dueDay: '2027-03-10' };
-const ENTRY = buildDeviceEntry(TASK, OPTIONS);
+const TASK = { id: 't1', projectId: 'p1', title: 'Ship', dueDay: null, deadline: NOW };
+const [ENTRY] = buildDeviceEntries([TASK], OPTIONS);
 
-describe('buildDeviceEntry', () => {
-  test('rings on the morning before a day deadline', () => {
-    expect(ENTRY.alarmAt).toBe(Date.parse('2027-03-09T09:00-05:00'));
+describe('buildDeviceEntries', () => {
+  test('sets the alarm one lead time before a timed deadline', () => {
+    expect(ENTRY.alarmAt).toBe(Date.parse('2027-03-09T18:00Z'));
   });
 
-  test('rings one lead time before a timed deadline', () => {
-    const task = { ...TASK, dueDay: null, deadline: Date.parse('2027-03-10T18:00Z') };
-    expect(buildDeviceEntry(task, OPTIONS).alarmAt).toBe(Date.parse('2027-03-09T18:00Z'));
+  test('sets the alarm of a day deadline in the morning', () => {
+    const [entry] = buildDeviceEntries([{ ...TASK, dueDay: '2027-03-10' }], OPTIONS);
+    expect(entry.alarmAt).toBe(Date.parse('2027-03-09T09:00-05:00'));
+  });
+
+  test('prefers a current task to a backlog of overdue ones', () => {
+    const backlog = Array(500).fill({ ...TASK, id: 'old', deadline: Date.parse('2026-01-01') });
+    expect(buildDeviceEntries([...backlog, TASK], OPTIONS)).toContainEqual(ENTRY);
   });
 });
 

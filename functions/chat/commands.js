@@ -35,15 +35,15 @@ function saveListedTasks(tasks, { user, bot }) {
 }
 
 async function addTask(text, context) {
-  const { user, bot, requestId, allProjects, projects, now } = context;
-  const task = await quickAddTask(text, {
+  const { user, bot, requestId, allProjects, now } = context;
+  const { task, project } = await quickAddTask(text, {
     user,
     projects: allProjects,
     requestId: `${bot.id}:${requestId || createSecret()}`,
     now,
   });
-  const isVisible = projects.some(({ id }) => id === task.projectId);
-  return isVisible ? messages.describeAdded(task, context) : messages.describeAddedPrivately();
+  if (!isVisibleToBot(project, context)) return messages.describeAddedPrivately();
+  return messages.describeAdded(task, { ...context, projects: [project, ...context.projects] });
 }
 
 async function listTasks(context) {

@@ -1,9 +1,9 @@
 import { Refusal } from '../../domain/errors.js';
-import { selectDefaultProject } from '../../domain/integrations/defaultProject.js';
 import { MAX_MAIL_FILE_COUNT, MAX_MAIL_TEXT_LENGTH } from '../../domain/integrations/limits.js';
 import { describeRefusedFiles, getMailTaskText } from '../../domain/integrations/mailText.js';
 import { isLive } from '../../domain/tasks/states.js';
 import { storeAttachment } from '../attachments/storeAttachment.js';
+import { resolveDefaultProject } from '../integrations/defaultProject.js';
 import { readActiveProjects } from '../integrations/taskQueries.js';
 import { appendToNotes, createTask, deriveTaskId } from '../integrations/taskWrites.js';
 
@@ -29,7 +29,7 @@ export async function storeMessage(message, { user, fileStore, now }) {
     throw new Refusal('out-of-range', 'text_too_long');
   }
   const context = { userId: user.id, fileStore, now };
-  const project = selectDefaultProject(user, await readActiveProjects(user.id), now);
+  const project = await resolveDefaultProject(user, await readActiveProjects(user.id), now);
   const fields = { ...text, projectId: project.id, ownerId: user.id };
   const task = await createTask(deriveTaskId(user.id, message.fingerprint), fields, context);
   if (!isLive(task)) return;

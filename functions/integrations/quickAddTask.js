@@ -1,10 +1,10 @@
-import { selectDefaultProject } from '../../domain/integrations/defaultProject.js';
 import { listAssignableMembers, parseQuickAdd, toTaskFields } from '../../domain/quickAdd.js';
+import { resolveDefaultProject } from './defaultProject.js';
 import { createTask, deriveTaskId } from './taskWrites.js';
 
-/** Creates a task from quick-add `text` in one of `user`'s `projects`, by default assigned to them. */
-export function quickAddTask(text, { user, projects, requestId, now }) {
-  const defaultProject = selectDefaultProject(user, projects, now);
+/** Creates a task from quick-add `text` in one of `user`'s `projects`. Returns `{ task, project }`. */
+export async function quickAddTask(text, { user, projects, requestId, now }) {
+  const defaultProject = await resolveDefaultProject(user, projects, now);
   const parsed = parseQuickAdd(text, {
     now,
     timeZone: user.timezone,
@@ -12,10 +12,8 @@ export function quickAddTask(text, { user, projects, requestId, now }) {
     projects,
     members: listAssignableMembers(defaultProject, now),
   });
-  const fields = {
-    ...toTaskFields(parsed),
-    projectId: parsed.projectId ?? defaultProject.id,
-    ownerId: parsed.ownerId ?? user.id,
-  };
-  return createTask(deriveTaskId(user.id, requestId), fields, { userId: user.id, now });
+  const project = projects.find(({ id }) => id === parsed.projectId) ?? defaultProject;
+  const fields = { ownerId: user.id, ...toTaskFields(parsed), projectId: project.id };
+  const task = await createTask(deriveTaskId(user.id, requestId), fields, { userId: user.id, now });
+  return { task, project };
 }

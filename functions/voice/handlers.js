@@ -28,8 +28,12 @@ export async function handleAddRequest(request, response, { now }) {
   const user = await requireUser(request, now);
   const text = requireText(request);
   const projects = await readActiveProjects(user.id);
-  const task = await quickAddTask(text, { user, projects, requestId: createSecret(), now });
-  const project = projects.find(({ id }) => id === task.projectId);
+  const { task, project } = await quickAddTask(text, {
+    user,
+    projects,
+    requestId: createSecret(),
+    now,
+  });
   const sentence = describeAddedTask(task, project, { now, timeZone: user.timezone });
   response.type('text/plain').send(sentence);
 }

@@ -1,0 +1,4 @@
+/** Browsers have no reminders to keep current. */
+export function DeviceReminderSync() {
+  return null;
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { useCredential } from '../../hooks/integrations/useCredential';
+import { useOpenUrl } from '../../hooks/integrations/useOpenUrl';
+import { SettingsRow } from '../ui/SettingsRow';
+import { CredentialGroup } from './CredentialGroup';
+
+/** The calendar feed of `projectId`, or of the user's own tasks without one. */
+export function FeedGroup({ projectId, ...groupProps }) {
+  const { t } = useTranslation('integrations');
+  const state = useCredential('calendar_feed', projectId);
+  const openUrl = useOpenUrl();
+  return (
+    <CredentialGroup topic="calendar" state={state} {...groupProps}>
+      {/* Android's calendar apps do not handle webcal: links. */}
+      {Platform.OS !== 'android' && (
+        <SettingsRow
+          icon="external-link"
+          label={t('calendar.subscribe')}
+          onPress={() => openUrl(state.credential.value.replace(/^https?:/, 'webcal:'))}
+        />
+      )}
+    </CredentialGroup>
+  );
+}

@@ -1,0 +1,21 @@
+import { CHAT_PROVIDERS } from '../../../domain/integrations/records';
+import { useRows } from '../data/useRows';
+import { useDeviceReminders } from './useDeviceReminders';
+
+const isEnabled = (integration) => integration.enabled;
+
+/** Whether each topic is on. A topic that has nothing to turn on is absent. */
+export function useIntegrationStates() {
+  const integrations = useRows('integration', isEnabled);
+  const reminders = useDeviceReminders();
+  const hasKind = (kind) => integrations.some((integration) => integration.kind === kind);
+  const isLinked = (provider) => integrations.some((link) => link.provider === provider);
+
+  return {
+    email: hasKind('email_in'),
+    voice: hasKind('voice'),
+    calendar: hasKind('calendar_feed'),
+    ...(reminders.isSupported && { reminders: reminders.isOn }),
+    ...Object.fromEntries(CHAT_PROVIDERS.map((provider) => [provider, isLinked(provider)])),
+  };
+}

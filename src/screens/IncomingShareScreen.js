@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { AddTaskPrompt } from '../components/Documents/AddTaskPrompt';
+import { Notice } from '../components/ui/Notice';
+import { useIncomingShare } from '../hooks/integrations/useIncomingShare';
+import { clearIncomingShare } from '../services/incomingShare';
+import { LoadingScreen } from './LoadingScreen';
+
+/** Opened by the system's share sheet, through `fourmost://expo-sharing`. */
+export function IncomingShareScreen() {
+  const { t } = useTranslation('integrations');
+  const share = useIncomingShare();
+  if (!share) return <LoadingScreen />;
+  return (
+    <AddTaskPrompt
+      key={JSON.stringify(share)}
+      text={share.text}
+      files={share.files}
+      notice={share.isUnreadable && <Notice tone="warning" message={t('addTask.unreadable')} />}
+      onFinished={clearIncomingShare}
+    />
+  );
+}

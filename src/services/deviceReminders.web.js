@@ -1,0 +1,2 @@
+/** Browsers have no reminders API. */
+export const deviceReminders = null;
