@@ -18,6 +18,7 @@ import { CrashScreen } from '../screens/CrashScreen';
 import { FONT_ASSETS } from '../theme/fontAssets';
 import { ThemeContext } from '../theme/ThemeContext';
 import { RootNavigator } from './RootNavigator';
+import { usePreloadScreens } from './usePreloadScreens';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -31,6 +32,7 @@ function AppContent() {
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
+  usePreloadScreens();
 
   return isReady && <RootNavigator isSignedIn={status === 'signedIn'} />;
 }

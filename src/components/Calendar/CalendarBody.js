@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRescheduleTask } from '../../hooks/calendar/useRescheduleTask';
@@ -29,14 +29,12 @@ function renderPreview(task) {
 export function CalendarBody({ calendar, filter, projectId, canAdd = true }) {
   const tasksByDay = useTasksByDay(calendar.weeks, filter, projectId);
   const rescheduleTask = useRescheduleTask();
-  const container = useRef(null);
   const [size, setSize] = useState(null);
 
-  // Measuring before the first paint avoids an empty frame. A hidden screen measures 0.
+  // In a browser, a screen that another one covers measures 0.
   function updateSize({ width, height }) {
     if (width > 0) setSize({ width, height });
   }
-  useLayoutEffect(() => updateSize(container.current.getBoundingClientRect()), []);
 
   const { selectedDay, today } = calendar;
   const placement = size && getGridPlacement(size);
@@ -49,7 +47,6 @@ export function CalendarBody({ calendar, filter, projectId, canAdd = true }) {
       style={styles.fill}>
       <DragSurface style={styles.fill}>
         <View
-          ref={container}
           testID="calendar-body"
           onLayout={(event) => updateSize(event.nativeEvent.layout)}
           style={[styles.fill, placement === 'side' && styles.row]}>

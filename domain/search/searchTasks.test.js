@@ -1,0 +1,122 @@
+import { splitSearchTerms } from './foldText.js';
+import { findPassage, splitByMatches } from './passages.js';
+import { searchTasks } from './searchTasks.js';
+
+function createTask(title, fields) {
+  return { id: title, title, notes: '', checklist: {}, tags: [], ...fields };
+}
+
+function findTitles(text, tasks, comments = []) {
+  return searchTasks(tasks, comments, splitSearchTerms(text)).map((task) => task.title);
+}
+
+function listHighlights(text, search) {
+  const segments = splitByMatches(text, splitSearchTerms(search));
+  return segments.filter((segment) => segment.isMatch).map((segment) => segment.text);
+}
+
+describe.each([
+  ['купить', 'Купить чай', 'Купить'],
+  ['reunion', 'Réunion', 'Réunion'],
+  ['café', 'Cafe\u0301 order', 'Cafe\u0301'],
+  ['报告', '提交季度报告', '报告'],
+  ['lodz', 'Trip to Łódź', 'Łódź'],
+  ['strasse', 'Große Straße', 'Straße'],
+  ['istanbul', 'İSTANBUL office', 'İSTANBUL'],
+  ['οδος', 'Νέα ΟΔΌΣ', 'ΟΔΌΣ'],
+  ['보고서', '분기 보고서 제출', '보고서'],
+  ["kim's", '🎉 Kim’s party', 'Kim’s'],
+])('the search "%s"', (search, text, expectedHighlight) => {
+  test(`finds the title "${text}"`, () => {
+    expect(findTitles(search, [createTask(text), createTask('Other')])).toEqual([text]);
+  });
+
+  test('finds the same text in notes, where no typo is tolerated', () => {
+    expect(findTitles(search, [createTask('Task', { notes: text })])).toEqual(['Task']);
+  });
+
+  test(`highlights "${expectedHighlight}"`, () => {
+    expect(listHighlights(text, search)).toEqual([expectedHighlight]);
+  });
+});
+
+test('words match in any order', () => {
+  expect(findTitles('release press', [createTask('Press release')])).toEqual(['Press release']);
+});
+
+test('every word must match', () => {
+  expect(findTitles('press kit', [createTask('Press release')])).toEqual([]);
+});
+
+test('words can be spread over the title, notes, checklist, tags and comments', () => {
+  const task = createTask('Launch', {
+    notes: 'embargo',
+    checklist: { a: { text: 'Photo' } },
+    tags: ['legal'],
+  });
+  const comments = [{ taskId: task.id, body: 'Draft attached' }];
+  expect(findTitles('draft photo #legal embargo launch', [task], comments)).toEqual(['Launch']);
+});
+
+test('a comment matches only its own task', () => {
+  const comments = [{ taskId: 'First', body: 'Embargo' }];
+  expect(findTitles('embargo', [createTask('First'), createTask('Second')], comments)).toEqual([
+    'First',
+  ]);
+});
+
+test.each([
+  ['invocie', 'Send invoice'],
+  ['invice', 'Send invoice'],
+  ['invoicce', 'Send invoice'],
+  ['onvoice', 'Send invoice'],
+  ['sned invoice', 'Send invoice'],
+  ['купитб', 'Купить чай'],
+])('the typo in "%s" still finds "%s"', (search, title) => {
+  expect(findTitles(search, [createTask(title), createTask('Other')])).toEqual([title]);
+});
+
+test('two typos in a word match nothing', () => {
+  expect(findTitles('onvocie', [createTask('Send invoice')])).toEqual([]);
+});
+
+test('a number never matches with a typo', () => {
+  expect(findTitles('20271', [createTask('Order 20272')])).toEqual([]);
+});
+
+test('an exact title excludes close matches', () => {
+  expect(findTitles('lunch', [createTask('Launch'), createTask('Lunch')])).toEqual(['Lunch']);
+});
+
+test('close titles follow exact matches in notes', () => {
+  const tasks = [createTask('Launch'), createTask('Call', { notes: 'Ask Blanche' })];
+  expect(findTitles('lanch', tasks)).toEqual(['Call', 'Launch']);
+});
+
+test.each(['c++', '(draft', '[a-z]*', 'back\\slash', '"quoted'])('"%s" is literal text', (text) => {
+  expect(findTitles(text, [createTask('Other'), createTask('Task', { notes: text })])).toEqual([
+    'Task',
+  ]);
+});
+
+describe('findPassage', () => {
+  test('is null when the title has every term', () => {
+    expect(findPassage(createTask('Budget', { notes: 'budget' }), [], ['budget'])).toBeNull();
+  });
+
+  test('starts at a word shortly before a match in long notes', () => {
+    const task = createTask('Task', { notes: `${'Größe '.repeat(500)}the\nembargo lifts` });
+    expect(findPassage(task, [], ['embargo'])).toEqual({
+      source: 'notes',
+      text: '…Größe Größe Größe the embargo lifts',
+    });
+  });
+
+  test('quotes a matching comment', () => {
+    const comments = [{ body: 'Thanks' }, { body: 'See the embargo' }];
+    expect(findPassage(createTask('Task'), comments, ['embargo'])).toEqual({
+      source: 'comment',
+      text: 'See the embargo',
+    });
+  });
+});
