@@ -61,11 +61,26 @@ module.exports = {
     [
       'expo-calendar',
       {
-        calendarPermission: 'Fourmost adds the deadlines of your tasks to your calendar.',
-        remindersPermission: 'Fourmost adds your tasks to Reminders.',
+        calendarPermission: 'Fourmost keeps your dated tasks in its own calendar.',
+        remindersPermission: 'Fourmost keeps your dated tasks in a Fourmost list in Reminders.',
       },
     ],
     ['expo-local-authentication', { faceIDPermission: 'Fourmost uses Face ID to unlock the app.' }],
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          activationRule: {
+            supportsText: true,
+            supportsWebUrlWithMaxCount: 1,
+            supportsImageWithMaxCount: 10,
+            supportsFileWithMaxCount: 10,
+          },
+        },
+        android: { enabled: true, singleShareMimeTypes: ['*/*'], multipleShareMimeTypes: ['*/*'] },
+      },
+    ],
     'expo-font',
     'expo-localization',
     '@react-native-community/datetimepicker',
