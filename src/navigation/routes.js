@@ -7,6 +7,28 @@ import { loadLazily } from './lazyScreens';
 // 'signedOut', or 'public' (reachable signed in or out).
 export const ROUTES = [
   {
+    name: 'Calendar',
+    path: '/calendar',
+    placement: 'tab',
+    icon: 'calendar',
+    labelKey: 'tabs.calendar',
+    getComponent: loadLazily(() => import('../screens/CalendarScreen')),
+  },
+  {
+    name: 'Search',
+    path: '/search',
+    placement: 'tab',
+    icon: 'search',
+    labelKey: 'tabs.search',
+    getComponent: loadLazily(() => import('../screens/SearchScreen')),
+  },
+  {
+    name: 'UnsentEdits',
+    path: '/unsent-edits',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/UnsentEditsScreen')),
+  },
+  {
     name: 'Trash',
     path: '/projects/:projectId/trash',
     placement: 'home',
