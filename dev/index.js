@@ -15,6 +15,8 @@ const { hostname } = new URL(launchUrl ?? `http://${Constants.expoConfig.hostUri
 
 const config = {
   appUrl: getServiceUrl('app', hostname),
+  termsUrl: `${getServiceUrl('testStore', hostname)}/legal`,
+  privacyUrl: `${getServiceUrl('testStore', hostname)}/legal`,
   firebase: { projectId: PROJECT_ID, apiKey: 'demo-api-key' },
   async loadFirebaseSetup() {
     const { connectEmulators } = await import('./connectEmulators');

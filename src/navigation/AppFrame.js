@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { QuickAddHost } from '../components/QuickAdd/QuickAddHost';
+import { PurchaseRecovery } from '../components/Billing/PurchaseRecovery';
+import { PushHost } from '../components/Notifications/PushHost';
 import { useCurrentRoute } from '../hooks/useCurrentRoute';
 import { useLayout } from '../hooks/useLayout';
 import { OpenTaskContext } from '../hooks/useOpenTask';
@@ -21,6 +23,8 @@ export function AppFrame({ isSignedIn, children }) {
           {children}
         </View>
         {showsAccount && <TaskPane />}
+        <PushHost />
+        <PurchaseRecovery />
         {showsAccount && <QuickAddHost />}
       </View>
     </OpenTaskContext>

@@ -7,6 +7,26 @@ import { loadLazily } from './lazyScreens';
 // 'signedOut', or 'public' (reachable signed in or out).
 export const ROUTES = [
   {
+    name: 'Reports',
+    path: '/reports',
+    placement: 'tab',
+    icon: 'bar-chart-2',
+    labelKey: 'tabs.reports',
+    getComponent: loadLazily(() => import('../screens/ReportsScreen')),
+  },
+  {
+    name: 'Upgrade',
+    path: '/upgrade',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/UpgradeScreen')),
+  },
+  {
+    name: 'Person',
+    path: '/people/:userId',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/PersonScreen')),
+  },
+  {
     name: 'Calendar',
     path: '/calendar',
     placement: 'tab',
