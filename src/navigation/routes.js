@@ -1,4 +1,5 @@
 import { HomeScreen } from '../screens/HomeScreen';
+import { ProjectScreen } from '../screens/ProjectScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { TaskScreen } from '../screens/TaskScreen';
 import { loadLazily } from './lazyScreens';
@@ -6,6 +7,20 @@ import { loadLazily } from './lazyScreens';
 // `placement` is 'tab', 'home' (in Home's stack, with the tab bar), 'stack' (over the tabs),
 // 'signedOut', or 'public' (reachable signed in or out).
 export const ROUTES = [
+  {
+    name: 'Project',
+    path: '/projects/:projectId',
+    placement: 'home',
+    getComponent: () => ProjectScreen,
+  },
+  {
+    name: 'MyTasks',
+    path: '/my-tasks',
+    placement: 'tab',
+    icon: 'grid',
+    labelKey: 'tabs.myTasks',
+    getComponent: loadLazily(() => import('../screens/MyTasksScreen')),
+  },
   {
     name: 'Reports',
     path: '/reports',
