@@ -12,6 +12,7 @@ import { FileDropZone } from '../Attachments/FileDropZone';
 import { UrgencyNotice } from '../Coaching/UrgencyNotice';
 import { CommentComposer } from '../Comments/CommentComposer';
 import { RepeatField } from '../Repeat/RepeatField';
+import { WaitsOnChip, WaitsOnField } from '../Gantt/WaitsOnField';
 import { ChipRow } from '../ui/ChipRow';
 import { KeyboardAwareScrollView } from '../ui/keyboard';
 import { Screen } from '../ui/Screen';
@@ -71,7 +72,9 @@ function TaskSections({ task, onClose, isPane }) {
               <ChecklistChip onPress={() => setIsChecklistStarted(true)} />
             )}
             {canEdit && <AttachChip taskId={task.id} />}
+            <WaitsOnChip {...sectionProps} />
           </ChipRow>
+          <WaitsOnField {...sectionProps} />
           <TaskNotes {...sectionProps} />
           {hasChecklist && <Checklist {...sectionProps} autoFocus={isChecklistStarted} />}
           <AttachmentList {...sectionProps} />
