@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useProfile } from '../../hooks/data/useProfile';
@@ -7,12 +6,12 @@ import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useDeadlineLabel } from '../../hooks/useDeadlineLabel';
 import { formatTime } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
-import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
+import { radius, spacing } from '../../theme/tokens';
 import { Avatar } from '../ui/Avatar';
-import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { QuadrantChip } from './QuadrantChip';
+import { SelectionBox } from './SelectionBox';
 import { TaskCheckbox } from './TaskCheckbox';
 
 function TaskCaption({ task, project, isTimeOnly }) {
@@ -36,24 +35,6 @@ function TaskCaption({ task, project, isTimeOnly }) {
       {deadlineText && ' · '}
       {project?.name}
     </Text>
-  );
-}
-
-function SelectionBox({ task, isSelected, onPress }) {
-  const { t } = useTranslation();
-  return (
-    <Touchable
-      role="checkbox"
-      aria-checked={Boolean(isSelected)}
-      label={t('selectTask', { title: task.title })}
-      onPress={onPress}
-      style={styles.selectionBox}>
-      <Icon
-        name={isSelected ? 'check-square' : 'square'}
-        size={22}
-        color={isSelected ? 'link' : 'muted'}
-      />
-    </Touchable>
   );
 }
 
@@ -130,11 +111,4 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   done: { textDecorationLine: 'line-through' },
   quadrant: { maxWidth: '30%' },
-  selectionBox: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-  },
 });
