@@ -84,6 +84,30 @@ export const ROUTES = [
     placement: 'stack',
     getComponent: loadLazily(() => import('../screens/NotificationsScreen')),
   },
+  {
+    name: 'Integrations',
+    path: '/settings/integrations',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/IntegrationsScreen')),
+  },
+  {
+    name: 'Integration',
+    path: '/settings/integrations/:topic',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/IntegrationScreen')),
+  },
+  {
+    name: 'AddTask',
+    path: '/add',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/AddTaskScreen')),
+  },
+  {
+    name: 'IncomingShare',
+    path: '/expo-sharing',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/IncomingShareScreen')),
+  },
   { name: 'SignIn', path: '/sign-in', placement: 'signedOut', getComponent: () => SignInScreen },
   {
     name: 'SortInbox',

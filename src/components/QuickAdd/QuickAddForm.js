@@ -17,9 +17,9 @@ function getHintKey(text, draft) {
   return text === '' ? 'quickAdd.syntaxHint' : null;
 }
 
-export function QuickAddForm({ text, onChangeText, defaults, staysOpen }) {
+export function QuickAddForm({ text, onChangeText, defaults, staysOpen, onCreated }) {
   const { t } = useTranslation('capture');
-  const form = useQuickAdd({ text, onChangeText, defaults });
+  const form = useQuickAdd({ text, onChangeText, defaults, onCreated });
   const [pickerKind, setPickerKind] = useState(null);
   const { draft } = form;
   const hintKey = getHintKey(text, draft);

@@ -16,7 +16,7 @@ import { useEditableProjects } from './useEditableProjects';
 import { useInbox } from './useInbox';
 
 /** The state of the quick-add form. The caller owns `text`, so that closing the form keeps it. */
-export function useQuickAdd({ text, onChangeText, defaults }) {
+export function useQuickAdd({ text, onChangeText, defaults, onCreated }) {
   const { t } = useTranslation('capture');
   const { userId } = useAccount();
   const { timezone: timeZone } = useProfile();
@@ -48,6 +48,7 @@ export function useQuickAdd({ text, onChangeText, defaults }) {
     if (!draft.project) ensureInbox();
     const projectId = draft.project?.id ?? inboxId;
     const taskId = createTask({ ...toTaskFields(draft), projectId });
+    if (onCreated) return onCreated(taskId);
     onChangeText('');
     setChoices(defaults);
     setIgnoredKeys([]);

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { IntegrationsSection } from '../components/Integrations/IntegrationsSection';
+import { AccountSection } from '../components/Settings/AccountSection';
+import { NotificationsSection } from '../components/Settings/NotificationsSection';
+import { PreferencesSection } from '../components/Settings/PreferencesSection';
+import { ProfileSection } from '../components/Settings/ProfileSection';
+import { TeamsSection } from '../components/Settings/TeamsSection';
+import { Screen } from '../components/ui/Screen';
+import { ScreenHeader } from '../components/ui/ScreenHeader';
+
+export function SettingsScreen() {
+  const { t } = useTranslation('settings');
+  return (
+    <Screen isScrollable header={<ScreenHeader hasBack title={t('title')} />}>
+      <ProfileSection />
+      <TeamsSection />
+      <PreferencesSection />
+      <NotificationsSection />
+      <IntegrationsSection />
+      <AccountSection />
+    </Screen>
+  );
+}
