@@ -13,6 +13,8 @@ import { UrgencyNotice } from '../Coaching/UrgencyNotice';
 import { CommentComposer } from '../Comments/CommentComposer';
 import { RepeatField } from '../Repeat/RepeatField';
 import { WaitsOnChip, WaitsOnField } from '../Gantt/WaitsOnField';
+import { AddLinkChip } from '../Documents/AddLinkChip';
+import { DocumentLinks } from '../Documents/DocumentLinks';
 import { ChipRow } from '../ui/ChipRow';
 import { KeyboardAwareScrollView } from '../ui/keyboard';
 import { Screen } from '../ui/Screen';
@@ -72,11 +74,13 @@ function TaskSections({ task, onClose, isPane }) {
               <ChecklistChip onPress={() => setIsChecklistStarted(true)} />
             )}
             {canEdit && <AttachChip taskId={task.id} />}
+            {canEdit && <AddLinkChip task={task} />}
             <WaitsOnChip {...sectionProps} />
           </ChipRow>
           <WaitsOnField {...sectionProps} />
           <TaskNotes {...sectionProps} />
           {hasChecklist && <Checklist {...sectionProps} autoFocus={isChecklistStarted} />}
+          <DocumentLinks {...sectionProps} />
           <AttachmentList {...sectionProps} />
           <TaskActivity
             {...sectionProps}

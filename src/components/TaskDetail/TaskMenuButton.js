@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getTaskUrl } from '../../../domain/integrations/taskLinks';
 import { RETENTION_DAYS } from '../../../domain/limits';
 import { useServices } from '../../hooks/data/useServices';
 import { useTaskActions } from '../../hooks/data/useTaskActions';
+import { useSendByEmailAction } from '../../hooks/integrations/useSendByEmailAction';
 import { useCopyText } from '../../hooks/useCopyText';
 import { TaskMenu } from '../Matrix/TaskMenu';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -16,6 +18,7 @@ export function TaskMenuButton({ task, project, onDeleted }) {
   const { config } = useServices();
   const { deleteTask } = useTaskActions();
   const copyText = useCopyText();
+  const sendByEmailAction = useSendByEmailAction(task, project);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -28,8 +31,9 @@ export function TaskMenuButton({ task, project, onDeleted }) {
     {
       label: t('menu.copyLink'),
       icon: 'link',
-      onPress: () => copyText(`${config.appUrl}/tasks/${task.id}`),
+      onPress: () => copyText(getTaskUrl(config.appUrl, task.id)),
     },
+    sendByEmailAction,
   ];
 
   function confirmDeletion() {

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useSelectionStore } from '../../store/selectionStore';
 import { useProjectAccess } from '../data/useProjectAccess';
+import { useProjectDocumentActions } from '../integrations/useProjectDocumentActions';
 
 /** The entries of a project's "…" menu. */
 export function useProjectMenuActions(project, view) {
   const { t } = useTranslation('matrix');
   const navigation = useNavigation();
+  const documentActions = useProjectDocumentActions(project);
   const projectId = project.id;
   const { canEdit } = useProjectAccess(projectId);
   const startSelection = useSelectionStore((state) => state.start);
@@ -19,6 +21,7 @@ export function useProjectMenuActions(project, view) {
         icon: 'check-square',
         onPress: () => startSelection(projectId),
       },
+    ...documentActions,
     {
       label: t('trash'),
       icon: 'trash-2',
