@@ -10,6 +10,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DeviceReminderSync } from '../components/Integrations/DeviceReminderSync';
 import { KeyboardProvider } from '../components/ui/keyboard';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useSession } from '../hooks/data/useSession';
@@ -34,7 +35,13 @@ function AppContent() {
   }, [isReady]);
   usePreloadScreens();
 
-  return isReady && <RootNavigator isSignedIn={status === 'signedIn'} />;
+  if (!isReady) return null;
+  return (
+    <>
+      <RootNavigator isSignedIn={status === 'signedIn'} />
+      <DeviceReminderSync />
+    </>
+  );
 }
 
 export function AppShell() {
