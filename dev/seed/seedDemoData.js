@@ -2,6 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 
 import { addDaysToDay, DAY_MS, HOUR_MS, toDay, toInstant } from '../../domain/days.js';
 import { DEMO_PROJECTS } from './demoProjects.js';
+import { seedDemoWebinars } from './demoWebinars.js';
 import { TEST_LOGINS } from './logins.js';
 import { createComment, createProject, createTask, createUser } from './records.js';
 
@@ -56,6 +57,7 @@ export async function seedDemoData() {
   if (existingUsers.length > 0) return;
 
   const now = Date.now();
+  await seedDemoWebinars(now);
   const users = {};
   for (const [key, profile] of Object.entries(DEMO_USERS)) {
     users[key] = await createUser({ ...profile, timezone: timeZone });

@@ -1,10 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UpgradePrompt } from '../components/Billing/UpgradePrompt';
+import { WeeklyReviewBanner } from '../components/Coaching/WeeklyReviewBanner';
+import { FigureSheet } from '../components/Reports/FigureSheet';
+import { WeeklyReviewBanner } from '../components/Coaching/WeeklyReviewBanner';
+import { QuickAddButton } from '../components/QuickAdd/QuickAddButton';
 import { formatPeriod } from '../components/Reports/formatPeriod';
-import { ReportBody } from '../components/Reports/ReportBody';
 import { ReportControls } from '../components/Reports/ReportControls';
+import { ReportFigures } from '../components/Reports/ReportFigures';
 import { ReportStatus } from '../components/Reports/ReportStatus';
+import { TrendCard } from '../components/Reports/TrendCard';
 import { WorkloadCard } from '../components/Reports/WorkloadCard';
 import { EmptyState } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
@@ -20,10 +27,20 @@ export function ReportsScreen() {
   const selection = useReportSelection();
   const summary = useReportQuery('reports.getSummary', selection.input);
   const { exportReport, isExporting } = useReportExport(selection);
+  const [figure, setFigure] = useState(null);
+  const { report } = summary;
 
-  if (selection.allProjects.length === 0 && summary.report) {
+  function openFigure(fields) {
+    const { period, totals, generatedAt } = report;
+    setFigure({ period, totals, now: generatedAt, projects: selection.projects, ...fields });
+  }
+
+  if (selection.allProjects.length === 0 && report) {
     return (
-      <Screen isScrollable header={<ScreenHeader title={t('title')} />}>
+      <Screen
+        isScrollable
+        header={<ScreenHeader title={t('title')} />}
+        overlay={<QuickAddButton />}>
         <EmptyState
           icon="bar-chart-2"
           title={t('empty.title')}
@@ -39,7 +56,7 @@ export function ReportsScreen() {
     <ScreenHeader
       title={t('title')}
       subtitle={t('joined', {
-        first: formatPeriod(summary.report?.period ?? selection.period),
+        first: formatPeriod(report?.period ?? selection.period),
         second: selection.project?.name ?? t('allProjects'),
       })}
       actions={
@@ -55,11 +72,19 @@ export function ReportsScreen() {
   );
 
   return (
-    <Screen isScrollable header={header}>
+    <Screen isScrollable header={header} overlay={<QuickAddButton />}>
       <ReportControls selection={selection} />
       <ReportStatus {...summary} />
-      {summary.report && <ReportBody report={summary.report} selection={selection} />}
+      {report && <ReportFigures report={report} selection={selection} onOpenFigure={openFigure} />}
+      <WeeklyReviewBanner />
+      <WeeklyReviewBanner />
       <WorkloadCard projects={selection.projects} project={selection.project} />
+      {selection.proProjects.length > 0 ? (
+        <TrendCard selection={selection} onOpenFigure={setFigure} />
+      ) : (
+        report && <UpgradePrompt feature="reports" projectId={selection.project?.id} />
+      )}
+      {figure && <FigureSheet figure={figure} onClose={() => setFigure(null)} />}
     </Screen>
   );
 }

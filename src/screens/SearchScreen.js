@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { MAX_TITLE_LENGTH } from '../../domain/limits';
 import { FilterButton } from '../components/Filters/FilterButton';
+import { QuickAddButton } from '../components/QuickAdd/QuickAddButton';
 import { SEARCH_SCOPE } from '../components/Search/SearchResultRow';
 import { SearchResults } from '../components/Search/SearchResults';
 import { SearchShortcuts } from '../components/Search/SearchShortcuts';
@@ -64,6 +65,7 @@ export function SearchScreen() {
 
   return (
     <Screen
+      overlay={<QuickAddButton />}
       header={
         <ScreenHeader
           title={t('tabs.search')}

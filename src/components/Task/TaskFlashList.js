@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { Platform, StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
+import { FLOATING_BUTTON_CLEARANCE, spacing } from '../../theme/tokens';
 
 // With scroll anchoring on, a row that enters at the top would be out of view.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -22,5 +22,5 @@ export function TaskFlashList(listProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });
