@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../domain/days.js';
+import { MINUTE_MS } from '../../domain/days.js';
 import { sendMail } from '../core/mail.js';
 import { enforceRateLimit } from '../core/rateLimit.js';
 import { createAuthLink } from './authLinks.js';
@@ -10,7 +10,7 @@ import {
 } from './authMail.js';
 import { findAuthUser } from './authUsers.js';
 
-export const EMAIL_RATE_LIMIT = { limit: 5, windowMs: HOUR_MS };
+export const EMAIL_RATE_LIMIT = { limit: 5, windowMs: 15 * MINUTE_MS };
 
 // A whole office can share one IP address.
 const IP_RATE_LIMIT = { limit: 100, windowMs: 10 * MINUTE_MS };

@@ -1,0 +1,3 @@
+export function compareByName(first, second) {
+  return first.name.localeCompare(second.name);
+}

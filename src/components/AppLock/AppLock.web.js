@@ -1,0 +1,4 @@
+/** Browsers have no biometric lock. */
+export function AppLock() {
+  return null;
+}

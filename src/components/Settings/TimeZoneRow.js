@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getTimeZoneLabel, useTimeZoneSearch } from '../../hooks/settings/useTimeZoneSearch';
+import { spacing } from '../../theme/tokens';
+import { EmptyState } from '../ui/EmptyState';
+import { MenuRow } from '../ui/MenuRow';
+import { SettingsRow } from '../ui/SettingsRow';
+import { Sheet } from '../ui/Sheet';
+import { TextField } from '../ui/TextField';
+
+function TimeZoneList({ value, onSelect }) {
+  const { t } = useTranslation('settings');
+  const { searchText, setSearchText, options } = useTimeZoneSearch(value);
+
+  const renderOption = ({ item }) => (
+    <MenuRow
+      role="radio"
+      aria-checked={item.name === value}
+      isSelected={item.name === value}
+      label={item.label}
+      description={item.description}
+      onPress={() => onSelect(item.name)}
+    />
+  );
+
+  return (
+    <>
+      <TextField
+        isLabelHidden
+        icon="search"
+        label={t('timeZone.search')}
+        autoCorrect={false}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <View role="radiogroup" style={styles.list}>
+        <FlashList
+          data={options}
+          keyExtractor={({ name }) => name}
+          renderItem={renderOption}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListEmptyComponent={<EmptyState isCompact icon="globe" message={t('timeZone.noMatch')} />}
+        />
+      </View>
+    </>
+  );
+}
+
+export function TimeZoneRow({ value, onChange }) {
+  const { t } = useTranslation('settings');
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  function selectTimeZone(name) {
+    setIsChoosing(false);
+    onChange(name);
+  }
+
+  return (
+    <>
+      <SettingsRow
+        icon="globe"
+        label={t('timeZone.title')}
+        description={t('timeZone.hint')}
+        valueText={getTimeZoneLabel(value)}
+        onPress={() => setIsChoosing(true)}
+      />
+      <Sheet
+        isVisible={isChoosing}
+        isScrollable={false}
+        onClose={() => setIsChoosing(false)}
+        title={t('timeZone.title')}>
+        <TimeZoneList value={value} onSelect={selectTimeZone} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { height: 380, flexShrink: 1, marginHorizontal: -spacing.md },
+});

@@ -1,0 +1,9 @@
+import { useLiveQuery } from '../data/useLiveQuery';
+
+/** A project's invitations by address. Only its owner can read them; a private project has none. */
+export function useSentInvitations(project, isOwner) {
+  const canHaveInvitations = isOwner && project.visibility === 'shared';
+  const query = { path: 'invitations', where: [['projectId', '==', project.id]] };
+  const { rows } = useLiveQuery(canHaveInvitations ? query : null);
+  return [...rows].sort((a, b) => a.email.localeCompare(b.email));
+}
