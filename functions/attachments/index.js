@@ -1,7 +1,6 @@
 import { RETENTION_MS } from '../../domain/limits.js';
 import { db } from '../core/database.js';
 import { forEachDocument } from '../core/forEachDocument.js';
-import { moveAttachments } from './moveAttachments.js';
 import { createAttachmentOperations } from './operations.js';
 import { failUpload } from './uploads.js';
 
@@ -25,11 +24,6 @@ export function createAttachmentsFeature({ fileStore }) {
           await fileStore?.remove(snapshot.get('storageKey'));
           await snapshot.ref.delete();
         }),
-    },
-
-    async onTaskWritten({ before, after }) {
-      if (before && before.projectId !== after.projectId)
-        await moveAttachments(after.id, Date.now());
     },
   };
 }

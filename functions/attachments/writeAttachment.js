@@ -21,8 +21,9 @@ export async function writeAttachment(transaction, { before, after }, now) {
     const storageUsedBytes = team.storageUsedBytes + addedBytes;
     transaction.update(db.doc(`teams/${team.id}`), stamp({ storageUsedBytes }));
   }
-  transaction.set(db.doc(`attachments/${after.id}`), stamp(after));
-  return after;
+  const attachment = { ...after, version: (before?.version ?? 0) + 1 };
+  transaction.set(db.doc(`attachments/${after.id}`), stamp(attachment));
+  return attachment;
 }
 
 /** Merges `getFields(attachment, transaction)` into the stored attachment, unless it returns null. */

@@ -7,7 +7,6 @@ import { useProfile } from '../../hooks/data/useProfile';
 import { useDiffSentences } from '../../hooks/history/useDiffSentences';
 import { useMemberName } from '../../hooks/task/useMemberName';
 import { formatDateTime } from '../../locales/format';
-import { spacing } from '../../theme/tokens';
 import { Avatar } from '../ui/Avatar';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';

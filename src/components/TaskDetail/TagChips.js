@@ -14,7 +14,14 @@ export function TagChips({ task, canEdit }) {
   return (
     <>
       {task.tags.map((tag) => (
-        <Chip key={tag} icon="tag" tone="primary" label={tag} onPress={openPicker} />
+        <Chip
+          key={tag}
+          icon="tag"
+          tone="primary"
+          label={tag}
+          accessibilityLabel={t('tags.named', { tag })}
+          onPress={openPicker}
+        />
       ))}
       {canEdit && task.tags.length === 0 && (
         <Chip icon="tag" label={t('fields.tags')} onPress={openPicker} />
