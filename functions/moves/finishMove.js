@@ -11,7 +11,9 @@ function moveCommentBatch(taskId) {
     const { projectId } = task;
     const query = db.collection(`tasks/${taskId}/comments`).where('projectId', '!=', projectId);
     const comments = await transaction.get(query.limit(COMMENT_BATCH_SIZE));
-    comments.forEach(({ ref }) => transaction.update(ref, stamp({ projectId })));
+    for (const comment of comments.docs) {
+      transaction.update(comment.ref, stamp({ projectId, version: comment.get('version') + 1 }));
+    }
     return comments.size;
   });
 }

@@ -14,6 +14,7 @@ import { CollapsedCells } from './CollapsedCells';
 import { LiftedRow } from './LiftedRow';
 import { MatrixCell } from './MatrixCell';
 import { MatrixContext } from './MatrixContext';
+import { MatrixShortcuts } from './MatrixShortcuts';
 import { MatrixTaskMenu } from './MatrixTaskMenu';
 
 const GRID = [
@@ -81,6 +82,7 @@ export function Matrix({ filter, project, onAddTask, selectionScope, emptyReason
           )}
         </View>
       </DragArea>
+      <MatrixShortcuts />
       <SelectionBar scope={selectionScope} getTaskIds={registry.listTaskIds} />
       {menu && <MatrixTaskMenu {...menu} onClose={() => setMenu({ ...menu, isVisible: false })} />}
     </MatrixContext>

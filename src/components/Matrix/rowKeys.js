@@ -18,6 +18,7 @@ function findEditCommand({ key, altKey }, task, { actions, registry }) {
   return {
     c: { run: actions.toggleDone, focusedTask: nextTask },
     Delete: { run: actions.deleteTask, focusedTask: nextTask },
+    Backspace: { run: actions.deleteTask, focusedTask: nextTask },
     m: { run: actions.openMenu },
     x: actions.toggleSelected && { run: actions.toggleSelected },
   }[key];

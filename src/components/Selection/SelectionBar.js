@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useShortcuts } from '../../hooks/keyboard/useShortcuts';
 import { useBulkEdit } from '../../hooks/selection/useBulkEdit';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useIsSelecting, useSelectionStore } from '../../store/selectionStore';
@@ -29,6 +30,7 @@ function ActiveSelectionBar({ getTaskIds }) {
   const [picker, setPicker] = useState(null);
 
   useHardwareBack(true, clear);
+  useShortcuts([{ key: 'Escape', run: clear }]);
   useFocusEffect(useCallback(() => clear, [clear]));
 
   const areAllDone = tasks.length > 0 && tasks.every((task) => task.status === 'done');
