@@ -15,6 +15,8 @@ function subscribeToSocket(getUrl, onMessage) {
     if (!url || !isSubscribed) return;
     socket = new WebSocket(url);
     socket.onmessage = ({ data }) => isSubscribed && onMessage(JSON.parse(data));
+    // Every error is followed by a close event, which reconnects.
+    socket.onerror = () => {};
     socket.onclose = () => {
       if (isSubscribed) reconnectTimer = setTimeout(connect, RECONNECT_DELAY_MS);
     };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import escapeHtml from 'escape-html';
@@ -7,6 +8,7 @@ import { WebSocketServer } from 'ws';
 import { createStandInApp, renderPage, startListening } from '../standInServer.js';
 
 const TRAY_SIZE = 200;
+const TRAY_REFRESH_SECONDS = 2;
 
 function renderTray(tray, appUrl) {
   const items = tray.map(
@@ -26,10 +28,11 @@ function renderTray(tray, appUrl) {
 export function startPushRelay({ host, port, appUrl }) {
   const app = createStandInApp();
   const server = createServer(app);
+  const socketServer = new WebSocketServer({ server });
   const tokenBySocket = new Map();
   const tray = [];
 
-  new WebSocketServer({ server }).on('connection', (socket, request) => {
+  socketServer.on('connection', (socket, request) => {
     tokenBySocket.set(socket, request.url.slice(1));
     socket.on('error', () => socket.terminate());
     socket.on('close', () => tokenBySocket.delete(socket));
@@ -47,15 +50,18 @@ export function startPushRelay({ host, port, appUrl }) {
     tray.splice(TRAY_SIZE);
   }
 
-  app.get('/', (_request, response) => response.send(renderTray(tray, appUrl)));
+  app.get('/', (_request, response) =>
+    response.set('Refresh', TRAY_REFRESH_SECONDS).send(renderTray(tray, appUrl))
+  );
 
   app.post('/send', ({ body }, response) => {
     body.tokens.forEach((token) => deliverMessage(token, body.message));
     response.json({ invalidTokens: [] });
   });
 
-  app.post('/status', ({ body }, response) => {
-    response.json({ isConnected: listSockets(body.token).length > 0 });
+  app.post('/wait-for-connection', async ({ body }, response) => {
+    while (listSockets(body.token).length === 0) await once(socketServer, 'connection');
+    response.json({});
   });
 
   app.post('/open', ({ body }, response) => {

@@ -1,17 +1,9 @@
-import { onDocumentWritten } from 'firebase-functions/firestore';
-
 import { listTaskEvents } from '../../domain/notifications/events.js';
-import { toRow } from '../core/database.js';
+import { onRowWritten } from '../core/triggers.js';
 import { createTokenOperations } from './pushTokens.js';
 import { scheduleReminderCheck, sendDueReminders } from './reminders.js';
 import { expireNotifications, retractNotifications } from './retractNotifications.js';
 import { handleCommentWritten, sendTaskEvents } from './taskEvents.js';
-
-function onRowWritten(document, handleWrite) {
-  return onDocumentWritten({ document, retry: true }, ({ data }) =>
-    handleWrite({ before: toRow(data.before), after: toRow(data.after) })
-  );
-}
 
 // Notifications quote task titles and comments, which a former member must not keep.
 async function retractFromRemovedMembers({ before, after }) {

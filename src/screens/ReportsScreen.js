@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { UpgradePrompt } from '../components/Billing/UpgradePrompt';
 import { WeeklyReviewBanner } from '../components/Coaching/WeeklyReviewBanner';
-import { FigureSheet } from '../components/Reports/FigureSheet';
-import { WeeklyReviewBanner } from '../components/Coaching/WeeklyReviewBanner';
 import { QuickAddButton } from '../components/QuickAdd/QuickAddButton';
+import { FigureSheet } from '../components/Reports/FigureSheet';
 import { formatPeriod } from '../components/Reports/formatPeriod';
 import { ReportControls } from '../components/Reports/ReportControls';
 import { ReportFigures } from '../components/Reports/ReportFigures';
@@ -76,7 +75,6 @@ export function ReportsScreen() {
       <ReportControls selection={selection} />
       <ReportStatus {...summary} />
       {report && <ReportFigures report={report} selection={selection} onOpenFigure={openFigure} />}
-      <WeeklyReviewBanner />
       <WeeklyReviewBanner />
       <WorkloadCard projects={selection.projects} project={selection.project} />
       {selection.proProjects.length > 0 ? (

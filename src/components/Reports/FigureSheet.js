@@ -37,8 +37,8 @@ function FigureTaskList({ figure, onOpenTask }) {
   );
 }
 
-/** Lists the tasks behind `figure`: { metric, period, projects, now, memberId?, quadrant?, label? }. */
-export function FigureSheet({ figure, totals, onClose }) {
+/** Lists the tasks that `figure.metric` counts in `figure.period` and `figure.projects`. */
+export function FigureSheet({ figure, onClose }) {
   const { t } = useTranslation('reports');
   const openTask = useOpenTask();
   const metricName = t(`metrics.${figure.metric}`);
@@ -55,7 +55,9 @@ export function FigureSheet({ figure, totals, onClose }) {
     <Sheet isVisible isScrollable={false} title={title} onClose={onClose}>
       <View style={styles.caption}>
         <Text color="muted">{formatPeriod(figure.period)}</Text>
-        {figure.metric === 'openDue' && <Text color="muted">{t('rate.formula', totals)}</Text>}
+        {figure.metric === 'openDue' && (
+          <Text color="muted">{t('rate.formula', figure.totals)}</Text>
+        )}
       </View>
       <FigureTaskList figure={figure} onOpenTask={handleOpenTask} />
     </Sheet>

@@ -13,7 +13,9 @@ export function useReturnAfterUpgrade({ feature, projectId }) {
   const isUnlocked = Boolean(feature) && hasPro && !hadProOnOpen;
 
   const openFeature = useEffectEvent(() => {
-    if (feature === 'gantt' && projectId) {
+    // Task Detail opens Upgrade for its dependency field, which belongs to the same feature.
+    const isOpenedFromTask = navigation.getState().routes.at(-2)?.name === 'Task';
+    if (feature === 'gantt' && projectId && !isOpenedFromTask) {
       navigation.navigate('Project', { projectId, view: 'gantt' }, { pop: true });
     } else {
       goBack();
