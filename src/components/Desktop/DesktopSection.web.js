@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsDesktopWindow } from '../../hooks/desktop/useIsDesktopWindow';
+import { promptInstall } from '../../services/desktop/installation';
+import {
+  getNotificationPermission,
+  requestNotificationPermission,
+} from '../../services/desktop/systemNotifications';
+import { SettingsGroup } from '../ui/SettingsGroup';
+import { SettingsRow } from '../ui/SettingsRow';
+import { InstallRow } from './InstallRow';
+
+function SystemNotificationsRow() {
+  const { t } = useTranslation('desktop');
+  const [permission, setPermission] = useState(getNotificationPermission);
+  const requestPermission = async () => setPermission(await requestNotificationPermission());
+
+  return (
+    <SettingsRow
+      icon="bell"
+      label={t('notifications.label')}
+      description={t(`notifications.${permission}.description`)}
+      valueText={t(`notifications.${permission}.value`)}
+      onPress={permission === 'default' ? requestPermission : undefined}
+    />
+  );
+}
+
+export function DesktopSection() {
+  const { t } = useTranslation('desktop');
+  const isDesktopWindow = useIsDesktopWindow();
+  return (
+    <SettingsGroup title={t('section')}>
+      {isDesktopWindow ? <SystemNotificationsRow /> : <InstallRow promptInstall={promptInstall} />}
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,29 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { setIconBadge, showSystemNotification } from '../../services/desktop/systemNotifications';
+import { useRows } from '../data/useRows';
+import { useOpenNotification } from '../notifications/useOpenNotification';
+import { isUnread } from '../notifications/useUnreadCount';
+
+const compareByCreation = (a, b) => a.createdAt - b.createdAt;
+
+/** Keeps the unread count on the app's icon, and raises each new notification on the desktop. */
+export function useDesktopAlerts() {
+  const unreadNotifications = useRows('notification', isUnread, compareByCreation);
+  const openNotification = useOpenNotification();
+  const [startTime] = useState(Date.now);
+  const raisedIds = useRef(new Set());
+
+  const raiseNotification = useEffectEvent((notification) => {
+    if (notification.createdAt < startTime || raisedIds.current.has(notification.id)) return;
+    raisedIds.current.add(notification.id);
+    showSystemNotification(notification, () => openNotification(notification));
+  });
+
+  useEffect(() => {
+    setIconBadge(unreadNotifications.length);
+    for (const notification of unreadNotifications) raiseNotification(notification);
+  }, [unreadNotifications]);
+
+  useEffect(() => () => setIconBadge(0), []);
+}

@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+
+import { isDesktopWindow, subscribeToWindowMode } from '../../services/desktop/installation';
+
+export function useIsDesktopWindow() {
+  return useSyncExternalStore(subscribeToWindowMode, isDesktopWindow);
+}
