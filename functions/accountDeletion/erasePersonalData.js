@@ -14,6 +14,7 @@ const PERSONAL_COLLECTIONS = [
   'pushTokens',
   'savedFilters',
   'subscriptions',
+  'webinarRegistrations',
 ];
 
 /** Leaves empty tombstones, which remove the comments from teammates' devices. */

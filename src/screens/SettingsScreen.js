@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { IntegrationsSection } from '../components/Integrations/IntegrationsSection';
-import { IntegrationsSection } from '../components/Integrations/IntegrationsSection';
 import { AccountSection } from '../components/Settings/AccountSection';
 import { NotificationsSection } from '../components/Settings/NotificationsSection';
 import { PreferencesSection } from '../components/Settings/PreferencesSection';
@@ -18,7 +17,6 @@ export function SettingsScreen() {
       <TeamsSection />
       <PreferencesSection />
       <NotificationsSection />
-      <IntegrationsSection />
       <IntegrationsSection />
       <AccountSection />
     </Screen>
