@@ -41,7 +41,6 @@ module.exports = {
   web: {
     bundler: 'metro',
     output: 'single',
-    favicon: './assets/favicon.png',
     themeColor: BRAND_COLOR,
   },
   plugins: [

@@ -6,6 +6,5 @@ module.exports = {
   ...appConfig,
   icon: '../assets/icon.png',
   android: { package: appConfig.android.package },
-  web: { ...appConfig.web, favicon: '../assets/favicon.png' },
   plugins: [],
 };

@@ -15,7 +15,7 @@ const ICONS = [
   { file: 'assets/icon.png', size: 1024, logoScale: 58, background: GRADIENT },
   { file: 'assets/adaptive-icon.png', size: 1024, logoScale: 40 },
   { file: 'assets/splash-icon.png', size: 1024, logoScale: 64 },
-  { file: 'assets/favicon.png', size: 96, logoScale: 70, background: GRADIENT, radius: 22 },
+  { file: 'public/icons/favicon.png', size: 96, logoScale: 70, background: GRADIENT, radius: 22 },
   { file: 'public/icons/icon-192.png', size: 192, logoScale: 58, background: GRADIENT, radius: 22 },
   { file: 'public/icons/icon-512.png', size: 512, logoScale: 58, background: GRADIENT, radius: 22 },
   { file: 'public/icons/maskable-512.png', size: 512, logoScale: 50, background: GRADIENT },

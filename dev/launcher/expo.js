@@ -1,6 +1,9 @@
+import { cp } from 'node:fs/promises';
+import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { getServiceUrl, PORTS } from '../addresses.js';
+import { ROOT_DIRECTORY } from '../paths.js';
 import { shutDown } from './lifecycle.js';
 import { isPortInUse } from './ports.js';
 import { captureProcess, startProcess } from './processes.js';
@@ -16,6 +19,12 @@ function getExpoEnvironment({ isInteractive }) {
   };
 }
 
+/** Expo refuses a public directory outside its project, so dev/ gets a copy of the root's. */
+export function copyPublicDirectory() {
+  const source = path.join(ROOT_DIRECTORY, 'public');
+  return cp(source, path.join(ROOT_DIRECTORY, 'dev/public'), { recursive: true });
+}
+
 // Metro bundles on the first request, during which a browser would show a blank page.
 async function preloadWebBundle() {
   const appUrl = getServiceUrl('app');
@@ -26,6 +35,7 @@ async function preloadWebBundle() {
 
 /** Serves the development entry. `exited` resolves to Expo's exit code. */
 export async function startDevServer({ isLan }) {
+  await copyPublicDirectory();
   const { exited } = startProcess(
     ['expo', 'start', 'dev', isLan ? '--lan' : '--localhost', '--port', String(PORTS.app)],
     {

@@ -5,7 +5,7 @@ import path from 'node:path';
 import sirv from 'sirv';
 
 import { LOOPBACK_HOST, PORTS } from '../../dev/addresses.js';
-import { exportApp } from '../../dev/launcher/expo.js';
+import { copyPublicDirectory, exportApp } from '../../dev/launcher/expo.js';
 import { isPortInUse } from '../../dev/launcher/ports.js';
 import { ROOT_DIRECTORY } from '../../dev/paths.js';
 
@@ -23,8 +23,9 @@ export async function ensureBackend() {
 }
 
 /** Writes an optimized web build of the development entry to DEV_BUILD_DIRECTORY. */
-export function exportDevBuild() {
-  return exportApp({
+export async function exportDevBuild() {
+  await copyPublicDirectory();
+  await exportApp({
     projectDirectory: 'dev',
     platform: 'web',
     outputDirectory: DEV_BUILD_DIRECTORY,
