@@ -4,10 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getProjectIcon } from '../components/Home/projectIcon';
 import { SyncIndicator } from '../components/Sync/SyncIndicator';
+import { CountBadge } from '../components/ui/CountBadge';
 import { Logo } from '../components/ui/Logo';
 import { MenuRow } from '../components/ui/MenuRow';
 import { Text } from '../components/ui/Text';
 import { useProjects } from '../hooks/data/useProjects';
+import { useUnreadCount } from '../hooks/notifications/useUnreadCount';
 import { useCurrentRoute } from '../hooks/useCurrentRoute';
 import { navigationRef } from '../services/navigationRef';
 import { useTheme } from '../theme/ThemeContext';
@@ -42,6 +44,7 @@ export function Sidebar() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const projects = useProjects();
+  const unreadCount = useUnreadCount();
   const currentLinkId = useCurrentRoute(getLinkId);
 
   return (
@@ -69,6 +72,13 @@ export function Sidebar() {
             currentLinkId={currentLinkId}
           />
         ))}
+        <SidebarLink
+          name="Notifications"
+          icon="bell"
+          label={t('navigation.notifications')}
+          trailing={<CountBadge count={unreadCount} />}
+          currentLinkId={currentLinkId}
+        />
         {projects.length > 0 && (
           <Text variant="label" color="muted" style={styles.sectionLabel}>
             {t('navigation.projects')}

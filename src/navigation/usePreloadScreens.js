@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { useSyncStatus } from '../hooks/data/useSyncStatus';
-import { preloadScreens } from './lazyScreens';
+import { preloadScreens } from '../components/lazyScreens';
 
 const PRELOAD_DELAY_MS = 1000;
 

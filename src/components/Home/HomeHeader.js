@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { toTime } from '../../../domain/days';
 import { useNow } from '../../hooks/data/useNow';
 import { useProfile } from '../../hooks/data/useProfile';
+import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import { formatDay } from '../../locales/format';
+import { NotificationsButton } from '../Notifications/NotificationsButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
 function getGreetingKey(time) {
@@ -15,6 +17,7 @@ function getGreetingKey(time) {
 export function HomeHeader() {
   const { t } = useTranslation('home');
   const { timezone } = useProfile();
+  const { isWide } = useLayout();
   const now = useNow();
   const today = useToday();
   return (
@@ -22,6 +25,7 @@ export function HomeHeader() {
       eyebrow={formatDay(today, 'long')}
       title={t(getGreetingKey(toTime(now, timezone)))}
       documentTitle={t('tabs.home')}
+      actions={!isWide && <NotificationsButton />}
     />
   );
 }
