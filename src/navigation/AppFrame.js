@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { QuickAddHost } from '../components/QuickAdd/QuickAddHost';
+import { AppLock } from '../components/AppLock/AppLock';
 import { PurchaseRecovery } from '../components/Billing/PurchaseRecovery';
 import { PushHost } from '../components/Notifications/PushHost';
 import { useCurrentRoute } from '../hooks/useCurrentRoute';
@@ -23,6 +24,7 @@ export function AppFrame({ isSignedIn, children }) {
           {children}
         </View>
         {showsAccount && <TaskPane />}
+        {isSignedIn && <AppLock />}
         <PushHost />
         <PurchaseRecovery />
         {showsAccount && <QuickAddHost />}

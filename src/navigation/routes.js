@@ -2,7 +2,7 @@ import { HomeScreen } from '../screens/HomeScreen';
 import { ProjectScreen } from '../screens/ProjectScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { TaskScreen } from '../screens/TaskScreen';
-import { loadLazily } from './lazyScreens';
+import { loadLazily } from '../components/lazyScreens';
 
 // `placement` is 'tab', 'home' (in Home's stack, with the tab bar), 'stack' (over the tabs),
 // 'signedOut', or 'public' (reachable signed in or out).
@@ -107,6 +107,66 @@ export const ROUTES = [
     path: '/expo-sharing',
     placement: 'stack',
     getComponent: loadLazily(() => import('../screens/IncomingShareScreen')),
+  },
+  {
+    name: 'Settings',
+    path: '/settings',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/SettingsScreen')),
+  },
+  {
+    name: 'DeleteAccount',
+    path: '/delete-account',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/DeleteAccountScreen')),
+  },
+  {
+    name: 'ProjectSettings',
+    path: '/projects/:projectId/settings',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/ProjectSettingsScreen')),
+  },
+  {
+    name: 'Team',
+    path: '/teams/:teamId',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/TeamScreen')),
+  },
+  {
+    name: 'Invitations',
+    path: '/invitations',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/InvitationsScreen')),
+  },
+  {
+    name: 'SignInLink',
+    path: '/sign-in-link/:token',
+    placement: 'public',
+    getComponent: loadLazily(() => import('../screens/SignInLinkScreen')),
+  },
+  {
+    name: 'ResetPassword',
+    path: '/reset-password/:token',
+    placement: 'public',
+    getComponent: loadLazily(() => import('../screens/ResetPasswordScreen')),
+  },
+  {
+    name: 'VerifyEmail',
+    path: '/verify-email/:token',
+    placement: 'public',
+    getComponent: loadLazily(() => import('../screens/VerifyEmailScreen')),
+  },
+  {
+    name: 'InvitationLink',
+    path: '/invitation/:token',
+    placement: 'public',
+    getComponent: loadLazily(() => import('../screens/InvitationLinkScreen')),
+  },
+  {
+    name: 'ClientLink',
+    path: '/client/:token',
+    placement: 'public',
+    getComponent: loadLazily(() => import('../screens/ClientLinkScreen')),
   },
   { name: 'SignIn', path: '/sign-in', placement: 'signedOut', getComponent: () => SignInScreen },
   {

@@ -8,6 +8,8 @@ import { NewProjectSheet } from '../components/Home/NewProjectSheet';
 import { ProjectList } from '../components/Home/ProjectList';
 import { TodayBanner } from '../components/Home/TodayBanner';
 import { InboxNotice } from '../components/Inbox/InboxNotice';
+import { ReceivedInvitations } from '../components/Invitations/ReceivedInvitations';
+import { ArchivedProjectsButton } from '../components/ProjectSettings/ArchivedProjectsButton';
 import { QuickAddButton } from '../components/QuickAdd/QuickAddButton';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -33,6 +35,7 @@ export function HomeScreen() {
 
   return (
     <Screen isScrollable header={<HomeHeader />} overlay={<QuickAddButton />}>
+      <ReceivedInvitations />
       {hasProjects && (
         <>
           <TodayBanner />
@@ -64,6 +67,7 @@ export function HomeScreen() {
           onAction={startCreating}
         />
       )}
+      <ArchivedProjectsButton onOpen={openProject} />
       <NewProjectSheet
         isVisible={isCreating}
         onClose={() => setIsCreating(false)}

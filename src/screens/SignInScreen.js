@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '../../domain/limits';
+import { MailLinkButton } from '../components/Account/MailLinkButton';
 import { AuthLayout } from '../components/Auth/AuthLayout';
 import { EmailField } from '../components/Auth/EmailField';
 import { PasswordField } from '../components/Auth/PasswordField';
@@ -55,8 +56,12 @@ export function SignInScreen() {
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
       />
+      {!isSigningUp && <MailLinkButton purpose="signIn" variant="soft" email={form.values.email} />}
       <View style={styles.links}>
         <Button variant="link" label={t(`${form.mode}.switchMode`)} onPress={form.toggleMode} />
+        {!isSigningUp && (
+          <MailLinkButton purpose="resetPassword" variant="link" email={form.values.email} />
+        )}
       </View>
     </AuthLayout>
   );

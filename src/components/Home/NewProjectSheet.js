@@ -6,7 +6,7 @@ import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import { nameSchema } from '../../../domain/schemas';
 import { useProjectStarter } from '../../hooks/capture/useProjectStarter';
 import { useProfile } from '../../hooks/data/useProfile';
-import { useRows } from '../../hooks/data/useRows';
+import { useTeams } from '../../hooks/teams/useTeams';
 import { StartFromField } from '../Templates/StartFromField';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -19,14 +19,11 @@ import { getProjectIcon } from './projectIcon';
 
 const VISIBILITIES = ['private', 'shared'];
 
-const includeAll = () => true;
-const compareByName = (first, second) => first.name.localeCompare(second.name);
-
 function NewProjectForm({ onCreated }) {
   const { t } = useTranslation('home');
   const starter = useProjectStarter();
   const profile = useProfile();
-  const teams = useRows('team', includeAll, compareByName);
+  const teams = useTeams();
   const [name, setName] = useState('');
   const [visibility, setVisibility] = useState('private');
   const [teamId, setTeamId] = useState(profile.teamId);

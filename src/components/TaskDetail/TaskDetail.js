@@ -5,6 +5,7 @@ import { isLive, isRestorable } from '../../../domain/tasks/states';
 import { useNow } from '../../hooks/data/useNow';
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useRow } from '../../hooks/data/useRow';
+import { useLeaveLostTask } from '../../hooks/teams/useLeaveLostTask';
 import { spacing } from '../../theme/tokens';
 import { AttachChip } from '../Attachments/AttachButtons';
 import { AttachmentList } from '../Attachments/AttachmentList';
@@ -98,6 +99,7 @@ function TaskSections({ task, onClose, isPane }) {
 export function TaskDetail({ taskId, onClose, isPane = false }) {
   const task = useRow('task', taskId);
   const project = useRow('project', task?.projectId);
+  useLeaveLostTask(task);
   const now = useNow();
 
   if (!project || !(isLive(task) || isRestorable(task, now))) {

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { compareByName } from '../../../domain/compareByName';
 import { serializeQuery } from '../../../domain/filters/taskQuery';
 import { isLive } from '../../../domain/tasks/states';
 import { showToast } from '../../services/toast';
 import { useEngine } from '../data/useEngine';
 import { useRows } from '../data/useRows';
-
-const compareByName = (first, second) => first.name.localeCompare(second.name);
 
 export function useSavedFilters() {
   const { t } = useTranslation('search');
