@@ -7,6 +7,7 @@ import { PushHost } from '../components/Notifications/PushHost';
 import { useCurrentRoute } from '../hooks/useCurrentRoute';
 import { useLayout } from '../hooks/useLayout';
 import { OpenTaskContext } from '../hooks/useOpenTask';
+import { AppShortcuts } from './AppShortcuts';
 import { getPlacement } from './routeTree';
 import { Sidebar } from './Sidebar';
 import { openTaskInPane, TaskPane } from './TaskPane';
@@ -24,6 +25,7 @@ export function AppFrame({ isSignedIn, children }) {
           {children}
         </View>
         {showsAccount && <TaskPane />}
+        {showsAccount && <AppShortcuts />}
         {isSignedIn && <AppLock />}
         <PushHost />
         <PurchaseRecovery />

@@ -24,6 +24,14 @@ export function presentActiveToast() {
   Toast.show({ type: 'message', props: activeToast.props, visibilityTime: remainingMs });
 }
 
+/** Runs the visible toast's action if it has `actionLabel`, as a press on its button would. */
+export function runToastAction(actionLabel) {
+  if (activeToast?.props.actionLabel !== actionLabel || activeToast.expiresAt <= Date.now()) return;
+  const { onAction } = activeToast.props;
+  hideToast();
+  onAction();
+}
+
 export function hideToast() {
   activeToast = null;
   Toast.hide();
