@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { QuickAddHost } from '../components/QuickAdd/QuickAddHost';
 import { AppLock } from '../components/AppLock/AppLock';
 import { PurchaseRecovery } from '../components/Billing/PurchaseRecovery';
+import { DesktopHost } from '../components/Desktop/DesktopHost';
 import { PushHost } from '../components/Notifications/PushHost';
 import { useCurrentRoute } from '../hooks/useCurrentRoute';
 import { useLayout } from '../hooks/useLayout';
@@ -28,6 +29,7 @@ export function AppFrame({ isSignedIn, children }) {
         {showsAccount && <AppShortcuts />}
         {isSignedIn && <AppLock />}
         <PushHost />
+        <DesktopHost showsAccount={showsAccount} />
         <PurchaseRecovery />
         {showsAccount && <QuickAddHost />}
       </View>

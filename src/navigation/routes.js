@@ -97,6 +97,12 @@ export const ROUTES = [
     getComponent: loadLazily(() => import('../screens/IntegrationScreen')),
   },
   {
+    name: 'NewTask',
+    path: '/new-task',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/NewTaskScreen')),
+  },
+  {
     name: 'AddTask',
     path: '/add',
     placement: 'stack',

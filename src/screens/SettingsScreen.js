@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { DesktopSection } from '../components/Desktop/DesktopSection';
 import { IntegrationsSection } from '../components/Integrations/IntegrationsSection';
 import { AccountSection } from '../components/Settings/AccountSection';
 import { NotificationsSection } from '../components/Settings/NotificationsSection';
@@ -18,6 +19,7 @@ export function SettingsScreen() {
       <PreferencesSection />
       <NotificationsSection />
       <IntegrationsSection />
+      <DesktopSection />
       <AccountSection />
     </Screen>
   );
