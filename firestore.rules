@@ -122,6 +122,10 @@ service cloud.firestore {
       return id.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
     }
 
+    function isRetiredId(id) {
+      return exists(/databases/$(database)/documents/retiredIds/$(id));
+    }
+
     // Accounts
 
     match /users/{userId} {
@@ -244,7 +248,8 @@ service cloud.firestore {
 
       function canCreate(task) {
         let project = readDocument('projects', task.projectId);
-        return canEdit(project) && task.createdBy == request.auth.uid && isDeviceMadeId(taskId)
+        return canEdit(project) && task.createdBy == request.auth.uid
+          && isDeviceMadeId(taskId) && !isRetiredId(taskId)
           && isCreationOf(getEditableFields().concat(['projectId', 'createdAt', 'createdBy', 'tags',
             'checklist', 'blockedBy', 'repeat', 'notesReplacedAt']))
           && [task.tags, task.blockedBy, task.checklist, task.repeat, task.notesReplacedAt]

@@ -43,8 +43,3 @@ export function buildOwnTeam(user, now) {
 export function getDefaultDisplayName(email) {
   return email.split('@')[0];
 }
-
-/** Revoking sessions before the first sign-in leaves a row that has only `sessionsValidFrom`. */
-export function hasAccount(user) {
-  return Boolean(user?.teamId);
-}

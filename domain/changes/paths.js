@@ -9,6 +9,8 @@ const COLLECTIONS = {
   notification: { name: 'notifications' },
   savedFilter: { name: 'savedFilters' },
   integration: { name: 'integrations' },
+  // An empty document for each purged task and deleted project.
+  retiredId: { name: 'retiredIds' },
 };
 
 export function getCollection(entity) {

@@ -7,6 +7,7 @@ import { resolveChange } from './resolveChange.js';
 function listRequiredPaths(change, context) {
   const row = context.read(change.entity, change.entityId);
   const reads = ENTITIES[change.entity].listReads?.(change, row, context) ?? [];
+  if (change.kind === 'create') reads.push({ entity: 'retiredId', id: change.entityId });
   const readPaths = reads.filter(Boolean).map(({ entity, id }) => getDocumentPath(entity, { id }));
   return [getChangePath(change), ...readPaths];
 }

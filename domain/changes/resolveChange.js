@@ -11,7 +11,10 @@ export function resolveChange(change, context) {
   const definition = ENTITIES[entity];
   const before = context.read(entity, entityId);
 
-  if (!before && change.kind === 'update') throw new Refusal('not-found', 'not_found');
+  // The late retry of a creation must not bring back what has been removed for good since.
+  if (!before && (change.kind === 'update' || context.read('retiredId', entityId))) {
+    throw new Refusal('not-found', 'not_found');
+  }
   if (before && !definition.canRead(before, context)) {
     // The retry of a change that took effect before its author lost access is not a refusal.
     if (isApplied(before, change, context.actorId))

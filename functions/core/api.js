@@ -1,7 +1,6 @@
 import { HttpsError, onCall } from 'firebase-functions/https';
 
 import { Refusal } from '../../domain/errors.js';
-import { hasAccount } from '../../domain/users.js';
 import { readRow } from './database.js';
 
 /** Returns the caller's user row, which only an `isAccountOptional` operation can do without. */
@@ -12,7 +11,7 @@ async function authenticate(auth, operation) {
   const user = await readRow(`users/${auth.uid}`);
   // ID tokens outlive a revoked session or a deleted account by up to an hour.
   const isRevoked = auth.token.auth_time < user?.sessionsValidFrom;
-  if (isRevoked || !(hasAccount(user) || operation.isAccountOptional)) {
+  if (isRevoked || !(user || operation.isAccountOptional)) {
     throw new Refusal('unauthenticated', 'session_expired');
   }
   return user;

@@ -26,3 +26,12 @@ export async function readRows(query, transaction) {
 export function stamp({ id: _id, ...fields }) {
   return { ...fields, updatedAt: FieldValue.serverTimestamp() };
 }
+
+/** Deletes a task or a project, and keeps a device's late retry from creating it again. */
+export function deleteAndRetire(reference) {
+  return db
+    .batch()
+    .delete(reference)
+    .set(db.doc(`retiredIds/${reference.id}`), {})
+    .commit();
+}

@@ -1,6 +1,6 @@
 import { RETENTION_MS } from '../../domain/limits.js';
 import { removeAttachments } from '../attachments/removeAttachments.js';
-import { db } from '../core/database.js';
+import { db, deleteAndRetire } from '../core/database.js';
 
 // The sweep runs each minute, so a backlog larger than this drains over several runs.
 const PURGE_BATCH_SIZE = 300;
@@ -22,7 +22,7 @@ export async function purgeTask(reference, context) {
   );
   // The task goes last, so that an interrupted purge finds it again.
   for (const collection of await reference.listCollections()) await db.recursiveDelete(collection);
-  await reference.delete();
+  await deleteAndRetire(reference);
 }
 
 export function createRetentionFeature({ fileStore }) {

@@ -1,16 +1,15 @@
 import { dequal } from 'dequal/lite';
 
 import { RETENTION_MS } from '../../domain/limits';
+import { getMoveTombstoneId } from '../../domain/tasks/moveTombstone';
 import { PROJECT_ENTITIES } from './feeds';
 import { createTables } from './tables';
-
-const TASK_CHILD_ENTITIES = ['comment', 'attachment'];
 
 /** The last known server state, in memory. */
 export function createServerCopy() {
   const tables = createTables();
-  // Keeps a reply that was delayed past a move from putting the task back in its old project.
-  const movedVersionsByTaskId = new Map();
+  // Kept, because a delayed reply or page can still carry rows from before the move.
+  const moveTombstones = new Map();
 
   const setRows = (entity, rows) =>
     tables.update(
@@ -26,23 +25,24 @@ export function createServerCopy() {
     );
   }
 
-  function isSuperseded(entity, row) {
-    if (entity === 'task' && row.version <= movedVersionsByTaskId.get(row.id)) return true;
-    return row.version < tables.getRow(entity, row.id)?.version;
+  /** True for the state that a task, or its comment or file, had before the task was moved. */
+  function isMovedAway(entity, row) {
+    const taskId = entity === 'task' ? row.id : row.taskId;
+    const tombstone = moveTombstones.get(getMoveTombstoneId(taskId, row.projectId));
+    if (!tombstone || !PROJECT_ENTITIES.includes(entity)) return false;
+    if (entity === 'task') return row.version <= tombstone.version;
+    const hasMovedBack = tables.getRow('task', taskId)?.projectId === row.projectId;
+    return !hasMovedBack && row.updatedAt <= tombstone.updatedAt;
   }
 
-  function applyMoveTombstone({ movedTaskId, projectId, version }) {
-    const knownVersion = movedVersionsByTaskId.get(movedTaskId) ?? 0;
-    movedVersionsByTaskId.set(movedTaskId, Math.max(version, knownVersion));
+  function isSuperseded(entity, row) {
+    return isMovedAway(entity, row) || row.version < tables.getRow(entity, row.id)?.version;
+  }
 
-    if (tables.getRow('task', movedTaskId)?.version <= version) {
-      tables.update('task', [[movedTaskId, undefined]]);
-    }
-    const hasMovedBack = tables.getRow('task', movedTaskId)?.projectId === projectId;
-    if (hasMovedBack) return;
-    for (const entity of TASK_CHILD_ENTITIES) {
-      removeWhere(entity, (row) => row.taskId === movedTaskId && row.projectId === projectId);
-    }
+  function applyMoveTombstones(tombstones) {
+    if (tombstones.length === 0) return;
+    tombstones.forEach((tombstone) => moveTombstones.set(tombstone.id, tombstone));
+    PROJECT_ENTITIES.forEach((entity) => removeWhere(entity, (row) => isMovedAway(entity, row)));
   }
 
   /** Takes rows from a query. */
@@ -53,7 +53,7 @@ export function createServerCopy() {
       entity,
       rows.filter((row) => !row.movedTaskId && isNew(row))
     );
-    rows.filter((row) => row.movedTaskId).forEach(applyMoveTombstone);
+    applyMoveTombstones(rows.filter((row) => row.movedTaskId));
   }
 
   /** Takes the `{ entity, row }` items of a write's reply, which a listener may have overtaken. */

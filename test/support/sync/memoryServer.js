@@ -123,6 +123,7 @@ export function createMemoryServer(getNow) {
       purgedTasks.push(...tasks.filter((task) => !task.movedTaskId));
       commit([
         ...tasks.map((task) => [getDocumentPath('task', task), undefined]),
+        ...tasks.map(({ id }) => toEntry('retiredId', { id })),
         ...comments.map((comment) => [getDocumentPath('comment', comment), undefined]),
       ]);
     },

@@ -1,6 +1,6 @@
 /**
  * The `keyValueStore` contract over `disk.values`, limited to `disk.capacity` characters.
- * Each key is written after its own `waitForDisk()`, so a stop can fall between two of them.
+ * Unless `disk.isAtomic`, as IndexedDB is, a write can stop between two keys, as on iOS.
  */
 export function createMemoryStore(disk, waitForDisk = async () => {}) {
   const { values } = disk;
@@ -10,12 +10,10 @@ export function createMemoryStore(disk, waitForDisk = async () => {}) {
     return [...values].filter(([key]) => key.startsWith(prefix));
   }
 
-  function assertHasSpace(key, value) {
+  function assertHasSpace(entries) {
     if (disk.capacity === undefined) return;
-    const otherValues = [...values].filter(([otherKey]) => otherKey !== key);
-    const size = otherValues.reduce((sum, [, text]) => sum + text.length, value.length);
-    if (size > disk.capacity)
-      throw new Error(`Writing ${key} exceeds the capacity of ${disk.capacity}`);
+    const size = [...new Map([...values, ...entries]).values()].join('').length;
+    if (size > disk.capacity) throw new Error(`Size ${size} exceeds capacity ${disk.capacity}`);
   }
 
   return {
@@ -29,10 +27,11 @@ export function createMemoryStore(disk, waitForDisk = async () => {}) {
 
     async setMany(entries) {
       disk.writes?.push(entries);
-      for (const [key, value] of entries) {
+      const steps = disk.isAtomic ? [entries] : entries.map((entry) => [entry]);
+      for (const stepEntries of steps) {
         await waitForDisk();
-        assertHasSpace(key, value);
-        values.set(key, value);
+        assertHasSpace(stepEntries);
+        stepEntries.forEach(([key, value]) => values.set(key, value));
       }
     },
 
