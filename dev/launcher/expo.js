@@ -56,11 +56,12 @@ export async function startDevServer({ isLan }) {
 
 /** Writes optimized bundles of the Expo project in `projectDirectory` to `outputDirectory`. */
 export async function exportApp({ projectDirectory, platform, outputDirectory, env }) {
-  const args = [projectDirectory, '--platform', platform, '--output-dir', outputDirectory];
+  const args = ['--platform', platform, '--output-dir', outputDirectory];
   // The Hermes compiler has no build for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
 
   const { exitCode, output } = await captureProcess(['expo', 'export', ...args], {
+    cwd: path.join(ROOT_DIRECTORY, projectDirectory),
     env: { ...getExpoEnvironment({ isInteractive: false }), ...env },
   });
   if (exitCode !== 0) throw new SetupError(`${output}\nexpo export exited with code ${exitCode}.`);
