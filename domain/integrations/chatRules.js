@@ -1,3 +1,4 @@
+import { foldText } from '../search/foldText.js';
 import { toSingleLine } from '../tasks/fitTaskText.js';
 
 const VERBS_WITH_ARGUMENT = ['add', 'done', 'link'];
@@ -19,11 +20,11 @@ export function isVisibleToBot(project, { bot, link, isReplyPublic }) {
 
 /** The tasks titled exactly `query` if there are any, else those with all of its words. */
 export function matchTasksByTitle(tasks, query) {
-  const phrase = query.toLowerCase();
+  const phrase = foldText(query);
   const words = phrase.split(' ');
   const matches = tasks.filter(({ title }) =>
-    words.every((word) => title.toLowerCase().includes(word))
+    words.every((word) => foldText(title).includes(word))
   );
-  const exactMatches = matches.filter(({ title }) => title.toLowerCase() === phrase);
+  const exactMatches = matches.filter(({ title }) => foldText(title) === phrase);
   return exactMatches.length > 0 ? exactMatches : matches;
 }

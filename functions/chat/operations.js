@@ -6,22 +6,17 @@ import { idSchema } from '../../domain/schemas.js';
 import { db, readRow, stamp } from '../core/database.js';
 import { removeBot } from '../integrations/cleanup.js';
 import { getEndpointUrl } from '../integrations/endpoint.js';
+import { requireTeam } from '../teams/teamRecords.js';
 import { createLinkCode, getLinkReference } from './links.js';
 
 const botShape = { teamId: idSchema, provider: z.enum(CHAT_PROVIDERS) };
-
-async function requireTeamRole(teamId, userId, role) {
-  const team = await readRow(`teams/${teamId}`);
-  const isAllowed = role === 'owner' ? team?.ownerId === userId : team?.memberIds.includes(userId);
-  if (!isAllowed) throw new Refusal('permission-denied', 'no_access');
-}
 
 /** An operation on a team's bot, for callers with `role`. `run` also receives the `botId`. */
 function createBotOperation({ role, shape, run }) {
   return {
     input: z.strictObject({ ...botShape, ...shape }),
     async run(input, caller) {
-      await requireTeamRole(input.teamId, caller.userId, role);
+      await requireTeam(input.teamId, caller, { role });
       return run({ ...input, botId: getBotId(input.teamId, input.provider) }, caller);
     },
   };

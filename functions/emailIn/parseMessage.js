@@ -45,6 +45,16 @@ function formatSender({ from }) {
   return from.name ? `${from.name} <${from.address}>` : from.address;
 }
 
+function getBodyText({ text = '', html = '' }) {
+  // Mail clients space their HTML with empty blocks.
+  return (
+    text.trim() ||
+    convertHtmlToText(html)
+      .replace(/\n\s*\n/g, '\n\n')
+      .trim()
+  );
+}
+
 function toFile(attachment) {
   return {
     fileName: attachment.filename || 'attachment',
@@ -55,7 +65,7 @@ function toFile(attachment) {
 
 /** The text and files of `email`, including those of messages forwarded as attachments. */
 async function collectContent(email, depth = 0) {
-  const sections = [email.text?.trim() || convertHtmlToText(email.html ?? '').trim()];
+  const sections = [getBodyText(email)];
   const files = [];
   for (const attachment of email.attachments) {
     if (attachment.mimeType === 'message/rfc822' && depth < MAX_FORWARD_DEPTH) {
