@@ -2,9 +2,13 @@ const LAST = Number.MAX_SAFE_INTEGER;
 
 export const SORTS = ['deadline', 'updated', 'owner'];
 
-/** Earliest first, with tasks that have no deadline last. */
+/** Open tasks before completed ones; within each, earliest first and no deadline last. */
 export function compareByDeadline(first, second) {
-  return (first.deadline ?? LAST) - (second.deadline ?? LAST) || first.quadrant - second.quadrant;
+  return (
+    Number(first.status === 'done') - Number(second.status === 'done') ||
+    (first.deadline ?? LAST) - (second.deadline ?? LAST) ||
+    first.quadrant - second.quadrant
+  );
 }
 
 function compareByUpdateTime(first, second) {

@@ -86,6 +86,15 @@ test.each([undefined, '{', 'null', '[]', '{"quadrants":[9],"sort":"size","from":
   }
 );
 
+test('the deadline sort puts a completed task after an open one that is due later', () => {
+  const completedTask = { ...TASK, deadline: 1, status: 'done' };
+  const openTask = { ...TASK, deadline: 2 };
+  expect([completedTask, openTask].sort(createTaskComparator('deadline'))).toEqual([
+    openTask,
+    completedTask,
+  ]);
+});
+
 test('text and sort do not count as filters', () => {
   expect(
     countActiveFilters({

@@ -9,6 +9,11 @@ const [{ uses24hourClock }] = getCalendars();
 // Month and weekday names are in the app's language; their order follows the device's region.
 const DATE_LOCALE = regionCode ? `${i18n.language}-${regionCode}` : i18n.language;
 
+// A browser reports no clock setting, so there the region decides.
+const IS_24_HOUR_CLOCK =
+  uses24hourClock ??
+  !new Intl.DateTimeFormat(DATE_LOCALE, { hour: 'numeric' }).resolvedOptions().hour12;
+
 const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },
   medium: { weekday: 'short', day: 'numeric', month: 'short' },
@@ -19,9 +24,9 @@ const DATE_STYLES = {
   weekdayNarrow: { weekday: 'narrow' },
   month: { month: 'long', year: 'numeric' },
   monthShort: { month: 'short' },
-  time: uses24hourClock
+  time: IS_24_HOUR_CLOCK
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-    : { hour: 'numeric', minute: '2-digit' },
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
 };
 
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };

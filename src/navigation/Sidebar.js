@@ -97,6 +97,12 @@ export function Sidebar() {
       </ScrollView>
       <View style={styles.footer}>
         <SyncIndicator style={styles.syncIndicator} />
+        <SidebarLink
+          name="Settings"
+          icon="settings"
+          label={t('navigation.settings')}
+          currentLinkId={currentLinkId}
+        />
       </View>
     </View>
   );

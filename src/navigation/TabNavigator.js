@@ -6,6 +6,7 @@ import { useLayout } from '../hooks/useLayout';
 import { HOME, HOME_ROOT_ROUTE, HOME_TAB_ROUTE, listRoutes } from './routeTree';
 import { renderScreenLayout, renderStackScreens, SCREEN_OPTIONS } from './screenElements';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -19,6 +20,10 @@ function HomeNavigator() {
   );
 }
 
+function renderTabLayout(layoutProps) {
+  return <TabScene>{renderScreenLayout(layoutProps)}</TabScene>;
+}
+
 export function TabNavigator() {
   const { isWide } = useLayout();
   return (
@@ -26,7 +31,7 @@ export function TabNavigator() {
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={SCREEN_OPTIONS}
-        screenLayout={renderScreenLayout}
+        screenLayout={renderTabLayout}
         tabBar={(tabBarProps) => !isWide && <TabBar {...tabBarProps} />}>
         <Tabs.Screen name={HOME_TAB_ROUTE} component={HomeNavigator} />
         {listRoutes('tab').map(({ name, getComponent }) => (

@@ -22,6 +22,7 @@ import { useSearchResults } from '../hooks/search/useSearchResults';
 import { useSearchText } from '../hooks/search/useSearchText';
 import { useIsLoadingAccount } from '../hooks/sync/useIsLoadingAccount';
 import { useOpenTask } from '../hooks/useOpenTask';
+import { useIsSelecting } from '../store/selectionStore';
 import { spacing } from '../theme/tokens';
 
 function NoResults({ hasText, hasFilters, onClearFilters }) {
@@ -48,6 +49,7 @@ export function SearchScreen() {
   const { text, setText, searchText } = useSearchText();
   const { tasks, comments, terms } = useSearchResults({ searchText, filter, sort: query.sort });
   const { addRecentSearch } = useRecentSearches();
+  const isSelecting = useIsSelecting(SEARCH_SCOPE);
   const openTask = useOpenTask();
 
   const openResult = useCallback(
@@ -65,7 +67,7 @@ export function SearchScreen() {
 
   return (
     <Screen
-      overlay={<QuickAddButton />}
+      overlay={!isSelecting && <QuickAddButton />}
       header={
         <ScreenHeader
           title={t('tabs.search')}

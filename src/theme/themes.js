@@ -71,8 +71,9 @@ function buildTheme(name, { isDark, colors: baseColors, quadrants }, colorOverri
     warningSoft: quadrants[3].tint,
     ...colorOverrides,
   };
+  const neutralTone = { ink: quadrants[4].ink, tint: colors.neutral };
   const tones = {
-    neutral: { ink: quadrants[4].ink, tint: colors.neutral },
+    neutral: neutralTone,
     primary: { ink: colors.link, tint: colors.soft },
     success: { ink: colors.success, tint: colors.successSoft },
     danger: quadrants[1],
@@ -80,7 +81,8 @@ function buildTheme(name, { isDark, colors: baseColors, quadrants }, colorOverri
     q1: quadrants[1],
     q2: quadrants[2],
     q3: quadrants[3],
-    q4: quadrants[4],
+    // The fourth quadrant's own tint is invisible on a dark card.
+    q4: neutralTone,
   };
   return { name, isDark, colors, quadrants, tones, shadows: SHADOWS };
 }

@@ -15,6 +15,7 @@ import { TaskPill } from './TaskPill';
 
 export const DAY_NUMBER_SIZE = 30;
 export const CELL_GAP = 2;
+const MAX_TITLE_LINE_COUNT = 3;
 
 // One mark for each quadrant that has a task on the day, faded once all of those are done.
 function QuadrantMarks({ tasks }) {
@@ -43,11 +44,12 @@ function QuadrantMarks({ tasks }) {
 function TaskPills({ tasks, lineCount }) {
   const shownTasks = tasks.length > lineCount ? tasks.slice(0, lineCount - 1) : tasks;
   const hiddenCount = tasks.length - shownTasks.length;
+  const linesPerTask = Math.max(1, Math.floor(lineCount / tasks.length));
   return (
     <>
       {shownTasks.map((task) => (
         <DraggableTask key={task.id} task={{ ...task, isPill: true }}>
-          <TaskPill task={task} />
+          <TaskPill task={task} lineCount={Math.min(linesPerTask, MAX_TITLE_LINE_COUNT)} />
         </DraggableTask>
       ))}
       {hiddenCount > 0 && (

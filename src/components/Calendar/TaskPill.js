@@ -7,14 +7,14 @@ import { Text } from '../ui/Text';
 export const PILL_HEIGHT = 20;
 
 /** A task's title inside a day of the wide grid. */
-export function TaskPill({ task }) {
-  const { ink, tint } = useTheme().tones[task.quadrant === 4 ? 'neutral' : `q${task.quadrant}`];
+export function TaskPill({ task, lineCount = 1 }) {
+  const { ink, tint } = useTheme().tones[`q${task.quadrant}`];
   return (
     <Text
       variant="meta"
       weight="semibold"
       color={ink}
-      numberOfLines={1}
+      numberOfLines={lineCount}
       allowFontScaling={false}
       style={[styles.pill, { backgroundColor: tint }, task.status === 'done' && styles.done]}>
       {task.title}
@@ -24,7 +24,7 @@ export function TaskPill({ task }) {
 
 const styles = StyleSheet.create({
   pill: {
-    lineHeight: PILL_HEIGHT,
+    paddingVertical: 2,
     paddingHorizontal: spacing.sm,
     borderRadius: 6,
     overflow: 'hidden',

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useRow } from '../../hooks/data/useRow';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { useDueSoonTasks } from '../../hooks/home/useHomeTasks';
+import { isFetchingProjects } from '../../hooks/sync/useIsLoadingAccount';
 import { useDeadlineLabel } from '../../hooks/useDeadlineLabel';
 import { useLayout } from '../../hooks/useLayout';
 import { useOpenTask } from '../../hooks/useOpenTask';
@@ -47,12 +49,13 @@ export function DueSoonStrip() {
   const { t } = useTranslation('home');
   const { isWide } = useLayout();
   const tasks = useDueSoonTasks();
+  const isFetching = useSyncStatus(isFetchingProjects);
   const openTask = useOpenTask();
   return (
     <>
       <SectionTitle title={t('dueSoon.title')} />
       {tasks.length === 0 ? (
-        <Text color="muted">{t('dueSoon.empty')}</Text>
+        <Text color="muted">{t(isFetching ? 'loading' : 'dueSoon.empty')}</Text>
       ) : (
         <FlatList
           horizontal
@@ -62,8 +65,8 @@ export function DueSoonStrip() {
           initialNumToRender={6}
           windowSize={3}
           showsHorizontalScrollIndicator={isWide}
-          style={styles.strip}
-          contentContainerStyle={styles.stripContent}
+          style={[styles.strip, !isWide && styles.edgeToEdge]}
+          contentContainerStyle={!isWide && styles.stripContent}
         />
       )}
     </>
@@ -71,7 +74,8 @@ export function DueSoonStrip() {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  strip: { flexGrow: 0 },
+  edgeToEdge: { marginHorizontal: -spacing.gutter },
   stripContent: { paddingLeft: spacing.gutter, paddingRight: spacing.md },
   card: {
     width: CARD_WIDTH,

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { toTime } from '../../../domain/days';
@@ -7,11 +8,28 @@ import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import { formatDay } from '../../locales/format';
 import { NotificationsButton } from '../Notifications/NotificationsButton';
+import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
 function getGreetingKey(time) {
   if (time >= '18:00' || time < '04:00') return 'greeting.evening';
   return time < '12:00' ? 'greeting.morning' : 'greeting.afternoon';
+}
+
+function HeaderButtons() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <NotificationsButton />
+      <IconButton
+        icon="settings"
+        variant="outlined"
+        label={t('navigation.settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
 }
 
 export function HomeHeader() {
@@ -25,7 +43,7 @@ export function HomeHeader() {
       eyebrow={formatDay(today, 'long')}
       title={t(getGreetingKey(toTime(now, timezone)))}
       documentTitle={t('tabs.home')}
-      actions={!isWide && <NotificationsButton />}
+      actions={!isWide && <HeaderButtons />}
     />
   );
 }

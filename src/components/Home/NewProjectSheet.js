@@ -19,12 +19,11 @@ import { getProjectIcon } from './projectIcon';
 
 const VISIBILITIES = ['private', 'shared'];
 
-function NewProjectForm({ onCreated }) {
+function NewProjectForm({ name, onNameChange, onCreated }) {
   const { t } = useTranslation('home');
   const starter = useProjectStarter();
   const profile = useProfile();
   const teams = useTeams();
-  const [name, setName] = useState('');
   const [visibility, setVisibility] = useState('private');
   const [teamId, setTeamId] = useState(profile.teamId);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -45,7 +44,7 @@ function NewProjectForm({ onCreated }) {
         maxLength={MAX_NAME_LENGTH}
         error={wasSubmitted && !isNameValid && t('newProject.nameRequired')}
         returnKeyType="done"
-        onChangeText={setName}
+        onChangeText={onNameChange}
         onSubmitEditing={createProject}
       />
       <SegmentedControl
@@ -86,15 +85,18 @@ function NewProjectForm({ onCreated }) {
 
 export function NewProjectSheet({ isVisible, onClose, onCreated }) {
   const { t } = useTranslation('home');
+  // Kept outside the form, so that the name survives an accidental dismissal.
+  const [name, setName] = useState('');
 
   function handleCreated(projectId) {
+    setName('');
     onClose();
     onCreated(projectId);
   }
 
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={t('newProject.title')}>
-      <NewProjectForm onCreated={handleCreated} />
+      <NewProjectForm name={name} onNameChange={setName} onCreated={handleCreated} />
     </Sheet>
   );
 }

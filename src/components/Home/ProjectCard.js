@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QUADRANTS } from '../../../domain/tasks/quadrants';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { formatNumber } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
@@ -14,7 +15,7 @@ import { getProjectIcon } from './projectIcon';
 const MAX_TILE_COUNT = 99;
 
 function CountTile({ quadrant, count }) {
-  const { ink, tint } = useTheme().quadrants[quadrant];
+  const { ink, tint } = useTheme().tones[`q${quadrant}`];
   return (
     <View style={[styles.tile, { backgroundColor: tint }]}>
       <Text variant="meta" weight="bold" color={ink} allowFontScaling={false}>
@@ -28,6 +29,7 @@ function CountTile({ quadrant, count }) {
 export function ProjectCard({ project, openCounts, onOpen }) {
   const { t } = useTranslation('home');
   const getQuadrantName = useQuadrantName(project);
+  const isLoading = useSyncStatus((status) => project.id in status.loadingProjects);
   const total = formatNumber(openCounts.reduce((sum, count) => sum + count, 0));
   const visibility = t(`visibility.${project.visibility}`);
   const countLabels = QUADRANTS.map(
@@ -37,12 +39,16 @@ export function ProjectCard({ project, openCounts, onOpen }) {
   return (
     <Card
       testID="project-card"
-      label={[project.name, visibility, ...countLabels].join(', ')}
+      label={[project.name, visibility, ...(isLoading ? [t('loading')] : countLabels)].join(', ')}
       onPress={() => onOpen(project.id)}
       style={styles.card}>
       <View style={styles.tiles}>
         {QUADRANTS.map((quadrant, index) => (
-          <CountTile key={quadrant} quadrant={quadrant} count={openCounts[index]} />
+          <CountTile
+            key={quadrant}
+            quadrant={quadrant}
+            count={isLoading ? null : openCounts[index]}
+          />
         ))}
       </View>
       <View style={styles.text}>
@@ -50,7 +56,7 @@ export function ProjectCard({ project, openCounts, onOpen }) {
           {project.name}
         </Text>
         <Text variant="meta" color="muted">
-          {t('projects.openCount', { total })}
+          {isLoading ? t('loading') : t('projects.openCount', { total })}
         </Text>
       </View>
       <Chip

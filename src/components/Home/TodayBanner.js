@@ -1,12 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { useTodayCounts } from '../../hooks/home/useHomeTasks';
+import { isFetchingProjects } from '../../hooks/sync/useIsLoadingAccount';
 import { GradientBanner } from '../ui/GradientBanner';
 import { ProgressRing } from '../ui/ProgressRing';
+import { Skeleton } from '../ui/Skeleton';
 
 export function TodayBanner() {
   const { t } = useTranslation('home');
   const { remainingCount, overdueCount, doneCount } = useTodayCounts();
+  const isFetching = useSyncStatus(isFetchingProjects);
+  if (isFetching && remainingCount === 0) return <Skeleton count={1} height={92} />;
+
   const totalCount = remainingCount + doneCount;
   const details = [
     overdueCount > 0 && t('banner.overdue', { count: overdueCount }),

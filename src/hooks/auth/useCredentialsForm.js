@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MIN_PASSWORD_LENGTH, signInSchema, signUpSchema } from '../../../domain/credentials';
 import { describeError } from '../../locales/describeError';
-import { showToast } from '../../services/toast';
+import { hideToast, showToast } from '../../services/toast';
 import { useSession } from '../data/useSession';
 
 const SCHEMAS = { signIn: signInSchema, signUp: signUpSchema };
@@ -38,6 +38,7 @@ export function useCredentialsForm() {
     setErrors(result.success ? {} : describeIssues(result.error.issues));
     if (!result.success) return;
 
+    hideToast();
     setIsSubmitting(true);
     try {
       await (mode === 'signUp' ? session.signUp(result.data) : session.signIn(result.data));
@@ -65,6 +66,8 @@ export function useCredentialsForm() {
       value: values[field],
       error: errors[field],
       onChangeText(text) {
+        // The toast's Retry would submit the previous values.
+        hideToast();
         setValues((current) => ({ ...current, [field]: text }));
         setErrors((current) => ({ ...current, [field]: undefined }));
       },

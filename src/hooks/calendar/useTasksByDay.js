@@ -3,13 +3,8 @@ import { useMemo } from 'react';
 import { createDayGrouper } from '../../../domain/calendar/calendarDays';
 import { createDueRangeFilter } from '../../../domain/filters/dueRange';
 import { compareByDeadline } from '../../../domain/filters/sorts';
-import { isOpen } from '../../../domain/tasks/states';
 import { useProfile } from '../data/useProfile';
 import { useFilteredTasks } from '../filters/useFilteredTasks';
-
-function compareOpenFirst(first, second) {
-  return Number(isOpen(second)) - Number(isOpen(first)) || compareByDeadline(first, second);
-}
 
 /** Returns a Map from each day of `weeks` to the tasks that pass `filter` and are due on it. */
 export function useTasksByDay(weeks, filter, projectId) {
@@ -20,6 +15,6 @@ export function useTasksByDay(weeks, filter, projectId) {
     return (task) => isDueInRange(task) && (!filter || filter(task));
   }, [days, filter, timezone]);
   const groupByDay = useMemo(() => createDayGrouper(days, timezone), [days, timezone]);
-  const tasks = useFilteredTasks(isShown, compareOpenFirst, projectId);
+  const tasks = useFilteredTasks(isShown, compareByDeadline, projectId);
   return useMemo(() => groupByDay(tasks), [groupByDay, tasks]);
 }

@@ -1,7 +1,12 @@
 import { useSyncStatus } from '../data/useSyncStatus';
 
-function isLoading({ isOnline, isCurrent, loadingProjects }) {
-  return isOnline && (!isCurrent || Object.keys(loadingProjects).length > 0);
+/** A sync status selector: true while this device fetches any project for the first time. */
+export function isFetchingProjects({ isOnline, loadingProjects }) {
+  return isOnline && Object.keys(loadingProjects).length > 0;
+}
+
+function isLoading(status) {
+  return (status.isOnline && !status.isCurrent) || isFetchingProjects(status);
 }
 
 /** True while rows may still arrive, when an empty list does not yet mean that there are none. */
