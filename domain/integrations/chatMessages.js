@@ -48,6 +48,8 @@ export function describeHelp({ trigger }) {
 }
 
 export function describeLinked(context) {
+  if (context.isReplyPublic)
+    return [[{ text: 'Go back to Fourmost and confirm that this is you.' }]];
   return [[{ text: 'Your Fourmost account is linked.' }], ...describeHelp(context).slice(0, -1)];
 }
 

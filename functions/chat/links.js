@@ -12,6 +12,12 @@ export function getLinkReference(userId, botId) {
   return db.doc(`integrations/${getIntegrationId(userId, 'chat_bot', botId)}`);
 }
 
+export async function updateLink(userId, botId, fields) {
+  const reference = getLinkReference(userId, botId);
+  if (!(await reference.get()).exists) throw new Refusal('not-found', 'not_found');
+  await reference.update(stamp(fields));
+}
+
 function getSenderKey({ bot, senderId }) {
   return `${bot.id}:${senderId}`;
 }
@@ -28,7 +34,7 @@ export async function createLinkCode(botId, { userId, now }) {
 
 /** Consumes `code` and links the command's sender to its user, replacing any earlier link. */
 export function redeemLinkCode(code, command) {
-  const { bot, senderName, now } = command;
+  const { bot, senderName, isReplyPublic, now } = command;
   const codeQuery = db.collection('chatLinkCodes').where('codeHash', '==', hashSecret(code));
 
   return db.runTransaction(async (transaction) => {
@@ -45,7 +51,8 @@ export function redeemLinkCode(code, command) {
       stamp({
         userId,
         kind: 'chat_bot',
-        enabled: true,
+        // Anyone in a channel can copy a code posted there, so its user confirms the link in the app.
+        enabled: !isReplyPublic,
         secretHash: hashSecret(getSenderKey(command)),
         botId: bot.id,
         provider: bot.provider,

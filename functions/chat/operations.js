@@ -1,13 +1,12 @@
 import * as z from 'zod/mini';
 
-import { Refusal } from '../../domain/errors.js';
 import { botSecretSchema, CHAT_PROVIDERS, getBotId } from '../../domain/integrations/records.js';
 import { idSchema } from '../../domain/schemas.js';
-import { db, readRow, stamp } from '../core/database.js';
+import { db, readRow } from '../core/database.js';
 import { removeBot } from '../integrations/cleanup.js';
 import { getEndpointUrl } from '../integrations/endpoint.js';
 import { requireTeam } from '../teams/teamRecords.js';
-import { createLinkCode, getLinkReference } from './links.js';
+import { createLinkCode, getLinkReference, updateLink } from './links.js';
 
 const botShape = { teamId: idSchema, provider: z.enum(CHAT_PROVIDERS) };
 
@@ -50,14 +49,16 @@ export function createChatOperations({ config }) {
       run: async ({ botId }, caller) => ({ code: await createLinkCode(botId, caller) }),
     }),
 
+    'chat.confirmLink': createBotOperation({
+      role: 'member',
+      run: ({ botId }, { userId }) => updateLink(userId, botId, { enabled: true }),
+    }),
+
     'chat.updateLink': createBotOperation({
       role: 'member',
       shape: { includesAllProjects: z.boolean() },
-      async run({ botId, includesAllProjects }, { userId }) {
-        const reference = getLinkReference(userId, botId);
-        if (!(await reference.get()).exists) throw new Refusal('not-found', 'not_found');
-        await reference.update(stamp({ includesAllProjects }));
-      },
+      run: ({ botId, includesAllProjects }, { userId }) =>
+        updateLink(userId, botId, { includesAllProjects }),
     }),
 
     'chat.unlink': createBotOperation({

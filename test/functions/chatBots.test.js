@@ -137,3 +137,11 @@ test.each([
   expect(reply).toContain(expected);
   expect(reply).not.toMatch(/dentist|personal/i);
 });
+
+test('a code sent in a Teams channel gives no access until its user confirms', async () => {
+  const bot = await connectBot(owner, 'teams');
+  const { result } = await callOperation(owner, 'chat.createLinkCode', bot.target);
+  const sendCommand = createChatSender(bot, 'U1');
+  await sendCommand(`link ${result.code}`);
+  expect(await sendCommand('list')).toContain('Link your account first');
+});

@@ -86,5 +86,6 @@ export async function linkChatUser(bot, user) {
   const sendCommand = createChatSender(bot, `chat-${user.id}`);
   const { result } = await callOperation(user, 'chat.createLinkCode', bot.target);
   await sendCommand(`link ${result.code}`);
+  if (bot.provider === 'teams') await callOperation(user, 'chat.confirmLink', bot.target);
   return sendCommand;
 }

@@ -41,7 +41,13 @@ export function BotSetup({ bot, provider }) {
           { text: t(`${provider}.createStep`) },
           {
             text: t(`${provider}.urlStep`),
-            content: <CopyField label={t(`${provider}.urlLabel`)} value={bot.requestUrl} />,
+            content: (
+              <CopyField
+                label={t(`${provider}.urlLabel`)}
+                value={bot.requestUrl}
+                numberOfLines={1}
+              />
+            ),
           },
           { text: t(`${provider}.secretStep`), content: secretField },
         ]}

@@ -15,8 +15,8 @@ function LinkPrompt({ bot, provider, names }) {
       {bot.linkCode && (
         <CopyField
           label={t('chat.linkCommand')}
-          value={`${t(`${provider}.trigger`)} link ${bot.linkCode}`}
-          hint={t('chat.linkHint', { ...names, minuteCount: LINK_CODE_LIFETIME_MINUTES })}
+          value={t(`${provider}.linkCommand`, { code: bot.linkCode })}
+          hint={t(`${provider}.linkHint`, { minuteCount: LINK_CODE_LIFETIME_MINUTES })}
         />
       )}
       <Button
@@ -29,9 +29,25 @@ function LinkPrompt({ bot, provider, names }) {
   );
 }
 
+function LinkConfirmation({ bot, names }) {
+  const { t } = useTranslation('integrations', { keyPrefix: 'chat.confirmation' });
+  return (
+    <>
+      <Notice
+        icon="user-check"
+        title={t('title')}
+        message={t('message', { ...names, sender: bot.link.senderName })}
+      />
+      <Button label={t('accept')} isLoading={bot.isUpdating} onPress={bot.confirmLink} />
+      <Button variant="soft" label={t('decline')} disabled={bot.isUpdating} onPress={bot.unlink} />
+    </>
+  );
+}
+
 export function ChatAccountLink({ bot, provider, names }) {
   const { t } = useTranslation('integrations');
   if (!bot.link) return <LinkPrompt bot={bot} provider={provider} names={names} />;
+  if (!bot.link.enabled) return <LinkConfirmation bot={bot} names={names} />;
   const isReplyPublic = provider === 'teams';
 
   return (

@@ -8,7 +8,15 @@ import { PendingState } from './PendingState';
 import { TOPIC_ICONS } from './topics';
 
 /** The switch, secret value and rotation of `topic`. `state` is a result of `useCredential`. */
-export function CredentialGroup({ topic, state, title, label, description, children }) {
+export function CredentialGroup({
+  topic,
+  state,
+  title,
+  label,
+  description,
+  valueLineCount,
+  children,
+}) {
   const { t } = useTranslation('integrations', { keyPrefix: topic });
   const { credential } = state;
   if (state.isLoading || state.error) return <PendingState state={state} />;
@@ -26,7 +34,12 @@ export function CredentialGroup({ topic, state, title, label, description, child
         onConfirm={state.disable}
       />
       {credential && (
-        <CopyField label={t('valueLabel')} value={credential.value} style={styles.value} />
+        <CopyField
+          label={t('valueLabel')}
+          value={credential.value}
+          numberOfLines={valueLineCount}
+          style={styles.value}
+        />
       )}
       {credential && children}
       {credential && (

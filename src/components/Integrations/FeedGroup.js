@@ -12,7 +12,7 @@ export function FeedGroup({ projectId, ...groupProps }) {
   const state = useCredential('calendar_feed', projectId);
   const openUrl = useOpenUrl();
   return (
-    <CredentialGroup topic="calendar" state={state} {...groupProps}>
+    <CredentialGroup topic="calendar" state={state} valueLineCount={1} {...groupProps}>
       {/* Android's calendar apps do not handle webcal: links. */}
       {Platform.OS !== 'android' && (
         <SettingsRow

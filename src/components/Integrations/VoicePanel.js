@@ -27,7 +27,9 @@ export function VoicePanel() {
               { text: t('dictate') },
               {
                 text: t('add.request'),
-                content: <CopyField label={t('add.url')} value={credential.addUrl} />,
+                content: (
+                  <CopyField label={t('add.url')} numberOfLines={1} value={credential.addUrl} />
+                ),
               },
               { text: t('add.body') },
               { text: t('authorize') },
@@ -39,7 +41,9 @@ export function VoicePanel() {
             steps={[
               {
                 text: t('due.request'),
-                content: <CopyField label={t('due.url')} value={credential.dueUrl} />,
+                content: (
+                  <CopyField label={t('due.url')} numberOfLines={1} value={credential.dueUrl} />
+                ),
               },
               { text: t('authorize') },
               { text: t('speak') },

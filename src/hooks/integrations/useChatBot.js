@@ -22,6 +22,7 @@ export function useChatBot(team, provider) {
   const connection = useOperation('chat.connectBot', { onSuccess: refresh });
   const removal = useOperation('chat.removeBot', { onSuccess: refresh });
   const unlinking = useOperation('chat.unlink', { onMutate: linkCode.reset });
+  const confirmation = useOperation('chat.confirmLink');
   const linkUpdate = useOperation('chat.updateLink');
 
   return {
@@ -32,12 +33,13 @@ export function useChatBot(team, provider) {
     isLoading: query.isPending,
     error: query.data ? null : query.error,
     retry: refresh,
-    isUpdating: [connection, removal, linkCode, unlinking, linkUpdate].some(
+    isUpdating: [connection, removal, linkCode, unlinking, confirmation, linkUpdate].some(
       (each) => each.isPending
     ),
     connect: (secret) => connection.mutate({ ...target, secret }),
     remove: () => removal.mutate(target),
     createLinkCode: () => linkCode.mutate(target),
+    confirmLink: () => confirmation.mutate(target),
     unlink: () => unlinking.mutate(target),
     setIncludesAllProjects: (includesAllProjects) =>
       linkUpdate.mutate({ ...target, includesAllProjects }),
