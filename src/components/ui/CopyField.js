@@ -5,7 +5,7 @@ import { FieldBox } from './FieldBox';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export function CopyField({ label, value, hint, style }) {
+export function CopyField({ label, value, hint, numberOfLines, style }) {
   const { t } = useTranslation();
   const copyText = useCopyText();
   return (
@@ -20,7 +20,9 @@ export function CopyField({ label, value, hint, style }) {
           onPress={() => copyText(value)}
         />
       }>
-      <Text selectable>{value}</Text>
+      <Text selectable numberOfLines={numberOfLines} ellipsizeMode="middle">
+        {value}
+      </Text>
       {Boolean(hint) && (
         <Text variant="meta" color="muted">
           {hint}
