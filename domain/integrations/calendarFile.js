@@ -13,6 +13,12 @@ function getEventTimes({ dueDay, deadline }) {
   return { allDay: true, start: new Date(dueDay), end: new Date(addDaysToDay(dueDay, 1)) };
 }
 
+/** Folds at RFC 5545's 75 octets: 74 ASCII characters or 18 of any kind, after a leading space. */
+function foldLine(line) {
+  const isAscii = /^[ -~]*$/.test(line);
+  return line.match(isAscii ? /.{1,74}/g : /.{1,18}/gsu).join('\r\n ');
+}
+
 function buildAlarm(task, leadHours) {
   return { type: 'display', triggerBefore: -getAlarmOffsetMs(task, leadHours) / 1000 };
 }
@@ -36,11 +42,15 @@ export function formatCalendarFile({ name, tasks, projects, appUrl, leadHours })
     alarms: leadHours ? [buildAlarm(task, leadHours)] : [],
     transparency: 'TRANSPARENT',
   }));
-  return ical({
+  const calendar = ical({
     // ical-generator writes the name unescaped, so a line break would start a new property.
     name: toSingleLine(name),
     prodId: { company: 'Fourmost', product: 'Tasks' },
     ttl: REFRESH_INTERVAL_SECONDS,
-    events,
-  }).toString();
+  });
+  // The calendar's own toString() allocates a TextEncoder for each character that it folds, which
+  // takes over a second for 2,000 events. An event's toString() does not fold.
+  const header = calendar.toString().replace(/END:VCALENDAR\s*$/, '');
+  const body = events.map((event) => calendar.createEvent(event).toString()).join('');
+  return `${header}${body.replace(/[^\r\n]+/g, foldLine)}END:VCALENDAR\r\n`;
 }

@@ -51,6 +51,12 @@ describe('formatCalendarFile', () => {
     expect(parseProperty({ title }, 'summary')).toBe(title);
   });
 
+  test.each(['a', '🎉'])('keeps lines of "%s" within 75 octets', (character) => {
+    const lines = formatFeed({ title: character.repeat(100) }).split('\r\n');
+    const octetCounts = lines.map((line) => new TextEncoder().encode(line).length);
+    expect(Math.max(...octetCounts)).toBeLessThanOrEqual(75);
+  });
+
   test('lets no calendar name add a component', () => {
     expect(parseEvents(formatFeed({}, 'x\r\nBEGIN:VEVENT\r\nEND:VEVENT'))).toHaveLength(1);
   });

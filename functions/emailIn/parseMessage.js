@@ -3,6 +3,8 @@ import { compile } from 'html-to-text';
 import PostalMime from 'postal-mime';
 
 const MAX_FORWARD_DEPTH = 5;
+// Bounds the time and memory that converting HTML takes.
+const MAX_HTML_TAG_COUNT = 200_000;
 // Inline and attached forwards then take one path, collectContent.
 const PARSER_OPTIONS = { forceRfc822Attachments: true };
 const HEADING_TAGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
@@ -46,13 +48,14 @@ function formatSender({ from }) {
 }
 
 function getBodyText({ text = '', html = '' }) {
+  if (text.trim()) return text.trim();
+  if (html.split('<', MAX_HTML_TAG_COUNT + 1).length > MAX_HTML_TAG_COUNT) {
+    throw new RangeError(`html has ${MAX_HTML_TAG_COUNT} tags or more`);
+  }
   // Mail clients space their HTML with empty blocks.
-  return (
-    text.trim() ||
-    convertHtmlToText(html)
-      .replace(/\n\s*\n/g, '\n\n')
-      .trim()
-  );
+  return convertHtmlToText(html)
+    .replace(/\n\s*\n/g, '\n\n')
+    .trim();
 }
 
 function toFile(attachment) {

@@ -5,7 +5,7 @@ export const ROUTES = [
   {
     method: 'POST',
     path: /^\/mail\/recipients$/,
-    limits: ENDPOINT_LIMITS.mail,
+    limits: { maxBodyBytes: 0 },
     loadHandler: async () => (await import('../emailIn/handlers.js')).handleRecipientCheck,
   },
   {
