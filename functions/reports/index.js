@@ -7,7 +7,7 @@ import { summarizeTasks } from '../../domain/reports/summarize.js';
 import { daySchema, idSchema } from '../../domain/schemas.js';
 import { requireProject } from '../core/access.js';
 import { db, readRows } from '../core/database.js';
-import { countCompletedTasks, readPeriodTasks } from './taskQueries.js';
+import { countPeriodTasks, readPeriodTasks } from './taskQueries.js';
 
 // `day` is any day of the period. A null `projectId` selects every project that the caller can read.
 const reportInput = z.object({
@@ -42,14 +42,18 @@ async function getSummary(input, caller) {
   return { period: scope.period, generatedAt: caller.now, ...summary };
 }
 
+async function readTrendPoint(projects, period) {
+  const [created, completed] = await Promise.all([
+    countPeriodTasks(projects, 'createdAt', period),
+    countPeriodTasks(projects, 'completedAt', period),
+  ]);
+  return { period, created, completed };
+}
+
 async function getTrend(input, caller) {
   const projects = await readProProjects(input, caller);
-  const points = await Promise.all(
-    listTrendPeriods(getAnchor(input, caller)).map(async (period) => ({
-      period,
-      completed: await countCompletedTasks(projects, period),
-    }))
-  );
+  const periods = listTrendPeriods(getAnchor(input, caller));
+  const points = await Promise.all(periods.map((period) => readTrendPoint(projects, period)));
   return { period: points.at(-1).period, generatedAt: caller.now, points };
 }
 

@@ -58,12 +58,10 @@ export async function readPeriodTasks({ projects, period, now }) {
   return [...documentsById.values()].map((doc) => doc.data());
 }
 
-/** Counts the tasks completed in `period` from the index, without reading any document. */
-export async function countCompletedTasks(projects, period) {
+/** Counts the tasks whose `field` is in `period` from the index, without reading any document. */
+export async function countPeriodTasks(projects, field, period) {
   const snapshots = await Promise.all(
-    queryLiveTasks(projects).map((query) =>
-      whereInPeriod(query, 'completedAt', period).count().get()
-    )
+    queryLiveTasks(projects).map((query) => whereInPeriod(query, field, period).count().get())
   );
   return snapshots.reduce((total, snapshot) => total + snapshot.data().count, 0);
 }

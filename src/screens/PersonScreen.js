@@ -10,18 +10,18 @@ import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { Skeleton } from '../components/ui/Skeleton';
 import { useAccount } from '../hooks/data/useAccount';
-import { useSyncStatus } from '../hooks/data/useSyncStatus';
 import { usePerson } from '../hooks/people/usePerson';
+import { useIsLoadingAccount } from '../hooks/sync/useIsLoadingAccount';
 import { useGoBack } from '../hooks/useGoBack';
 import { spacing } from '../theme/tokens';
 
 function UnknownPerson() {
   const { t } = useTranslation('people');
   const goBack = useGoBack();
-  const isSyncing = useSyncStatus(({ isOnline, isCurrent }) => isOnline && !isCurrent);
+  const isLoading = useIsLoadingAccount();
   return (
     <Screen isScrollable header={<ScreenHeader hasBack title={t('title')} />}>
-      {isSyncing ? (
+      {isLoading ? (
         <Skeleton />
       ) : (
         <EmptyState

@@ -123,6 +123,12 @@ describe('for a free member of a Pro team', () => {
     ]);
   });
 
+  test('the trend counts an open task as created only', async () => {
+    await createTask(project, { createdAt: DONE_IN_JUNE.createdAt });
+    const { result } = await callOperation(editor, 'reports.getTrend', JUNE);
+    expect(result.points.at(-1)).toMatchObject({ created: 3, completed: 2 });
+  });
+
   test('the export lists the Pro projects, with names as text', async () => {
     const { result } = await callOperation(editor, 'reports.exportCsv', JUNE);
     const [, ...rows] = result.text.trim().split('\r\n');

@@ -52,11 +52,20 @@ function BarColumn({ bar, barHeight, plotHeight, isDense, onPress }) {
       <Text variant="meta" color="muted" style={isDense && styles.denseText} {...textProps}>
         {bar.label}
       </Text>
+      {Boolean(bar.groupLabel) && (
+        <Text
+          variant="meta"
+          weight="semibold"
+          style={[styles.groupLabel, styles.denseText]}
+          {...textProps}>
+          {bar.groupLabel}
+        </Text>
+      )}
     </Container>
   );
 }
 
-/** Vertical bars. A bar is { key, label, value, color, valueLabel?, accessibilityLabel? }. */
+/** A bar is { key, label, value, color, valueLabel?, groupLabel?, accessibilityLabel? }. */
 export function BarChart({ bars, height = 120, maxValue, onPressBar, style }) {
   const scaleMax = maxValue ?? Math.max(...bars.map(({ value }) => value));
   const isDense = bars.length >= DENSE_BAR_COUNT;
@@ -66,7 +75,7 @@ export function BarChart({ bars, height = 120, maxValue, onPressBar, style }) {
       : EMPTY_BAR_HEIGHT;
 
   return (
-    <View style={[styles.chart, style]}>
+    <View style={[styles.chart, !isDense && styles.flushEdges, style]}>
       {bars.map((bar) => (
         <BarColumn
           key={bar.key}
@@ -82,9 +91,12 @@ export function BarChart({ bars, height = 120, maxValue, onPressBar, style }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  chart: { flexDirection: 'row' },
+  flushEdges: { marginHorizontal: -spacing.sm },
   column: { flex: 1, minWidth: 0, gap: spacing.xs, borderRadius: radius.chip },
   bar: { paddingHorizontal: spacing.sm },
   denseBar: { paddingHorizontal: '12%' },
-  denseText: { fontSize: 11 },
+  // Negative margins let a label be wider than its column.
+  denseText: { fontSize: 11, marginHorizontal: -spacing.sm, maxWidth: '200%' },
+  groupLabel: { marginTop: -spacing.xs },
 });

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTaskActions } from '../../hooks/data/useTaskActions';
 import { useAgendaRows } from '../../hooks/people/useAgendaRows';
+import { useIsLoadingAccount } from '../../hooks/sync/useIsLoadingAccount';
 import { useOpenTask } from '../../hooks/useOpenTask';
 import { formatNumber } from '../../locales/format';
 import { spacing } from '../../theme/tokens';
 import { TaskListRow } from '../Task/TaskListRow';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 
 const COUNT_TONES = { late: 'danger', finished: 'success' };
@@ -41,6 +43,7 @@ export function AgendaList({ personId, name, projectIds }) {
   const { rows, expandSection } = useAgendaRows(personId, projectIds);
   const { toggleDone } = useTaskActions();
   const openTask = useOpenTask();
+  const isLoading = useIsLoadingAccount() && !rows.some(({ type }) => type === 'task');
   const handlePress = useCallback((task) => openTask(task.id), [openTask]);
 
   function renderRow({ item: { type, section, taskCount, task } }) {
@@ -54,6 +57,7 @@ export function AgendaList({ personId, name, projectIds }) {
     return <Button variant="link" label={label} onPress={() => expandSection(section)} />;
   }
 
+  if (isLoading) return <Skeleton style={styles.list} />;
   return (
     <FlashList
       data={rows}

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFigureTasks } from '../../hooks/reports/useFigureTasks';
+import { useIsLoadingAccount } from '../../hooks/sync/useIsLoadingAccount';
 import { useOpenTask } from '../../hooks/useOpenTask';
 import { spacing } from '../../theme/tokens';
 import { TaskListRow } from '../Task/TaskListRow';
 import { EmptyState } from '../ui/EmptyState';
 import { Sheet } from '../ui/Sheet';
+import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { formatPeriod } from './formatPeriod';
 
@@ -18,6 +20,8 @@ const MAX_VISIBLE_ROWS = 6;
 function FigureTaskList({ figure, onOpenTask }) {
   const { t } = useTranslation('reports');
   const tasks = useFigureTasks(figure);
+  const isLoading = useIsLoadingAccount();
+  if (tasks.length === 0 && isLoading) return <Skeleton />;
   if (tasks.length === 0) return <EmptyState isCompact icon="inbox" message={t('noTasks')} />;
 
   return (

@@ -36,10 +36,10 @@ function WorkloadRow({ workload, member, project, maxOpenCount }) {
       <Avatar name={member.displayName} />
       <View style={styles.chart}>
         <View style={styles.caption}>
-          <Text variant="row" numberOfLines={1}>
+          <Text variant="row" numberOfLines={1} style={styles.name}>
             {member.label}
           </Text>
-          <Text variant="meta" color="muted">
+          <Text variant="meta" color="muted" align="right" style={styles.summary}>
             {t('workload.summary', {
               urgentCount: byQuadrant[1],
               urgentName: getQuadrantName(1),
@@ -92,12 +92,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.chip,
   },
   chart: { flex: 1, gap: spacing.xs },
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  name: { flex: 1 },
+  summary: { maxWidth: '65%' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -5,8 +5,22 @@ export function formatPeriod({ unit, firstDay, lastDay }) {
   return formatDay(firstDay, unit === 'month' ? 'month' : 'long');
 }
 
-/** An axis label that fits one twelfth of a phone's width. */
-export function formatPeriodTick({ unit, firstDay }, isWide) {
-  if (unit === 'month') return formatDay(firstDay, 'monthShort').slice(0, isWide ? undefined : 1);
-  return isWide ? formatDay(firstDay, 'short') : String(Number(firstDay.slice(8)));
+/**
+ * Axis labels that fit one twelfth of a phone's width. `groupLabel` names the month or the year
+ * where it differs from that of `previousPeriod`.
+ */
+export function formatPeriodTick({ unit, firstDay }, previousPeriod, isWide) {
+  const [year, month, dayOfMonth] = firstDay.split('-');
+  const [previousYear, previousMonth] = previousPeriod?.firstDay.split('-') ?? [];
+  const monthName = formatDay(firstDay, 'monthShort');
+  if (unit === 'month') {
+    return {
+      label: isWide ? monthName : monthName[0],
+      groupLabel: year === previousYear ? null : year,
+    };
+  }
+  return {
+    label: String(Number(dayOfMonth)),
+    groupLabel: month === previousMonth ? null : monthName,
+  };
 }

@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { isPro } from '../../../domain/plans';
+import { useNow } from '../data/useNow';
+import { useProfile } from '../data/useProfile';
+import { useRow } from '../data/useRow';
 import { useGoBack } from '../useGoBack';
-import { useProAccess } from './useProAccess';
 
 /** Leaves Upgrade for the `feature` that opened it, once the new plan has reached this device. */
 export function useReturnAfterUpgrade({ feature, projectId }) {
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const { hasPro } = useProAccess(projectId);
+  const profile = useProfile();
+  const project = useRow('project', projectId);
+  const hasPro = isPro(project ?? profile, useNow());
   const [hadProOnOpen] = useState(hasPro);
   const isUnlocked = Boolean(feature) && hasPro && !hadProOnOpen;
 

@@ -3,20 +3,19 @@ import { useState } from 'react';
 import { isLive } from '../../../domain/tasks/states';
 import { useEngine } from '../data/useEngine';
 import { useRows } from '../data/useRows';
-import { useSyncStatus } from '../data/useSyncStatus';
+import { useIsLoadingAccount } from '../sync/useIsLoadingAccount';
 import { isUnread, useUnreadCount } from './useUnreadCount';
 
 const FILTERS = { all: isLive, unread: isUnread };
 
 const compareNewestFirst = (a, b) => b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
-const selectIsSyncing = ({ isOnline, isCurrent }) => isOnline && !isCurrent;
 
 export function useNotificationList() {
   const engine = useEngine();
   const [filter, setFilter] = useState('all');
   const notifications = useRows('notification', FILTERS[filter], compareNewestFirst);
   const unreadCount = useUnreadCount();
-  const isLoading = useSyncStatus(selectIsSyncing) && notifications.length === 0;
+  const isLoading = useIsLoadingAccount() && notifications.length === 0;
 
   function markAllRead() {
     const fields = { readAt: Date.now() };
