@@ -1,7 +1,7 @@
 import { Refusal } from '../../domain/errors.js';
 import { omitMembers } from '../../domain/teams/membership.js';
 import { removeAttachments } from '../attachments/removeAttachments.js';
-import { db } from '../core/database.js';
+import { db, deleteAndRetire } from '../core/database.js';
 import { deleteMatches } from '../core/deleteMatches.js';
 import { forEachDocument } from '../core/forEachDocument.js';
 import { createResumableJob } from '../core/resumableJob.js';
@@ -20,7 +20,7 @@ async function purgeProject({ projectId }, context) {
   await forEachDocument(queryByProject('tasks').select(), ({ ref }) => purgeTask(ref, context));
   await deleteMatches(queryByProject('clientLinks'));
   await deleteMatches(queryByProject('integrations'));
-  await db.doc(`projects/${projectId}`).delete();
+  await deleteAndRetire(db.doc(`projects/${projectId}`));
 }
 
 export const projectDeletion = createResumableJob('projectDeletions', purgeProject);
