@@ -1,7 +1,9 @@
 const SCOPE_PREDICATES = {
   assigned: (task, userId) => task.ownerId === userId,
   delegated: (task, userId) =>
-    task.createdBy === userId && task.ownerId !== null && task.ownerId !== userId,
+    [task.assignedBy, task.createdBy].includes(userId) &&
+    task.ownerId !== null &&
+    task.ownerId !== userId,
   everyone: () => true,
 };
 

@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 
 import { useDragContext } from './DragContext';
 
-const LIFTED_SCALE = 1.03;
+// Smaller than its row and translucent, so that the drop marker shows around and through it.
+const LIFTED_SCALE = 0.9;
 
 /** The floating copy of the lifted item. It follows the pointer on the UI thread. */
 export function DragPreview({ renderPreview }) {
@@ -31,5 +32,5 @@ export function DragPreview({ renderPreview }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { position: 'absolute', opacity: 0.92, pointerEvents: 'none' },
+  preview: { position: 'absolute', opacity: 0.85, pointerEvents: 'none' },
 });

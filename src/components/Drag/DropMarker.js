@@ -20,8 +20,8 @@ export function DropMarker({ zoneId, color }) {
 const styles = StyleSheet.create({
   marker: {
     position: 'absolute',
-    left: 10,
-    right: 10,
+    left: 4,
+    right: 4,
     height: MARKER_HEIGHT,
     borderRadius: MARKER_HEIGHT,
     pointerEvents: 'none',

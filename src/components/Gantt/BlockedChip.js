@@ -7,5 +7,5 @@ import { Chip } from '../ui/Chip';
 export function BlockedChip({ task }) {
   const { t } = useTranslation('gantt');
   const isBlocked = useBlockers(task).some((blocker) => isBlocking(task, blocker));
-  return isBlocked && <Chip size="small" icon="slash" label={t('blocked')} />;
+  return isBlocked && <Chip size="small" tone="primary" label={t('blocked')} />;
 }

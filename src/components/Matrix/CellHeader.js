@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
-import { radius, spacing } from '../../theme/tokens';
+import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -43,13 +43,12 @@ export function CellHeader({ quadrant, name, taskCount, isExpanded, onPress, onA
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.xs },
   toggle: {
     flex: 1,
-    minHeight: 49,
+    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: spacing.xs,
     paddingLeft: spacing.lg,
     borderRadius: radius.task,
     backgroundColor: 'transparent',

@@ -33,7 +33,7 @@ export const MatrixCell = memo(function MatrixCell({
   const { ink, tint } = useTheme().quadrants[quadrant];
   const { project, registry } = useMatrixContext();
   const name = useQuadrantName(project)(quadrant);
-  const tasks = useCellTasks(quadrant, filter);
+  const { tasks, taskCount, toggleDone } = useCellTasks(quadrant, filter);
   const { listRef, viewportRef, resolveTarget } = useListDropTarget();
 
   useLayoutEffect(() => {
@@ -43,8 +43,8 @@ export const MatrixCell = memo(function MatrixCell({
   }, [listRef, quadrant, registry, tasks]);
 
   const renderItem = useCallback(
-    ({ item }) => <MatrixRow task={item} isOneLine={isOneLine} />,
-    [isOneLine]
+    ({ item }) => <MatrixRow task={item} isOneLine={isOneLine} onToggleDone={toggleDone} />,
+    [isOneLine, toggleDone]
   );
 
   function addTask() {
@@ -64,7 +64,7 @@ export const MatrixCell = memo(function MatrixCell({
       <CellHeader
         quadrant={quadrant}
         name={name}
-        taskCount={tasks.length}
+        taskCount={taskCount}
         isExpanded={isExpanded}
         onPress={() => onToggleExpanded(quadrant)}
         onAdd={onAddTask && addTask}

@@ -17,7 +17,7 @@ import { getAccessibilityActionProps } from './rowAccessibility';
 import { handleRowKey } from './rowKeys';
 import { CHECKBOX_SIZE, rowStyles } from './rowStyles';
 
-export const MatrixRow = memo(function MatrixRow({ task, isOneLine }) {
+export const MatrixRow = memo(function MatrixRow({ task, isOneLine, onToggleDone }) {
   const { t } = useTranslation('matrix');
   const { colors } = useTheme();
   const { project: matrixProject, actions, registry, selectionScope } = useMatrixContext();
@@ -67,7 +67,7 @@ export const MatrixRow = memo(function MatrixRow({ task, isOneLine }) {
           task={task}
           size={CHECKBOX_SIZE}
           disabled={!canEdit}
-          onToggle={actions.toggleDone}
+          onToggle={onToggleDone}
           style={rowStyles.checkbox}
         />
       )}

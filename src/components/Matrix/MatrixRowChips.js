@@ -20,7 +20,7 @@ function CompletedChip({ completedAt }) {
 }
 
 export function MatrixRowChips({ task }) {
-  if (task.status === 'done') return <CompletedChip completedAt={task.completedAt} />;
+  if (task.completedAt !== null) return <CompletedChip completedAt={task.completedAt} />;
   return (
     <>
       {task.deadline !== null && <DeadlineChip task={task} />}

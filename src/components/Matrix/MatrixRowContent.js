@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAccount } from '../../hooks/data/useAccount';
 import { spacing } from '../../theme/tokens';
 import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';
@@ -7,31 +8,34 @@ import { useMatrixContext } from './MatrixContext';
 import { MatrixRowChips } from './MatrixRowChips';
 
 export function MatrixRowContent({ task, project, isOneLine }) {
-  const showsProject = !useMatrixContext().project;
+  const { userId } = useAccount();
+  const spansProjects = !useMatrixContext().project;
   const isDone = task.status === 'done';
-  // A private project has one member, so initials would say nothing.
-  const owner = project?.visibility === 'shared' ? project.members[task.ownerId] : undefined;
+  const owner = project?.members[task.ownerId];
+  // The user's own initials say nothing in a private project, or among their own tasks.
+  const isOwnerImplied =
+    task.ownerId === userId && (spansProjects || project?.visibility === 'private');
 
   return (
     <View style={isOneLine ? styles.oneLine : styles.stacked}>
       <Text
         variant="row"
         color={isDone ? 'muted' : 'text'}
-        numberOfLines={isOneLine ? 1 : 3}
+        numberOfLines={isOneLine ? 2 : 3}
         testID="matrix-row-title"
         style={[isOneLine ? styles.oneLineTitle : styles.stackedTitle, isDone && styles.done]}>
         {task.title}
       </Text>
-      {showsProject && (
-        <Text variant="meta" color="muted" numberOfLines={1} style={isOneLine && styles.project}>
-          {project?.name}
-        </Text>
-      )}
       <View style={[styles.details, isOneLine && styles.oneLineDetails]}>
         <View style={[styles.chips, isOneLine && styles.oneLineChips]}>
           <MatrixRowChips task={task} />
+          {spansProjects && (
+            <Text variant="meta" color="muted" numberOfLines={1} style={styles.project}>
+              {project?.name}
+            </Text>
+          )}
         </View>
-        {owner && <Avatar name={owner.displayName} size={22} />}
+        {owner && !isOwnerImplied && <Avatar name={owner.displayName} size={22} />}
       </View>
     </View>
   );
@@ -45,9 +49,17 @@ const styles = StyleSheet.create({
   stackedTitle: { fontSize: 13, lineHeight: 17 },
   oneLineTitle: { flex: 1 },
   done: { textDecorationLine: 'line-through' },
-  project: { maxWidth: '22%' },
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  oneLineDetails: { maxWidth: '55%', gap: spacing.md, padding: 3 },
-  chips: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  oneLineChips: { justifyContent: 'flex-end' },
+  project: { flexShrink: 1, paddingLeft: 1 },
+  details: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  oneLineDetails: { maxWidth: '60%', alignItems: 'center', gap: spacing.md, padding: 3 },
+  chips: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: spacing.xs,
+  },
+  oneLineChips: { justifyContent: 'flex-end', columnGap: spacing.sm },
 });

@@ -1,11 +1,8 @@
-import { lazy } from 'react';
-
-import { ProjectCalendar } from '../Calendar/ProjectCalendar';
+import { loadLazily } from '../lazyScreens';
 import { ProjectMatrix } from './ProjectMatrix';
 
-/** The views of a project, by their name in the URL. Each gets `{ project, filter, emptyReason }`. */
-export const PROJECT_VIEWS = {
-  matrix: ProjectMatrix,
-  calendar: ProjectCalendar,
-  gantt: lazy(async () => ({ default: (await import('../Gantt/ProjectGantt')).ProjectGantt })),
-};
+const getCalendar = loadLazily(() => import('../Calendar/ProjectCalendar'));
+const getGantt = loadLazily(() => import('../Gantt/ProjectGantt'));
+
+/** A project's views by their name in the URL. Each gets `{ project, filter, emptyReason }`. */
+export const PROJECT_VIEWS = { matrix: ProjectMatrix, calendar: getCalendar(), gantt: getGantt() };
