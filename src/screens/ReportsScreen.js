@@ -30,8 +30,8 @@ export function ReportsScreen() {
   const { report } = summary;
 
   function openFigure(fields) {
-    const { period, totals, generatedAt } = report;
-    setFigure({ period, totals, now: generatedAt, projects: selection.projects, ...fields });
+    const { period, generatedAt } = report;
+    setFigure({ period, now: generatedAt, projects: selection.projects, ...fields });
   }
 
   if (selection.allProjects.length === 0 && report) {

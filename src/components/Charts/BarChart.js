@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   flushEdges: { marginHorizontal: -spacing.sm },
   column: { flex: 1, minWidth: 0, gap: spacing.xs, borderRadius: radius.chip },
-  bar: { paddingHorizontal: spacing.sm },
+  bar: { width: '100%', maxWidth: 120, alignSelf: 'center', paddingHorizontal: spacing.sm },
   denseBar: { paddingHorizontal: '12%' },
   // Negative margins let a label be wider than its column.
   denseText: { fontSize: 11, marginHorizontal: -spacing.sm, maxWidth: '200%' },

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTaskActions } from '../../hooks/data/useTaskActions';
 import { useFigureTasks } from '../../hooks/reports/useFigureTasks';
 import { useIsLoadingAccount } from '../../hooks/sync/useIsLoadingAccount';
 import { useOpenTask } from '../../hooks/useOpenTask';
@@ -20,6 +21,7 @@ const MAX_VISIBLE_ROWS = 6;
 function FigureTaskList({ figure, onOpenTask }) {
   const { t } = useTranslation('reports');
   const tasks = useFigureTasks(figure);
+  const { toggleDone } = useTaskActions();
   const isLoading = useIsLoadingAccount();
   if (tasks.length === 0 && isLoading) return <Skeleton />;
   if (tasks.length === 0) return <EmptyState isCompact icon="inbox" message={t('noTasks')} />;
@@ -34,7 +36,7 @@ function FigureTaskList({ figure, onOpenTask }) {
         data={tasks}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <TaskListRow task={item} onPress={onOpenTask} style={styles.row} />
+          <TaskListRow task={item} onPress={onOpenTask} onToggle={toggleDone} style={styles.row} />
         )}
       />
     </View>
@@ -59,9 +61,7 @@ export function FigureSheet({ figure, onClose }) {
     <Sheet isVisible isScrollable={false} title={title} onClose={onClose}>
       <View style={styles.caption}>
         <Text color="muted">{formatPeriod(figure.period)}</Text>
-        {figure.metric === 'openDue' && (
-          <Text color="muted">{t('rate.formula', figure.totals)}</Text>
-        )}
+        {figure.metric === 'openDue' && <Text color="muted">{t('rate.formula')}</Text>}
       </View>
       <FigureTaskList figure={figure} onOpenTask={handleOpenTask} />
     </Sheet>

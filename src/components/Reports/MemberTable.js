@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MEMBER_METRICS } from '../../../domain/reports/metrics';
+import { useIsNarrow } from '../../hooks/reports/useIsNarrow';
 import { useMemberLookup } from '../../hooks/reports/useMemberLookup';
+import { useLayout } from '../../hooks/useLayout';
 import { formatNumber } from '../../locales/format';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
 import { Avatar } from '../ui/Avatar';
@@ -11,14 +13,21 @@ import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-// Three numeric columns have to fit beside a name on a 320-point screen.
 const COLUMN_TEXT_PROPS = { align: 'right', numberOfLines: 1, adjustsFontSizeToFit: true };
 
 function compareRows(a, b) {
   return Number(!a.displayName) - Number(!b.displayName) || a.label.localeCompare(b.label);
 }
 
-function MemberRow({ row, onOpenFigure }) {
+// In the narrow layout a name takes a whole line, and its figures wrap below it.
+function useColumnStyles() {
+  const isNarrow = useIsNarrow();
+  const { isWide } = useLayout();
+  if (isNarrow) return { name: styles.fullLine, figure: styles.thirdColumn };
+  return { name: styles.name, figure: isWide ? styles.wideColumn : styles.regularColumn };
+}
+
+function MemberRow({ row, columnStyles, onOpenFigure }) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const { memberId, displayName, label, hasPage, counts } = row;
@@ -28,7 +37,7 @@ function MemberRow({ row, onOpenFigure }) {
     <View style={styles.row}>
       <NameContainer
         onPress={() => navigation.navigate('Person', { userId: memberId })}
-        style={styles.member}>
+        style={[styles.member, columnStyles.name]}>
         <Avatar name={displayName ?? '–'} />
         <Text
           variant="row"
@@ -43,7 +52,7 @@ function MemberRow({ row, onOpenFigure }) {
           key={metric}
           label={[label, t(`metrics.${metric}`), counts[metric]].join(', ')}
           onPress={() => onOpenFigure({ metric, memberId, label })}
-          style={[styles.column, styles.figure]}>
+          style={[styles.column, columnStyles.figure, styles.figure]}>
           <Text
             weight="bold"
             color={metric === 'overdue' && counts.overdue > 0 ? 'danger' : 'text'}
@@ -59,6 +68,7 @@ function MemberRow({ row, onOpenFigure }) {
 export function MemberTable({ byMember, projects, onOpenFigure }) {
   const { t } = useTranslation('reports');
   const getMember = useMemberLookup(projects);
+  const columnStyles = useColumnStyles();
   const rows = Object.entries(byMember)
     .map(([memberId, counts]) => ({ memberId, counts, ...getMember(memberId) }))
     .sort(compareRows);
@@ -66,7 +76,7 @@ export function MemberTable({ byMember, projects, onOpenFigure }) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Text role="heading" aria-level={2} variant="card" style={styles.name}>
+        <Text role="heading" aria-level={2} variant="card" style={columnStyles.name}>
           {t('byMember')}
         </Text>
         {MEMBER_METRICS.map((metric) => (
@@ -75,14 +85,19 @@ export function MemberTable({ byMember, projects, onOpenFigure }) {
             aria-hidden
             variant="meta"
             color="muted"
-            style={styles.column}
+            style={[styles.column, columnStyles.figure]}
             {...COLUMN_TEXT_PROPS}>
             {t(`shortMetrics.${metric}`)}
           </Text>
         ))}
       </View>
       {rows.map((row) => (
-        <MemberRow key={row.memberId} row={row} onOpenFigure={onOpenFigure} />
+        <MemberRow
+          key={row.memberId}
+          row={row}
+          columnStyles={columnStyles}
+          onOpenFigure={onOpenFigure}
+        />
       ))}
     </Card>
   );
@@ -90,9 +105,8 @@ export function MemberTable({ byMember, projects, onOpenFigure }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingRight: spacing.lg, paddingBottom: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   member: {
-    flex: 1,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
@@ -100,6 +114,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.chip,
   },
   name: { flex: 1 },
-  column: { width: 56, paddingRight: spacing.xs },
+  fullLine: { width: '100%' },
+  column: { paddingRight: spacing.xs },
+  thirdColumn: { width: '33%' },
+  regularColumn: { width: 58 },
+  wideColumn: { width: 104 },
   figure: { minHeight: TOUCH_TARGET, justifyContent: 'center', borderRadius: radius.chip },
 });

@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getCompletionRate, MEMBER_METRICS } from '../../../domain/reports/metrics';
+import { useIsNarrow } from '../../hooks/reports/useIsNarrow';
 import { formatNumber, formatPercent } from '../../locales/format';
 import { spacing } from '../../theme/tokens';
 import { FieldBox } from '../ui/FieldBox';
 import { Text } from '../ui/Text';
 
-const SINGLE_ROW_MIN_WIDTH = 360;
-
 export function TotalsRow({ totals, onOpenFigure }) {
   const { t } = useTranslation('reports');
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < SINGLE_ROW_MIN_WIDTH ? '45%' : '20%';
+  const flexBasis = useIsNarrow() ? '45%' : '20%';
   const rate = getCompletionRate(totals);
   const tiles = [
     ...MEMBER_METRICS.map((metric) => ({

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { QUADRANTS } from '../../../domain/tasks/quadrants';
 import { useMemberLookup } from '../../hooks/reports/useMemberLookup';
 import { useWorkloads } from '../../hooks/reports/useWorkloads';
+import { useIsLoadingAccount } from '../../hooks/sync/useIsLoadingAccount';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { StackedBar } from '../Charts/StackedBar';
 import { QuadrantChip } from '../Task/QuadrantChip';
 import { Avatar } from '../ui/Avatar';
+import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ReportCard } from './ReportCard';
@@ -58,9 +60,11 @@ export function WorkloadCard({ projects, project }) {
   const { t } = useTranslation('reports');
   const workloads = useWorkloads(projects);
   const getMember = useMemberLookup(projects);
+  const isLoading = useIsLoadingAccount();
   if (workloads.length === 0) return null;
 
   const maxOpenCount = Math.max(...workloads.map(({ openCount }) => openCount));
+  if (isLoading && maxOpenCount === 0) return <Skeleton count={1} height={180} />;
   return (
     <ReportCard title={t('workload.title')} subtitle={t('workload.subtitle')}>
       <View>
