@@ -11,7 +11,8 @@ import { useTheme } from '../theme/ThemeContext';
 import { AppFrame } from './AppFrame';
 import { LINKING_CONFIG } from './linking';
 import { getNestedTarget, listRoutes, TABS_ROUTE } from './routeTree';
-import { renderScreenLayout, renderStackScreens, SCREEN_OPTIONS } from './screenElements';
+import { STACK_OPTIONS } from './Scene';
+import { renderScreenLayout, renderStackScreens } from './screenElements';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -64,7 +65,7 @@ export function RootNavigator({ isSignedIn }) {
         <Stack.Navigator
           // Opens a deep link after the sign-in that it required.
           UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-          screenOptions={SCREEN_OPTIONS}
+          screenOptions={STACK_OPTIONS}
           screenLayout={renderScreenLayout}>
           {isSignedIn && <Stack.Screen name={TABS_ROUTE} component={TabNavigator} />}
           {renderStackScreens(Stack, listRoutes(isSignedIn ? 'stack' : 'signedOut'))}

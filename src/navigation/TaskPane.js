@@ -7,7 +7,7 @@ import { useCurrentRoute } from '../hooks/useCurrentRoute';
 import { useLayout } from '../hooks/useLayout';
 import { navigationRef } from '../services/navigationRef';
 import { useTheme } from '../theme/ThemeContext';
-import { renderScreenLayout } from './screenElements';
+import { ScreenBoundary } from './ScreenBoundary';
 
 /** The pane's task is the `task` param of the focused screen, so the URL keeps it. */
 export function openTaskInPane(taskId) {
@@ -39,7 +39,9 @@ export function TaskPane() {
       role="complementary"
       aria-label={t('navigation.taskPane')}
       style={[styles.pane, { backgroundColor: colors.background, borderLeftColor: colors.border }]}>
-      {renderScreenLayout({ children: <TaskDetail isPane taskId={taskId} onClose={closePane} /> })}
+      <ScreenBoundary>
+        <TaskDetail isPane taskId={taskId} onClose={closePane} />
+      </ScreenBoundary>
     </View>
   );
 }

@@ -1,17 +1,12 @@
-import { Suspense } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
-
-import { CrashScreen } from '../screens/CrashScreen';
-import { LoadingScreen } from '../screens/LoadingScreen';
 import { getScreenId } from './routeTree';
-
-export const SCREEN_OPTIONS = { headerShown: false };
+import { Scene } from './Scene';
+import { ScreenBoundary } from './ScreenBoundary';
 
 export function renderScreenLayout({ children }) {
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen}>
-      <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
-    </ErrorBoundary>
+    <Scene>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </Scene>
   );
 }
 

@@ -76,3 +76,22 @@ test('a saved filter works on another device', async ({ page, openDevice }) => {
   await otherPage.getByRole('button', { name: 'Running late' }).click();
   await expect(otherPage.getByTestId('task-list-row')).toHaveText([/Renew the domain/]);
 });
+
+test('results keep their scroll position and stay virtualized behind a task', async ({ page }) => {
+  const user = await createUser();
+  const taskFields = Array.from({ length: 50 }, (_, index) => ({
+    title: `Task ${index}.`,
+    dueDay: addDaysToDay('2099-01-01', index),
+  }));
+  await createTasks(await createProject(user), taskFields);
+  await signIn(page, user, '/search');
+  await expect(page.getByText('50 tasks')).toBeVisible();
+  await page.getByText('Task 2.').hover();
+  await page.mouse.wheel(0, 2000);
+
+  await page.getByText('Task 30.').click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByText('Task 30.')).toBeInViewport();
+  expect(await page.getByTestId('task-list-row').count()).toBeLessThan(taskFields.length);
+});

@@ -31,11 +31,6 @@ export function CalendarBody({ calendar, filter, projectId, canAdd = true }) {
   const rescheduleTask = useRescheduleTask();
   const [size, setSize] = useState(null);
 
-  // In a browser, a screen that another one covers measures 0.
-  function updateSize({ width, height }) {
-    if (width > 0) setSize({ width, height });
-  }
-
   const { selectedDay, today } = calendar;
   const placement = size && getGridPlacement(size);
   const gridProps = { calendar, tasksByDay };
@@ -48,7 +43,7 @@ export function CalendarBody({ calendar, filter, projectId, canAdd = true }) {
       <DragSurface style={styles.fill}>
         <View
           testID="calendar-body"
-          onLayout={(event) => updateSize(event.nativeEvent.layout)}
+          onLayout={(event) => setSize(event.nativeEvent.layout)}
           style={[styles.fill, placement === 'side' && styles.row]}>
           {placement === 'side' && (
             <CalendarGrid

@@ -11,7 +11,8 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const TAB_BAR_CLEARANCE = 76;
+// The tab bar with the sync indicator above it.
+const TAB_BAR_CLEARANCE = 96;
 const TONE_ICONS = { danger: 'alert-circle', success: 'check-circle' };
 
 function ToastMessage({ message, actionLabel, onAction, tone }) {
