@@ -8,11 +8,13 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { getUpcomingDayOfMonth } from '../repeats/repeatDays.js';
 
+/** Parsed as a time, so that chrono merges it with a neighbouring day. */
+export const END_OF_DAY_PATTERN = /\b(?:eod|end of (?:the )?day)\b/i;
+
 const formatLocalDay = (date) => lightFormat(date, 'yyyy-MM-dd');
 
 // Deadline phrases that chrono lacks, or reads as "the same day, a week or a month later".
 const DEADLINE_PHRASES = [
-  [/\b(?:eod|end of (?:the )?day)\b/i, (today) => today],
   [
     /\b(?:eow|end of (?:the |this )?week)\b/i,
     (today) => (isFriday(today) ? today : nextFriday(today)),
@@ -25,8 +27,14 @@ const DEADLINE_PHRASES = [
   ],
 ];
 
+const END_OF_DAY_PARSER = {
+  pattern: () => END_OF_DAY_PATTERN,
+  extract: () => ({ hour: 23, minute: 59 }),
+};
+
 const parser = casual.clone();
 parser.parsers.unshift(
+  END_OF_DAY_PARSER,
   ...DEADLINE_PHRASES.map(([pattern, getDate]) => ({
     pattern: () => pattern,
     extract(context, match) {

@@ -36,6 +36,8 @@ export function resolveDraft({ text, choices, ignoredKeys }, context) {
     completions: [
       ...listNameCompletions(text, '@', members),
       ...listNameCompletions(text, '+', projects),
-    ].slice(0, MAX_COMPLETION_COUNT),
+    ]
+      .filter(({ id }) => id !== parsed.ownerId && id !== parsed.projectId)
+      .slice(0, MAX_COMPLETION_COUNT),
   };
 }

@@ -1,4 +1,5 @@
-import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from '../limits.js';
+import { taskFieldsSchema } from '../changes/changeSchema.js';
+import { MAX_TAG_COUNT } from '../limits.js';
 
 const QUADRANT_PATTERN = /(?<!\S)!([1-4])(?=[,.;]?(?:\s|$))/g;
 // A tag starts with a letter, so that "#123" stays a ticket number.
@@ -16,5 +17,5 @@ export const findQuadrantPhrases = (text) =>
 
 export const findTagPhrases = (text) =>
   findMarkers(text, TAG_PATTERN)
-    .filter(({ value }) => value.length <= MAX_TAG_LENGTH)
+    .filter(({ value }) => taskFieldsSchema.safeParse({ tags: { [value]: true } }).success)
     .slice(0, MAX_TAG_COUNT);

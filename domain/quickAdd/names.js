@@ -1,12 +1,15 @@
 import { foldText } from '../search/foldText.js';
 
-const MAX_NAME_WORD_COUNT = 8;
+const MAX_NAME_WORD_COUNT = 20;
 const MIN_PREFIX_LENGTH = 2;
 const TRAILING_PUNCTUATION_PATTERN = /[,.;:!?]+$/;
 
 const splitNameWords = (name) => foldText(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
 const getNameKey = (name) => splitNameWords(name).join('');
+
+// A word of symbols only, such as an emoji, is not part of a match and would stay in the title.
+const toTypedName = (name) => name.split(/\s+/).filter(getNameKey).join(' ');
 
 const isFullName = (words, key) => words.join('') === key;
 const isNamePrefix = (words, key) =>
@@ -55,6 +58,6 @@ export function listNameCompletions(text, sigil, candidates) {
   const key = getNameKey(lastWord);
   const head = text.slice(0, -lastWord.length);
   return candidates
-    .filter(({ name }) => isNamePrefix(splitNameWords(name), key))
-    .map(({ id, name }) => ({ id, name, text: `${head}${sigil}${name} ` }));
+    .filter(({ name }) => getNameKey(name) && isNamePrefix(splitNameWords(name), key))
+    .map(({ id, name }) => ({ id, name, text: `${head}${sigil}${toTypedName(name)} ` }));
 }

@@ -2,7 +2,7 @@
 export const MASK_CHARACTER = '\uFFFC';
 
 const CLAUSE_END_PATTERN = new RegExp(`^\\s*(?:$|[${MASK_CHARACTER}@#+(]|[,.;:!?–—-](?:\\s|$))`);
-const CONNECTIVE_PATTERN = /^\s+(?:about|and|at|by|for|in|on|re|regarding|to|via|with)\b/i;
+const CONNECTIVE_PATTERN = /^\s+(?:about|and|at|by|for|in|on|please|re|regarding|to|via|with)\b/i;
 
 export const maskSpan = (text, { start, end }) =>
   text.slice(0, start) + MASK_CHARACTER.repeat(end - start) + text.slice(end);

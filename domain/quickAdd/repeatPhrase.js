@@ -32,6 +32,8 @@ const PHRASE_PATTERNS = [
   `on (?=\\w+days\\b)(?<weekdays>${WEEKDAY_LIST})`,
 ].map((source) => new RegExp(`(?<!\\S)${source}(?: (?:after|from) completion)?\\b`, 'gi'));
 
+// As in "Read the Design Weekly".
+const PROPER_NOUN_PATTERN = /^[A-Z][a-z]+ly$/;
 const FIRST_DATE_PATTERN =
   /^ +(?:\d|(?:from|starting|today|tomorrow|next|noon)\b|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w* \d)/i;
 
@@ -68,6 +70,7 @@ const isConsistent = ({ repeat, dayOfMonth }) =>
   (!dayOfMonth || repeat.unit === 'month');
 
 const isUsedAsSchedule = (text, { start, end }) =>
+  !PROPER_NOUN_PATTERN.test(text.slice(start, end)) &&
   !NON_SCHEDULE_PREDECESSORS.has(getPreviousWord(text, start)) &&
   (isPhraseEnd(text, end) || FIRST_DATE_PATTERN.test(text.slice(end)));
 

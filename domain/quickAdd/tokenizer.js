@@ -1,6 +1,6 @@
 import { maskSpan } from './phraseContext.js';
 
-const LEADING_SEPARATOR_PATTERN = /^[,.;:!–—-]+(?:\s+|$)/;
+const LEADING_SEPARATOR_PATTERN = /^[,.;:!?–—-]+(?:\s+|$)/;
 const TRAILING_SEPARATOR_PATTERN = /(?:[,;:]|\s[–—-])$/;
 
 /** Collects the recognised spans of `text`. A span whose key is in `ignoredKeys` stays text. */
