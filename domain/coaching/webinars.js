@@ -22,12 +22,11 @@ export function getWebinarEnd(webinar) {
   return webinar.startsAt + webinar.durationMinutes * MINUTE_MS;
 }
 
-/** Upcoming is soonest first and recorded is newest first. An ended one needs a recording. */
+/** `webinars` is sorted by `startsAt`. One that has ended is omitted until it has a recording. */
 export function groupWebinars(webinars, now) {
-  const sorted = [...webinars].sort((a, b) => a.startsAt - b.startsAt);
   const hasEnded = (webinar) => getWebinarEnd(webinar) <= now;
   return {
-    upcoming: sorted.filter((webinar) => !hasEnded(webinar)),
-    recorded: sorted.filter((webinar) => hasEnded(webinar) && webinar.recordingUrl).reverse(),
+    upcoming: webinars.filter((webinar) => !hasEnded(webinar)),
+    recorded: webinars.filter((webinar) => hasEnded(webinar) && webinar.recordingUrl).reverse(),
   };
 }

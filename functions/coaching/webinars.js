@@ -6,7 +6,7 @@ import { requirePersonalPro } from './access.js';
 export async function listWebinars(_input, caller) {
   await requirePersonalPro(caller);
   const [webinars, registrations] = await Promise.all([
-    readRows(db.collection('webinars')),
+    readRows(db.collection('webinars').orderBy('startsAt')),
     readRows(db.collection('webinarRegistrations').where('userId', '==', caller.userId)),
   ]);
   const registeredIds = new Set(registrations.map(({ webinarId }) => webinarId));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useQuickAdd } from '../../hooks/capture/useQuickAdd';
@@ -23,10 +23,17 @@ export function QuickAddForm({ text, onChangeText, defaults, staysOpen, onCreate
   const [pickerKind, setPickerKind] = useState(null);
   const { draft } = form;
   const hintKey = getHintKey(text, draft);
+  const inputRef = useRef(null);
+
+  // A chip or a picker takes the focus in a browser, and Enter should still add the task after it.
+  useEffect(() => {
+    if (!pickerKind) inputRef.current.focus();
+  }, [pickerKind, draft.tokens.length]);
 
   return (
     <>
       <TokenInput
+        ref={inputRef}
         autoFocus
         aria-label={t('quickAdd.input')}
         placeholder={t('quickAdd.placeholder')}

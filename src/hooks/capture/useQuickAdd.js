@@ -11,6 +11,7 @@ import { useAccount } from '../data/useAccount';
 import { useNow } from '../data/useNow';
 import { useProfile } from '../data/useProfile';
 import { useTaskActions } from '../data/useTaskActions';
+import { useProjectTags } from '../task/useProjectTags';
 import { useOpenTask } from '../useOpenTask';
 import { useEditableProjects } from './useEditableProjects';
 import { useInbox } from './useInbox';
@@ -32,6 +33,11 @@ export function useQuickAdd({ text, onChangeText, defaults, onCreated }) {
   const excessLength = Math.max(0, draft.title.length - MAX_TITLE_LENGTH);
   const canSubmit = draft.title !== '' && excessLength === 0;
 
+  const projectId = draft.project?.id ?? inboxId;
+  const projectTags = useProjectTags(projectId);
+  const getExistingSpelling = (tag) =>
+    projectTags.find((existing) => existing.toLowerCase() === tag.toLowerCase()) ?? tag;
+
   function dismissTokens(tokens) {
     setIgnoredKeys([...ignoredKeys, ...tokens.map(({ key }) => key)]);
   }
@@ -46,8 +52,8 @@ export function useQuickAdd({ text, onChangeText, defaults, onCreated }) {
   function submitDraft({ staysOpen }) {
     if (!canSubmit) return;
     if (!draft.project) ensureInbox();
-    const projectId = draft.project?.id ?? inboxId;
-    const taskId = createTask({ ...toTaskFields(draft), projectId });
+    const tags = draft.tags.map(getExistingSpelling);
+    const taskId = createTask({ ...toTaskFields({ ...draft, tags }), projectId });
     if (onCreated) return onCreated(taskId);
     onChangeText('');
     setChoices(defaults);
