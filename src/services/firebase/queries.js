@@ -57,7 +57,8 @@ function listenToDocument(db, description, { onChange, onError }) {
   function handleSnapshot(snapshot) {
     if (snapshot.metadata.fromCache) {
       // Listeners raise no error in an outage, so the profile's listener stands for the rest.
-      if (description.entity === 'user')
+      // A first snapshot of a cached document precedes the server's answer, and is no outage.
+      if (description.entity === 'user' && !(isFirst && snapshot.exists()))
         onError({ code: 'unavailable', message: 'Listener is offline' });
       return;
     }
