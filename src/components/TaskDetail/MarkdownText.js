@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   block: { flexDirection: 'row' },
   quote: { paddingLeft: spacing.md, borderLeftWidth: 3 },
   marker: { minWidth: 20, paddingRight: spacing.xs },
-  paragraph: { flex: 1 },
+  paragraph: { flex: 1, minWidth: 0 },
   link: { textDecorationLine: 'underline' },
   struck: { textDecorationLine: 'line-through' },
   // iOS does not slant a font that has no italic face.
