@@ -64,19 +64,11 @@ async function openTestEngine(rowsByEntity) {
 }
 
 /**
- * Renders a screen for USER, whose copy holds TEAM and PROJECT unless `rows` replaces them.
+ * A session for USER, whose copy holds TEAM and PROJECT unless `rows` replaces them.
  * `operations` maps an operation's name to its implementation, and `liveRows` a path to its rows.
- * Returns `{ engine, actions, onNavigate }`; `onNavigate` is called with `(name, params)`.
  */
-export async function renderScreen(Screen, options = {}) {
-  const {
-    params,
-    rows,
-    operations = {},
-    liveRows = {},
-    services = {},
-    isSignedIn = true,
-  } = options;
+export async function createTestSession(options) {
+  const { rows, operations = {}, liveRows = {}, isSignedIn = true } = options;
   const engine = await openTestEngine({ user: [USER], team: [TEAM], project: [PROJECT], ...rows });
   const account = { userId: USER.id, email: USER.email };
   const actions = {
@@ -85,7 +77,6 @@ export async function renderScreen(Screen, options = {}) {
     signInWithToken: jest.fn(),
     signOut: jest.fn(),
   };
-  const onNavigate = jest.fn();
   const session = {
     actions,
     store: createStore(() =>
@@ -97,6 +88,16 @@ export async function renderScreen(Screen, options = {}) {
         onChange({ rows: liveRows[path] ?? [], isFromCache: false }),
     }),
   };
+  return { session, account, engine, actions };
+}
+
+/**
+ * Renders a screen in a session from `createTestSession(sessionOptions)`.
+ * Returns `{ engine, actions, onNavigate }`; `onNavigate` is called with `(name, params)`.
+ */
+export async function renderScreen(Screen, { params, services = {}, ...sessionOptions } = {}) {
+  const { session, engine, actions } = await createTestSession(sessionOptions);
+  const onNavigate = jest.fn();
 
   render(
     <SessionProvider session={session} config={CONFIG} services={services}>
