@@ -1,4 +1,5 @@
 import '../locales/i18n';
+import '../services/desktop/installation';
 
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
