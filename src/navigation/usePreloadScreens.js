@@ -1,16 +1,15 @@
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
 
 import { useSyncStatus } from '../hooks/data/useSyncStatus';
 import { preloadScreens } from '../components/lazyScreens';
 
 const PRELOAD_DELAY_MS = 1000;
 
-/** In a browser, downloads the lazy screens once the first screen has its data. */
+/** Loads the lazy screens once the first screen has its data. */
 export function usePreloadScreens() {
   const isCurrent = useSyncStatus((status) => status.isCurrent);
   useEffect(() => {
-    if (Platform.OS !== 'web' || !isCurrent) return undefined;
+    if (!isCurrent) return undefined;
     const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isCurrent]);

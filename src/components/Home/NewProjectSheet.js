@@ -26,11 +26,11 @@ function NewProjectForm({ name, onNameChange, onCreated }) {
   const teams = useTeams();
   const [visibility, setVisibility] = useState('private');
   const [teamId, setTeamId] = useState(profile.teamId);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [wasRejected, setWasRejected] = useState(false);
   const isNameValid = nameSchema.safeParse(name).success;
 
   function createProject() {
-    setWasSubmitted(true);
+    setWasRejected(!isNameValid);
     if (isNameValid) onCreated(starter.createProject({ name: name.trim(), visibility, teamId }));
   }
 
@@ -42,7 +42,7 @@ function NewProjectForm({ name, onNameChange, onCreated }) {
         placeholder={t('newProject.placeholder')}
         value={name}
         maxLength={MAX_NAME_LENGTH}
-        error={wasSubmitted && !isNameValid && t('newProject.nameRequired')}
+        error={wasRejected && !isNameValid && t('newProject.nameRequired')}
         returnKeyType="done"
         onChangeText={onNameChange}
         onSubmitEditing={createProject}

@@ -24,6 +24,8 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(HasTabBarContext);
+  // Also true for a hidden footer: a view that is disabled with the keyboard open keeps its padding.
+  const hasFooterSlot = footer !== undefined;
   const columnStyle = [styles.column, { maxWidth }];
   const frameStyle = {
     backgroundColor: colors.background,
@@ -35,7 +37,7 @@ export function Screen({
 
   return (
     <View style={[styles.fill, frameStyle, style]}>
-      <KeyboardAvoidingView behavior="padding" enabled={Boolean(footer)} style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" enabled={hasFooterSlot} style={styles.fill}>
         {header && <View style={columnStyle}>{header}</View>}
         <View style={styles.fill}>
           {isScrollable ? (

@@ -58,6 +58,7 @@ export function SheetPanel({ title, onClose, footer, isScrollable = true, style,
     <View style={styles.fill} onAccessibilityEscape={closeSheet}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={isWide ? 0 : -insets.bottom}
         style={[
           styles.fill,
           isWide ? styles.centered : styles.docked,
