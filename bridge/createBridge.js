@@ -13,7 +13,7 @@ const TEMPORARY_FAILURE_REPLY = {
   responseCode: 451,
   message: 'Temporary failure, try again later',
 };
-// RFC 5321, 4.5.3.1.10: on 452 the sender delivers to the remaining recipients in a new transaction.
+// RFC 5321, 4.5.3.1.10: on 452 the sender retries the remaining recipients.
 const TOO_MANY_RECIPIENTS_REPLY = { responseCode: 452, message: 'Too many recipients' };
 const REPLIES_BY_REASON = {
   unknown_recipient: { responseCode: 550, message: 'No such address' },
@@ -36,7 +36,7 @@ async function readMessage(stream) {
   return Buffer.concat(chunks);
 }
 
-/** Reports `promise` to an smtp-server callback. Unexpected errors are 4xx, so the sender retries. */
+/** Reports `promise` to an smtp-server callback. An unexpected error is a 4xx. */
 function replyWhenSettled(promise, callback) {
   promise.then(
     () => callback(),
@@ -77,7 +77,7 @@ export function createBridge({ functionsUrl, bridgeSecret, tls }) {
 
   async function relayMessage(stream, session) {
     const message = await readMessage(stream);
-    // Bounces and out-of-office replies have an empty envelope sender. They are accepted and dropped.
+    // Bounces and out-of-office replies have an empty envelope sender. They are dropped.
     if (!session.envelope.mailFrom.address) return;
     for (const recipient of session.envelope.rcptTo) {
       await postToEndpoint('messages', recipient, message);

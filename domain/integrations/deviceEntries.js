@@ -36,8 +36,8 @@ const getEntryKey = ({ title, notes, dueAt, alarmAt }) =>
   JSON.stringify([title.trim(), notes.trim(), dueAt, alarmAt]);
 
 /**
- * The writes that turn `storedEntries` (each with its device `id`) into `expectedEntries`. A changed
- * entry is replaced. An entry that does not end in a task link is the user's own, and is left alone.
+ * The writes that turn `storedEntries` (each with its device `id`) into `expectedEntries`.
+ * A changed entry is replaced. One that does not end in a task link is the user's own, and stays.
  */
 export function planDeviceSync(storedEntries, expectedEntries) {
   const missingEntries = new Map(expectedEntries.map((entry) => [getEntryKey(entry), entry]));

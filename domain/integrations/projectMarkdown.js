@@ -7,7 +7,7 @@ function formatItem({ title, details }) {
   return `- [ ] ${toLiteral(details ? `${title} (${details})` : title)}`;
 }
 
-/** `outline` is `{ title, emptyText, sections: [{ name, description, items: [{ title, details }] }] }`. */
+/** Each of `sections` is `{ name, description, items: [{ title, details }] }`. */
 export function formatProjectMarkdown({ title, emptyText, sections }) {
   const blocks = sections.flatMap(({ name, description, items }) => [
     `## ${toLiteral(`${name} (${description})`)}`,

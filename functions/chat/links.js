@@ -32,39 +32,43 @@ export async function createLinkCode(botId, { userId, now }) {
   return code;
 }
 
-/** Consumes `code` and links the command's sender to its user, replacing any earlier link. */
-export function redeemLinkCode(code, command) {
-  const { bot, senderName, isReplyPublic, now } = command;
-  const codeQuery = db.collection('chatLinkCodes').where('codeHash', '==', hashSecret(code));
+/** Deletes a valid `code`, and returns its user's id. */
+async function consumeLinkCode(code, { bot, now }) {
+  const codeHash = hashSecret(code);
+  const [match] = await readRows(db.collection('chatLinkCodes').where('codeHash', '==', codeHash));
 
   return db.runTransaction(async (transaction) => {
-    const [linkCode] = await readRows(codeQuery, transaction);
-    if (linkCode?.botId !== bot.id || linkCode.expiresAt <= now) {
-      throw new Refusal('not-found', 'invalid_link_code');
-    }
-    const { userId } = linkCode;
-    const earlierLinks = await transaction.get(queryBySecret('chat_bot', getSenderKey(command)));
-    earlierLinks.forEach(({ ref }) => transaction.delete(ref));
-    transaction.delete(db.doc(`chatLinkCodes/${userId}`));
-    transaction.set(
-      getLinkReference(userId, bot.id),
-      stamp({
-        userId,
-        kind: 'chat_bot',
-        // Anyone in a channel can copy a code posted there, so its user confirms the link in the app.
-        enabled: !isReplyPublic,
-        secretHash: hashSecret(getSenderKey(command)),
-        botId: bot.id,
-        provider: bot.provider,
-        senderName,
-        // Whoever holds the bot's secret can sign requests as any sender, so other members' links
-        // start with the team's shared projects only.
-        includesAllProjects: bot.createdBy === userId,
-        listedTaskIds: [],
-        createdAt: now,
-      })
-    );
+    const linkCode = match && (await readRow(`chatLinkCodes/${match.id}`, transaction));
+    const isValid =
+      linkCode?.codeHash === codeHash && linkCode.botId === bot.id && linkCode.expiresAt > now;
+    if (!isValid) throw new Refusal('not-found', 'invalid_link_code');
+    transaction.delete(db.doc(`chatLinkCodes/${linkCode.id}`));
+    return linkCode.userId;
   });
+}
+
+/** Links the command's sender to the user of `code`, replacing any earlier link. */
+export async function redeemLinkCode(code, command) {
+  const { bot, senderName, isReplyPublic, now } = command;
+  const userId = await consumeLinkCode(code, command);
+  await deleteMatches(queryBySecret('chat_bot', getSenderKey(command)));
+  await getLinkReference(userId, bot.id).set(
+    stamp({
+      userId,
+      kind: 'chat_bot',
+      // Anyone in a channel can copy a code posted there, so its user confirms the link in the app.
+      enabled: !isReplyPublic,
+      secretHash: hashSecret(getSenderKey(command)),
+      botId: bot.id,
+      provider: bot.provider,
+      senderName,
+      // Whoever holds the bot's secret can sign requests as any sender, so other members' links
+      // start with the team's shared projects only.
+      includesAllProjects: bot.createdBy === userId,
+      listedTaskIds: [],
+      createdAt: now,
+    })
+  );
 }
 
 /** Returns `{ link, user }` for the command's sender, who must still be in the bot's team. */

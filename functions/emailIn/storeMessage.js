@@ -7,7 +7,7 @@ import { resolveDefaultProject } from '../integrations/defaultProject.js';
 import { readActiveProjects } from '../integrations/taskQueries.js';
 import { appendToNotes, createTask, deriveTaskId } from '../integrations/taskWrites.js';
 
-/** Returns the files that were refused. Any other failure propagates, so that the sender retries. */
+/** Returns the refused files. Any other failure propagates, so that the sender retries. */
 async function attachFiles(taskId, files, context) {
   const refusedFiles = [];
   for (const [index, file] of files.entries()) {

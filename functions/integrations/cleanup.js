@@ -1,12 +1,9 @@
 import { db } from '../core/database.js';
+import { deleteMatches } from '../core/deleteMatches.js';
 import { forEachDocument } from '../core/forEachDocument.js';
 
 function queryByField(collectionName, field, value) {
   return db.collection(collectionName).where(field, '==', value);
-}
-
-function deleteDocuments(query) {
-  return forEachDocument(query, ({ ref }) => ref.delete());
 }
 
 /** Removes the project's channel webhook, its URL and its undelivered events. */
@@ -16,20 +13,20 @@ export async function removeProjectIntegrations(projectId) {
     .delete(db.doc(`webhooks/${projectId}`))
     .delete(db.doc(`webhookSecrets/${projectId}`))
     .commit();
-  await deleteDocuments(queryByField('webhookEvents', 'projectId', projectId));
+  await deleteMatches(queryByField('webhookEvents', 'projectId', projectId));
 }
 
 /** Removes a chat bot and every account link to it. */
 export async function removeBot(botId) {
-  await deleteDocuments(queryByField('integrations', 'botId', botId));
+  await deleteMatches(queryByField('integrations', 'botId', botId));
   await db.doc(`chatBots/${botId}`).delete();
 }
 
 /** Revokes every secret that `userId` holds, including the bots and webhooks that they set up. */
 export async function removeUserIntegrations(userId) {
   await Promise.all([
-    deleteDocuments(queryByField('integrations', 'userId', userId)),
-    deleteDocuments(queryByField('chatLinkCodes', 'userId', userId)),
+    deleteMatches(queryByField('integrations', 'userId', userId)),
+    deleteMatches(queryByField('chatLinkCodes', 'userId', userId)),
     forEachDocument(queryByField('chatBots', 'createdBy', userId), ({ id }) => removeBot(id)),
     forEachDocument(queryByField('webhooks', 'createdBy', userId), ({ id }) =>
       removeProjectIntegrations(id)
@@ -38,7 +35,5 @@ export async function removeUserIntegrations(userId) {
 }
 
 export function removeExpiredLinkCodes(now) {
-  return deleteDocuments(
-    db.collection('chatLinkCodes').where('expiresAt', '<=', now).orderBy('expiresAt')
-  );
+  return deleteMatches(db.collection('chatLinkCodes').where('expiresAt', '<=', now));
 }

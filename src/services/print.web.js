@@ -2,7 +2,7 @@ let printFrame;
 
 /** Opens the browser's print dialog for the document `html`. expo-print would print the app. */
 export async function printHtml(html) {
-  // print() returns before the dialog closes in some browsers, so a frame stays until the next call.
+  // print() can return before the dialog closes, so a frame stays until the next call.
   printFrame?.remove();
   printFrame = Object.assign(document.createElement('iframe'), { srcdoc: html, inert: true });
   printFrame.setAttribute('sandbox', 'allow-same-origin allow-modals');

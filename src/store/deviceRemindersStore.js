@@ -1,6 +1,6 @@
 import { createPersistedStore } from './createPersistedStore';
 
-/** `userId` is the account whose tasks are on the device. It outlives sign-out until they are removed. */
+/** `userId` is the account whose tasks are on the device. It is cleared once they are removed. */
 export const useDeviceRemindersStore = createPersistedStore('deviceReminders', () => ({
   userId: null,
   isEnabled: false,

@@ -19,7 +19,7 @@ function toRichTextElement({ text, url, isCode }) {
   return isCode ? { type: 'text', text, style: { code: true } } : { type: 'text', text };
 }
 
-// mrkdwn has no escape for * and _, so the message is rich text. `text` is its notification preview.
+// mrkdwn has no escape for * and _, so the message is rich text. `text` is its preview.
 function formatPost(message) {
   const preview = message.map((line) => line.map(({ text }) => text).join('')).join('\n');
   const sections = message.map((line) => ({

@@ -9,8 +9,8 @@ import { removeProjectIntegrations } from '../../integrations/cleanup.js';
 import { PROVIDERS } from '../providers/index.js';
 import { postWebhook } from './postWebhook.js';
 
-// Events queue in webhookEvents, and each sweep posts one digest for each project. That keeps a bulk
-// edit from flooding the channel, and stays under Slack's limit of one post a second.
+// Events queue in webhookEvents, and each sweep posts one digest for each project. That keeps a
+// bulk edit from flooding the channel, and stays under Slack's limit of one post a second.
 
 const MAX_DIGEST_EVENT_COUNT = 400;
 const LEASE_MS = MINUTE_MS;

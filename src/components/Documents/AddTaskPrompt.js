@@ -55,6 +55,7 @@ export function AddTaskPrompt({ text, files = [], notice, onFinished }) {
       {notice}
       <Card style={styles.form}>
         <QuickAddForm
+          key={project?.id}
           text={title}
           onChangeText={setTitle}
           defaults={{ projectId: project?.id }}

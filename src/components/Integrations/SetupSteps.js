@@ -5,7 +5,7 @@ import { radius, spacing } from '../../theme/tokens';
 import { SettingsGroup } from '../ui/SettingsGroup';
 import { Text } from '../ui/Text';
 
-/** Numbered instructions. Each of `steps` is `{ text, content? }`; `content` shows under the text. */
+/** Numbered instructions. Each of `steps` is `{ text, content? }`. */
 export function SetupSteps({ title, footer, steps }) {
   const { colors } = useTheme();
   return (
