@@ -3,6 +3,7 @@ import { Refusal } from '../../domain/errors.js';
 import { LINK_CODE_LIFETIME_MINUTES } from '../../domain/integrations/limits.js';
 import { getIntegrationId } from '../../domain/integrations/records.js';
 import { db, readRow, readRows, stamp } from '../core/database.js';
+import { deleteMatches } from '../core/deleteMatches.js';
 import { createSecret, hashSecret } from '../core/secrets.js';
 import { findBySecret, queryBySecret } from '../integrations/records.js';
 
