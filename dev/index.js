@@ -4,7 +4,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App';
-import { getServiceUrl, PROJECT_ID } from './addresses';
+import { getServiceUrl, PORTS, PROJECT_ID } from './addresses';
 import { createLocalBilling } from './billing/localBilling';
 import { localFileStore } from './fileStore/localFileStore';
 import { createLocalPush } from './push/localPush';
@@ -18,10 +18,7 @@ const config = {
   termsUrl: `${getServiceUrl('testStore', hostname)}/legal`,
   privacyUrl: `${getServiceUrl('testStore', hostname)}/legal`,
   firebase: { projectId: PROJECT_ID, apiKey: 'demo-api-key' },
-  async loadFirebaseSetup() {
-    const { connectEmulators } = await import('./connectEmulators');
-    return (firebaseServices) => connectEmulators(firebaseServices, hostname);
-  },
+  emulators: { host: hostname, ports: PORTS },
 };
 
 const services = {

@@ -8,10 +8,12 @@ import { loadLazily } from '../components/lazyScreens';
 // 'signedOut', or 'public' (reachable signed in or out).
 export const ROUTES = [
   {
-    name: 'Project',
-    path: '/projects/:projectId',
-    placement: 'home',
-    getComponent: () => ProjectScreen,
+    name: 'Home',
+    path: '/',
+    placement: 'tab',
+    icon: 'home',
+    labelKey: 'tabs.home',
+    getComponent: () => HomeScreen,
   },
   {
     name: 'MyTasks',
@@ -20,26 +22,6 @@ export const ROUTES = [
     icon: 'grid',
     labelKey: 'tabs.myTasks',
     getComponent: loadLazily(() => import('../screens/MyTasksScreen')),
-  },
-  {
-    name: 'Reports',
-    path: '/reports',
-    placement: 'tab',
-    icon: 'bar-chart-2',
-    labelKey: 'tabs.reports',
-    getComponent: loadLazily(() => import('../screens/ReportsScreen')),
-  },
-  {
-    name: 'Upgrade',
-    path: '/upgrade',
-    placement: 'stack',
-    getComponent: loadLazily(() => import('../screens/UpgradeScreen')),
-  },
-  {
-    name: 'Person',
-    path: '/people/:userId',
-    placement: 'stack',
-    getComponent: loadLazily(() => import('../screens/PersonScreen')),
   },
   {
     name: 'Calendar',
@@ -58,10 +40,18 @@ export const ROUTES = [
     getComponent: loadLazily(() => import('../screens/SearchScreen')),
   },
   {
-    name: 'UnsentEdits',
-    path: '/unsent-edits',
-    placement: 'stack',
-    getComponent: loadLazily(() => import('../screens/UnsentEditsScreen')),
+    name: 'Reports',
+    path: '/reports',
+    placement: 'tab',
+    icon: 'bar-chart-2',
+    labelKey: 'tabs.reports',
+    getComponent: loadLazily(() => import('../screens/ReportsScreen')),
+  },
+  {
+    name: 'Project',
+    path: '/projects/:projectId',
+    placement: 'home',
+    getComponent: () => ProjectScreen,
   },
   {
     name: 'Trash',
@@ -70,12 +60,22 @@ export const ROUTES = [
     getComponent: loadLazily(() => import('../screens/TrashScreen')),
   },
   {
-    name: 'Home',
-    path: '/',
-    placement: 'tab',
-    icon: 'home',
-    labelKey: 'tabs.home',
-    getComponent: () => HomeScreen,
+    name: 'Upgrade',
+    path: '/upgrade',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/UpgradeScreen')),
+  },
+  {
+    name: 'Person',
+    path: '/people/:userId',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/PersonScreen')),
+  },
+  {
+    name: 'UnsentEdits',
+    path: '/unsent-edits',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/UnsentEditsScreen')),
   },
   { name: 'Task', path: '/tasks/:taskId', placement: 'stack', getComponent: () => TaskScreen },
   {
@@ -145,6 +145,25 @@ export const ROUTES = [
     getComponent: loadLazily(() => import('../screens/InvitationsScreen')),
   },
   {
+    name: 'SortInbox',
+    path: '/inbox/sort',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/SortInboxScreen')),
+  },
+  {
+    name: 'Coaching',
+    path: '/coaching',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/CoachingScreen')),
+  },
+  {
+    name: 'WeeklyReview',
+    path: '/coaching/review',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/WeeklyReviewScreen')),
+  },
+  { name: 'SignIn', path: '/sign-in', placement: 'signedOut', getComponent: () => SignInScreen },
+  {
     name: 'SignInLink',
     path: '/sign-in-link/:token',
     placement: 'public',
@@ -173,24 +192,5 @@ export const ROUTES = [
     path: '/client/:token',
     placement: 'public',
     getComponent: loadLazily(() => import('../screens/ClientLinkScreen')),
-  },
-  { name: 'SignIn', path: '/sign-in', placement: 'signedOut', getComponent: () => SignInScreen },
-  {
-    name: 'SortInbox',
-    path: '/inbox/sort',
-    placement: 'stack',
-    getComponent: loadLazily(() => import('../screens/SortInboxScreen')),
-  },
-  {
-    name: 'Coaching',
-    path: '/coaching',
-    placement: 'stack',
-    getComponent: loadLazily(() => import('../screens/CoachingScreen')),
-  },
-  {
-    name: 'WeeklyReview',
-    path: '/coaching/review',
-    placement: 'stack',
-    getComponent: loadLazily(() => import('../screens/WeeklyReviewScreen')),
   },
 ];

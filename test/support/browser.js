@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { blockHotReload } from './chromium.js';
+import { trackFirestoreChannels } from './firestoreChannels.js';
 import { signIn } from './session.js';
 
 export { expect, signIn };
@@ -24,25 +25,26 @@ export const test = baseTest.extend({
   },
 
   context: async ({ context, pageErrors }, provide) => {
-    await prepareContext(context, pageErrors);
+    const closeContext = await prepareContext(context, pageErrors);
     await provide(context);
+    await closeContext();
   },
 
   /** Opens a page with its own storage, as on another device. `user` null leaves it signed out. */
   openDevice: async ({ browser, pageErrors }, provide) => {
-    const contexts = [];
+    const closeFunctions = [];
     await provide(async (user, path = '/', contextOptions = {}) => {
       const context = await browser.newContext(contextOptions);
-      contexts.push(context);
-      await prepareContext(context, pageErrors);
+      closeFunctions.push(await prepareContext(context, pageErrors));
       const page = await context.newPage();
       await (user ? signIn(page, user, path) : page.goto(path));
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(closeFunctions.map((closeContext) => closeContext()));
   },
 });
 
+/** Returns a function that closes the context. */
 async function prepareContext(context, pageErrors) {
   context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
   context.on('console', (message) => {
@@ -50,4 +52,10 @@ async function prepareContext(context, pageErrors) {
     if (message.type() === 'error' && !isNetworkMessage) pageErrors.push(message.text());
   });
   if (process.env.DEV_SERVER_RUN_ID) await blockHotReload(context);
+
+  const closeChannels = trackFirestoreChannels(context);
+  return async () => {
+    await context.close();
+    await closeChannels();
+  };
 }

@@ -1,10 +1,16 @@
 import { deleteApp, initializeApp } from 'firebase/app';
-import { initializeAuth, inMemoryPersistence } from 'firebase/auth';
-import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
-import { getFunctions, httpsCallable } from 'firebase/functions';
+import { connectAuthEmulator, initializeAuth, inMemoryPersistence } from 'firebase/auth';
+import {
+  connectFirestoreEmulator,
+  disableNetwork,
+  enableNetwork,
+  getFirestore,
+} from 'firebase/firestore';
+import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 
 import { createAuthService } from './auth';
 import { authPersistence } from './authPersistence';
+import { closeOnUnload } from './closeOnUnload';
 import { createServiceError, throwServiceError } from './errors';
 import { fetchPage, listen, watchRows } from './queries';
 import { sendChanges } from './sendChanges';
@@ -15,22 +21,27 @@ const SYNC_TIMEOUT_MS = 30_000;
 
 let clientAppCount = 0;
 
-async function initializeServices(config, { appName, persistence }) {
-  // Loaded first, because Auth can be configured only in the tick that initializes it.
-  const configureServices = await config.loadFirebaseSetup?.();
+function connectEmulators({ auth, db, functions }, { host, ports }) {
+  connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(db, host, ports.firestore);
+  connectFunctionsEmulator(functions, host, ports.functions);
+}
+
+function initializeServices(config, { appName, persistence }) {
   const app = initializeApp(config.firebase, appName);
   const auth = initializeAuth(app, { persistence });
   const services = { app, auth, db: getFirestore(app), functions: getFunctions(app) };
-  configureServices?.(services);
+  if (config.emulators) connectEmulators(services, config.emulators);
   return services;
 }
 
-export async function createBackend(config) {
-  const { auth, db, functions } = await initializeServices(config, {
+export function createBackend(config) {
+  const { auth, db, functions } = initializeServices(config, {
     persistence: authPersistence,
   });
   const authService = createAuthService(auth);
   let hasConnected = false;
+  closeOnUnload(db);
 
   async function callOperation(operation, input, timeout = OPERATION_TIMEOUT_MS) {
     const refreshToken = auth.currentUser?.refreshToken;
@@ -82,7 +93,7 @@ export async function createBackend(config) {
 export async function createClientBackend(config, token) {
   clientAppCount += 1;
   const options = { appName: `client-${clientAppCount}`, persistence: inMemoryPersistence };
-  const { app, auth, db, functions } = await initializeServices(config, options);
+  const { app, auth, db, functions } = initializeServices(config, options);
   await createAuthService(auth).signInWithToken(token);
   const callApi = httpsCallable(functions, 'api');
   return {

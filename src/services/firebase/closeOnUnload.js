@@ -1,0 +1,2 @@
+/** A phone's connections end with its process. */
+export function closeOnUnload() {}
