@@ -38,11 +38,11 @@ const fireAsyncEvent = (...parameters) => act(async () => fireEvent(...parameter
 const pressButton = (name) => fireAsyncEvent(screen.getByRole('button', { name }), 'press');
 const typeText = (label, text) => fireAsyncEvent(screen.getByLabelText(label), 'changeText', text);
 
-/** A menu runs its action once it is dismissed, which iOS reports with an event. */
-async function pressMenuItem(name) {
-  const menu = screen.UNSAFE_getAllByType(Modal).find((modal) => modal.props.visible);
+/** A sheet runs its action once it is dismissed, which iOS reports with an event. */
+async function pressSheetButton(name) {
+  const sheet = screen.UNSAFE_getAllByType(Modal).find((modal) => modal.props.visible);
   await pressButton(name);
-  await act(async () => menu.props.onDismiss());
+  if (Platform.OS === 'ios') await act(async () => sheet.props.onDismiss());
 }
 
 describe('autosave', () => {
@@ -102,7 +102,7 @@ test('a day shortcut keeps the time of the deadline', async () => {
 });
 
 test('a typed tag reuses the spelling of an existing one', async () => {
-  const { getTask } = await renderTask({ tags: ['Press'] });
+  const { getTask } = await renderTask({ tags: { Press: true } });
   await pressButton('Tag Press');
   await typeText('Find or add a tag', '#press');
   await pressButton('Done');
@@ -112,7 +112,7 @@ test('a typed tag reuses the spelling of an existing one', async () => {
 test('edits an own comment', async () => {
   const { engine } = await renderTask({}, { rows: { comment: [COMMENT] } });
   await pressButton(/Typo/);
-  await pressMenuItem('Edit');
+  await pressSheetButton('Edit');
   await fireAsyncEvent(screen.getByDisplayValue('Typo'), 'changeText', 'Fixed');
   await pressButton('Save comment');
   expect(engine.getRow('comment', COMMENT.id).body).toBe('Fixed');
@@ -122,7 +122,7 @@ test('a denied picker links to the settings', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
   await renderTask({}, { services: { fileStore: {} } });
   await pressButton('Attach a file');
-  await pressMenuItem('Take a photo');
+  await pressSheetButton('Take a photo');
   showToast.mock.lastCall[0].onAction();
   expect(Linking.openSettings).toHaveBeenCalled();
 });
@@ -152,9 +152,9 @@ test('describes a revision in plain words', async () => {
 test('deletes a task only after confirmation', async () => {
   const { getTask } = await renderTask();
   await pressButton('Task actions');
-  await pressMenuItem('Delete');
+  await pressSheetButton('Delete');
   expect(getTask().deletedAt).toBeNull();
-  await pressButton('Delete task');
+  await pressSheetButton('Delete task');
   expect(getTask().deletedAt).not.toBeNull();
 });
 

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useOwnerCandidates } from '../../hooks/task/useOwnerCandidates';
 import { Avatar } from '../ui/Avatar';
+import { Icon } from '../ui/Icon';
 import { OptionSheet } from '../ui/OptionSheet';
 
 export function OwnerPicker({ isVisible = true, project, ownerId, onSelect, onClose }) {
@@ -25,9 +27,20 @@ export function OwnerPicker({ isVisible = true, project, ownerId, onSelect, onCl
       isVisible={isVisible}
       onClose={onClose}
       title={t('fields.owner')}
-      options={[...memberOptions, { value: null, label: t('common:noOwner'), icon: 'user-x' }]}
+      options={[
+        ...memberOptions,
+        {
+          value: null,
+          label: t('common:noOwner'),
+          leading: <Icon name="user-x" color="muted" style={styles.noOwner} />,
+        },
+      ]}
       value={ownerId}
       onChange={onSelect}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  noOwner: { width: 32, textAlign: 'center' },
+});

@@ -20,6 +20,7 @@ import { ChipRow } from '../ui/ChipRow';
 import { KeyboardAwareScrollView } from '../ui/keyboard';
 import { Screen } from '../ui/Screen';
 import { Checklist, ChecklistChip } from './Checklist';
+import { ChipStrip } from './ChipStrip';
 import { StartDateChip } from './StartDateChip';
 import { TagChips } from './TagChips';
 import { TaskActivity } from './TaskActivity';
@@ -71,18 +72,20 @@ function TaskSections({ task, onClose, isPane }) {
             <StartDateChip {...sectionProps} />
             <RepeatField {...sectionProps} />
             <TagChips {...sectionProps} />
-            {canEdit && !hasChecklist && (
-              <ChecklistChip onPress={() => setIsChecklistStarted(true)} />
-            )}
-            {canEdit && <AttachChip taskId={task.id} />}
-            {canEdit && <AddLinkChip task={task} />}
-            <WaitsOnChip {...sectionProps} />
           </ChipRow>
-          <WaitsOnField {...sectionProps} />
           <TaskNotes {...sectionProps} />
           {hasChecklist && <Checklist {...sectionProps} autoFocus={isChecklistStarted} />}
           <DocumentLinks {...sectionProps} />
           <AttachmentList {...sectionProps} />
+          <WaitsOnField {...sectionProps} />
+          {canEdit && (
+            <ChipStrip>
+              {!hasChecklist && <ChecklistChip onPress={() => setIsChecklistStarted(true)} />}
+              <AttachChip taskId={task.id} />
+              <AddLinkChip task={task} />
+              <WaitsOnChip {...sectionProps} />
+            </ChipStrip>
+          )}
           <TaskActivity
             {...sectionProps}
             tab={tab}

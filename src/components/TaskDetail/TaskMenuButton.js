@@ -20,7 +20,7 @@ export function TaskMenuButton({ task, project, onDeleted }) {
   const copyText = useCopyText();
   const sendByEmailAction = useSendByEmailAction(task, project);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [deletionStep, setDeletionStep] = useState(null);
 
   const extraActions = [
     {
@@ -36,8 +36,10 @@ export function TaskMenuButton({ task, project, onDeleted }) {
     sendByEmailAction,
   ];
 
-  function confirmDeletion() {
-    setIsConfirming(false);
+  // iOS cannot close a screen while a modal that it presented is still being dismissed.
+  function deleteIfConfirmed() {
+    if (deletionStep !== 'confirmed') return;
+    setDeletionStep(null);
     deleteTask(task);
     onDeleted();
   }
@@ -54,15 +56,16 @@ export function TaskMenuButton({ task, project, onDeleted }) {
         isVisible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}
         extraActions={extraActions}
-        onDelete={() => setIsConfirming(true)}
+        onDelete={() => setDeletionStep('asking')}
       />
       <ConfirmSheet
-        isVisible={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        isVisible={deletionStep === 'asking'}
+        onClose={() => setDeletionStep(null)}
         title={t('deletion.title')}
         message={t('deletion.message', { title: task.title, dayCount: RETENTION_DAYS })}
         confirmLabel={t('deletion.confirm')}
-        onConfirm={confirmDeletion}
+        onConfirm={() => setDeletionStep('confirmed')}
+        onHidden={deleteIfConfirmed}
       />
     </>
   );

@@ -6,7 +6,10 @@ import { useQueuedUploads } from './useQueuedUploads';
 export function useAttachments(taskId) {
   const { userId } = useAccount();
   const attachments = useTaskChildren('attachment', taskId);
-  const uploads = useQueuedUploads().filter((upload) => upload.taskId === taskId);
+  const isStored = ({ id }) => attachments.some((row) => row.id === id && row.state === 'ready');
+  const uploads = useQueuedUploads().filter(
+    (upload) => upload.taskId === taskId && !isStored(upload)
+  );
 
   const isQueued = (attachment) => uploads.some((upload) => upload.id === attachment.id);
   const isOthersFailure = ({ state, uploadedBy }) => state === 'failed' && uploadedBy !== userId;

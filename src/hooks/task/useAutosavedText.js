@@ -3,7 +3,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { subscribeToAppHide } from '../../services/appHide';
 import { registerDirtyDraft } from '../../store/draftStore';
 
-export const AUTOSAVE_DELAY_MS = 600;
+const AUTOSAVE_DELAY_MS = 600;
+const MAX_AUTOSAVE_DELAY_MS = 5000;
 
 /**
  * Drives a text field that saves itself after a pause, on blur, on unmount and when the app hides.
@@ -14,30 +15,31 @@ export const AUTOSAVE_DELAY_MS = 600;
  */
 export function useAutosavedText(storedText, onSave) {
   const [draft, setDraft] = useState(null);
-  const [isDirty, setIsDirty] = useState(false);
   const pendingSave = useRef(null);
   const text = draft ?? storedText;
 
+  /** Returns true if there was typing to save. */
   const flush = useCallback(() => {
     const save = pendingSave.current;
-    if (!save) return;
+    if (!save) return false;
     pendingSave.current = null;
-    clearTimeout(save.timer);
+    clearTimeout(save.pauseTimer);
+    clearTimeout(save.maxDelayTimer);
     if (save.text !== save.baseText) save.onSave(save.text, save.baseText);
-    setIsDirty(false);
+    save.unregisterDraft();
+    return true;
   }, []);
 
   function changeText(nextText) {
-    const previousSave = pendingSave.current;
-    clearTimeout(previousSave?.timer);
-    pendingSave.current = {
-      text: nextText,
-      baseText: previousSave?.baseText ?? text,
-      onSave,
-      timer: setTimeout(flush, AUTOSAVE_DELAY_MS),
+    const save = pendingSave.current ?? {
+      baseText: text,
+      maxDelayTimer: setTimeout(flush, MAX_AUTOSAVE_DELAY_MS),
+      unregisterDraft: registerDirtyDraft(),
     };
+    clearTimeout(save.pauseTimer);
+    const pauseTimer = setTimeout(flush, AUTOSAVE_DELAY_MS);
+    pendingSave.current = { ...save, text: nextText, onSave, pauseTimer };
     setDraft(nextText);
-    setIsDirty(true);
   }
 
   function endEditing() {
@@ -45,9 +47,13 @@ export function useAutosavedText(storedText, onSave) {
     setDraft(null);
   }
 
-  useEffect(() => subscribeToAppHide(flush), [flush]);
-  useEffect(() => flush, [flush]);
-  useEffect(() => (isDirty ? registerDirtyDraft() : undefined), [isDirty]);
+  useEffect(() => {
+    const unsubscribe = subscribeToAppHide(flush);
+    return () => {
+      unsubscribe();
+      flush();
+    };
+  }, [flush]);
 
   return { text, changeText, endEditing };
 }
