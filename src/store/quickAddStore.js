@@ -8,7 +8,7 @@ export const useQuickAddStore = create(() => ({
 
 /**
  * `defaults` has any of `projectId`, `quadrant`, `ownerId` and `dueDay`; typed text overrides it.
- * With `staysOpen`, the Enter key adds the task and leaves the sheet open for another.
+ * With `staysOpen`, adding a task leaves the sheet open for another.
  */
 export function openQuickAdd(defaults = {}, { staysOpen = false } = {}) {
   useQuickAddStore.setState({ isVisible: true, defaults, staysOpen });

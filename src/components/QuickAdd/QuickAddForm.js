@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useQuickAdd } from '../../hooks/capture/useQuickAdd';
+import { closeQuickAdd } from '../../store/quickAddStore';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
@@ -30,6 +31,11 @@ export function QuickAddForm({ text, onChangeText, defaults, staysOpen, onCreate
     if (!pickerKind) inputRef.current.focus();
   }, [pickerKind, draft.tokens.length]);
 
+  function submitDraft() {
+    inputRef.current.focus();
+    form.submitDraft({ staysOpen });
+  }
+
   return (
     <>
       <TokenInput
@@ -41,7 +47,7 @@ export function QuickAddForm({ text, onChangeText, defaults, staysOpen, onCreate
         text={text}
         tokens={draft.tokens}
         onChangeText={(value) => onChangeText(value.replace(/[\r\n\t]/g, ' '))}
-        onSubmit={() => form.submitDraft({ staysOpen })}
+        onSubmit={submitDraft}
       />
       {form.excessLength > 0 && (
         <Text role="alert" variant="meta" color="danger">
@@ -66,11 +72,8 @@ export function QuickAddForm({ text, onChangeText, defaults, staysOpen, onCreate
         </ChipRow>
       )}
       <DraftChips draft={draft} onOpenPicker={setPickerKind} onDismiss={form.dismissTokens} />
-      <Button
-        label={t('quickAdd.submit')}
-        disabled={!form.canSubmit}
-        onPress={() => form.submitDraft({ staysOpen: false })}
-      />
+      <Button label={t('quickAdd.submit')} disabled={!form.canSubmit} onPress={submitDraft} />
+      {staysOpen && <Button variant="link" label={t('common:done')} onPress={closeQuickAdd} />}
       {pickerKind && (
         <DraftPicker
           kind={pickerKind}
