@@ -143,6 +143,8 @@ export function createChangeQueue({ storage, tabs, createId, freeSpace, onUpdate
     discardRefused,
     reload: () => tabs.runExclusive(readStoredChanges),
     getPending: () => pending,
+    getUnsaved: () => unsaved,
+    omitStored: (changes) => subtractChanges(changes, [...pending, ...refused]),
 
     add(changes) {
       unsaved = unsaved.concat(changes);

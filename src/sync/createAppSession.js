@@ -3,6 +3,7 @@ import { getDeviceCalendar } from '../services/deviceCalendarSettings';
 import { createServiceError } from '../services/firebase/errors';
 import { createId } from '../services/ids';
 import { keyValueStore } from '../services/keyValueStore';
+import { createReloadBackup } from '../services/reloadBackup';
 import { openTabChannel } from '../services/tabChannel';
 import { createUploadStorage } from '../services/uploadStorage';
 import { createSession } from './createSession';
@@ -53,6 +54,7 @@ export function createAppSession(config, { fileStore } = {}) {
       remote,
       clock,
       createId,
+      reloadBackup: createReloadBackup(account.userId),
     });
     const storage = createUploadStorage(account.userId);
     return withUploads(engine, { storage, fileStore, callOperation });

@@ -15,7 +15,10 @@ import { createSyncStatus } from './syncStatus';
  * Opens an account's copy and queue from the device, with no network access until `retry()`.
  * Each browser tab listens for itself; only the leading tab sends the queue and stores the copy.
  */
-export async function openEngine(userId, { keyValueStore, tabs, remote, clock, createId }) {
+export async function openEngine(
+  userId,
+  { keyValueStore, tabs, remote, clock, createId, reloadBackup }
+) {
   const storage = createAccountStorage(keyValueStore, userId);
   const local = createLocalValues(storage);
   const status = createSyncStatus();
@@ -111,6 +114,7 @@ export async function openEngine(userId, { keyValueStore, tabs, remote, clock, c
       await queue.save();
       await copyStore.stopWriting();
       tabs.close();
+      reloadBackup?.close();
     }
     if (isErasing) await storage.removePrefix('');
   }
@@ -128,6 +132,8 @@ export async function openEngine(userId, { keyValueStore, tabs, remote, clock, c
   copy.subscribe(handleCopyUpdate);
   tabs.subscribe(handleTabMessage);
   await queue.reload();
+  const interruptedChanges = queue.omitStored(reloadBackup?.open(queue.getUnsaved) ?? []);
+  if (interruptedChanges.length > 0) await queue.add(interruptedChanges);
   granted.then(() => lead({ isTakeover: !isImmediate }));
 
   return {
