@@ -1,13 +1,17 @@
 import { defineConfig } from '@playwright/test';
 
 import { getServiceUrl } from './dev/addresses.js';
-import { getLaunchOptions, PHONE } from './test/support/chromium.js';
+import { DESKTOP, getLaunchOptions, PHONE } from './test/support/chromium.js';
 
 // Runs against `npm run dev` can overlap, so each has its own output directory.
 const runId = process.env.DEV_SERVER_RUN_ID;
 
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: [
+    { name: 'app', testDir: 'test/browser' },
+    { name: 'release-build', testDir: 'test/release', testMatch: '*.setup.js' },
+    { name: 'release', testDir: 'test/release', dependencies: ['release-build'], use: DESKTOP },
+  ],
   outputDir: runId ? `test/.output/browser-${runId}` : 'test/.output/browser',
   workers: runId ? 1 : '50%',
   forbidOnly: Boolean(process.env.CI),

@@ -13,7 +13,7 @@ const MARKERS = [
   'createLocalBilling',
   'createLocalPush',
   'localFileStore',
-  'connectEmulators',
+  'getServiceUrl',
   PROJECT_ID,
   BRIDGE_SECRET,
   TEST_PASSWORD,

@@ -57,10 +57,11 @@ async function runNodeStages() {
   await runStage('lint', ['npm', 'run', 'lint']);
   await runJest('server', ['--config=jest.server.config.js']);
   await runJest('unit', ['--maxWorkers=50%']);
+  await runPlaywright('release', ['--project=release', '--output=test/.output/release']);
 }
 
 async function runBrowserStages() {
-  await runPlaywright('browser', [], await ensureApp());
+  await runPlaywright('browser', ['--project=app'], await ensureApp());
 }
 
 runMain(async () => {

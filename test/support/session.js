@@ -3,7 +3,7 @@ import { connectAuthEmulator, initializeAuth, signInWithEmailAndPassword } from 
 
 import { getServiceUrl, PROJECT_ID } from '../../dev/addresses.js';
 
-const API_KEY = 'demo-api-key';
+export const API_KEY = 'demo-api-key';
 const SESSION_STORAGE_KEY = `firebase:authUser:${API_KEY}:[DEFAULT]`;
 
 const auth = initializeAuth(initializeApp({ projectId: PROJECT_ID, apiKey: API_KEY }, 'sessions'));

@@ -35,7 +35,7 @@ export async function exportDevBuild() {
 /** Serves a single-page app from `directory`. Port 0 selects a free port. */
 export async function serveDirectory(directory, { port = 0, headers = {} } = {}) {
   const setHeaders = (response) => response.setHeaders(new Headers(headers));
-  const server = createServer(sirv(directory, { single: true, etag: true, setHeaders }));
+  const server = createServer(sirv(directory, { single: true, dev: true, etag: true, setHeaders }));
   await once(server.listen(port, LOOPBACK_HOST), 'listening');
   return {
     url: `http://localhost:${server.address().port}`,

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsDesktopWindow } from '../../hooks/desktop/useIsDesktopWindow';
-import { promptInstall } from '../../services/desktop/installation';
 import {
   getNotificationPermission,
   requestNotificationPermission,
@@ -32,7 +31,7 @@ export function DesktopSection() {
   const isDesktopWindow = useIsDesktopWindow();
   return (
     <SettingsGroup title={t('section')}>
-      {isDesktopWindow ? <SystemNotificationsRow /> : <InstallRow promptInstall={promptInstall} />}
+      {isDesktopWindow ? <SystemNotificationsRow /> : <InstallRow />}
     </SettingsGroup>
   );
 }

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useHasPersonalPro } from '../../hooks/billing/useHasPersonalPro';
 import { useOpenUpgrade } from '../../hooks/billing/useOpenUpgrade';
 import { useServices } from '../../hooks/data/useServices';
+import { promptInstall } from '../../services/desktop/installation';
 import { CopyField } from '../ui/CopyField';
 import { SettingsRow } from '../ui/SettingsRow';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-/** Explains how to install, unless `promptInstall` shows the browser's dialog and returns true. */
-export function InstallRow({ promptInstall }) {
+export function InstallRow() {
   const { t } = useTranslation('desktop');
   const { appUrl } = useServices().config;
   const hasPro = useHasPersonalPro();
@@ -18,7 +18,7 @@ export function InstallRow({ promptInstall }) {
   const [isHelpVisible, setIsHelpVisible] = useState(false);
 
   function installApp() {
-    const hasPrompted = promptInstall?.();
+    const hasPrompted = promptInstall();
     if (!hasPrompted) setIsHelpVisible(true);
   }
 
