@@ -43,42 +43,57 @@ function foldTask(task) {
 
 const foldComment = (comment) => foldText(comment.body);
 
-/** Returns a Map from each of `terms` to the indexes of the titles that have it with one typo. */
-function findTypoMatches(titles, terms) {
-  const findIndexes = (term) =>
-    TYPO_TOLERANT_TERM.test(term) ? typoMatcher.filter(titles, term) : [];
-  return new Map(terms.map((term) => [term, new Set(findIndexes(term))]));
+export function groupCommentsByTask(comments) {
+  const commentsByTask = new Map();
+  for (const comment of comments) {
+    if (!commentsByTask.has(comment.taskId)) commentsByTask.set(comment.taskId, []);
+    commentsByTask.get(comment.taskId).push(comment);
+  }
+  return commentsByTask;
 }
 
-function findCommentedTaskIds(comments, term) {
-  const matches = comments.filter((comment) => getFoldedRow(comment, foldComment).includes(term));
-  return new Set(matches.map((comment) => comment.taskId));
+function buildEntry(task, comments = []) {
+  const { title, details } = getFoldedRow(task, foldTask);
+  const bodies = comments.map((comment) => getFoldedRow(comment, foldComment));
+  return { task, title, details, bodies };
+}
+
+function hasTerm({ title, details, bodies }, term) {
+  return (
+    title.includes(term) || details.includes(term) || bodies.some((body) => body.includes(term))
+  );
+}
+
+function findTypoTolerantMatches(entries, terms) {
+  let matches = entries;
+  for (const term of terms) {
+    const titles = matches.map(({ title }) => title);
+    const typoIndexes = new Set(
+      TYPO_TOLERANT_TERM.test(term) ? typoMatcher.filter(titles, term) : []
+    );
+    matches = matches.filter((entry, index) => typoIndexes.has(index) || hasTerm(entry, term));
+  }
+  return matches;
 }
 
 /**
- * Returns the `tasks` that have each of the folded `terms` in their title, details or `comments`,
- * in their given order. If no title has every term, titles that match with a typo follow.
+ * Returns `searchTasks(terms)`, which lists the `tasks` that have each of the folded `terms` in
+ * their title, details or comments, in their given order. If no title has every term, titles that
+ * match with a typo follow.
  */
-export function searchTasks(tasks, comments, terms) {
-  if (terms.length === 0) return tasks;
-  const foldedTasks = tasks.map((task) => getFoldedRow(task, foldTask));
-  const titles = foldedTasks.map(({ title }) => title);
-  const commentedTaskIds = new Map(
-    terms.map((term) => [term, findCommentedTaskIds(comments, term)])
-  );
+export function createTaskSearch(tasks, commentsByTask) {
+  let entries;
+  return function searchTasks(terms) {
+    if (terms.length === 0) return tasks;
+    entries ??= tasks.map((task) => buildEntry(task, commentsByTask.get(task.id)));
 
-  const hasTerm = (index, term) =>
-    titles[index].includes(term) ||
-    foldedTasks[index].details.includes(term) ||
-    commentedTaskIds.get(term).has(tasks[index].id);
-  const isExactMatch = (index) => terms.every((term) => hasTerm(index, term));
-
-  const exactMatches = tasks.filter((_task, index) => isExactMatch(index));
-  if (titles.some((title) => terms.every((term) => title.includes(term)))) return exactMatches;
-
-  const typoMatches = findTypoMatches(titles, terms);
-  const isCloseMatch = (index) =>
-    !isExactMatch(index) &&
-    terms.every((term) => typoMatches.get(term).has(index) || hasTerm(index, term));
-  return [...exactMatches, ...tasks.filter((_task, index) => isCloseMatch(index))];
+    const exactMatches = entries.filter((entry) => terms.every((term) => hasTerm(entry, term)));
+    const hasExactTitle = exactMatches.some(({ title }) =>
+      terms.every((term) => title.includes(term))
+    );
+    const matches = hasExactTitle
+      ? exactMatches
+      : [...new Set([...exactMatches, ...findTypoTolerantMatches(entries, terms)])];
+    return matches.map(({ task }) => task);
+  };
 }

@@ -1,13 +1,14 @@
 import { splitSearchTerms } from './foldText.js';
 import { findPassage, splitByMatches } from './passages.js';
-import { searchTasks } from './searchTasks.js';
+import { createTaskSearch, groupCommentsByTask } from './searchTasks.js';
 
 function createTask(title, fields) {
   return { id: title, title, notes: '', checklist: {}, tags: [], ...fields };
 }
 
 function findTitles(text, tasks, comments = []) {
-  return searchTasks(tasks, comments, splitSearchTerms(text)).map((task) => task.title);
+  const searchTasks = createTaskSearch(tasks, groupCommentsByTask(comments));
+  return searchTasks(splitSearchTerms(text)).map((task) => task.title);
 }
 
 function listHighlights(text, search) {

@@ -32,7 +32,7 @@ function SidebarLink({ name, params, currentLinkId, ...rowProps }) {
       aria-current={isCurrent ? 'page' : undefined}
       isSelected={isCurrent}
       numberOfLines={1}
-      onPress={() => navigationRef.navigate(name, params, { pop: true })}
+      onPress={() => navigationRef.navigate(name, params, { pop: true, merge: true })}
       style={styles.link}
       {...rowProps}
     />

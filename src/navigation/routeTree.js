@@ -26,7 +26,7 @@ export function getNestedTarget(name, params) {
   if (placement === 'home') {
     return { screen: HOME_TAB_ROUTE, params: { screen: name, params, pop: true, initial: false } };
   }
-  return placement === 'tab' ? { screen: name, params } : null;
+  return placement === 'tab' ? { screen: name, params, merge: true } : null;
 }
 
 /** Identifies a screen by its path params, so that each project or task is its own history entry. */

@@ -8,25 +8,31 @@ import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { useCalendar } from '../hooks/calendar/useCalendar';
 import { useTaskFilter } from '../hooks/filters/useTaskFilter';
-import { useLayout } from '../hooks/useLayout';
+import { useHasMinWidth } from '../hooks/useHasMinWidth';
 import { spacing } from '../theme/tokens';
+
+const INLINE_CONTROLS_MIN_WIDTH = 620;
 
 export function CalendarScreen() {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const [hasInlineControls, onHeaderLayout] = useHasMinWidth(INLINE_CONTROLS_MIN_WIDTH);
   const calendar = useCalendar();
   const { query, setQuery, filter } = useTaskFilter();
 
   const viewControls = (
     <>
       <TodayButton calendar={calendar} />
-      <UnitSwitch calendar={calendar} isCompact={isWide} style={!isWide && styles.unitSwitch} />
+      <UnitSwitch
+        calendar={calendar}
+        isCompact={hasInlineControls}
+        style={!hasInlineControls && styles.unitSwitch}
+      />
       <FilterButton variant="outlined" query={query} onChange={setQuery} />
     </>
   );
   const actions = (
     <>
-      {isWide && viewControls}
+      {hasInlineControls && viewControls}
       <PeriodButtons variant="outlined" calendar={calendar} />
     </>
   );
@@ -35,9 +41,15 @@ export function CalendarScreen() {
     <Screen
       maxWidth={null}
       header={
-        <ScreenHeader title={calendar.title} documentTitle={t('tabs.calendar')} actions={actions} />
+        <View onLayout={onHeaderLayout}>
+          <ScreenHeader
+            title={calendar.title}
+            documentTitle={t('tabs.calendar')}
+            actions={actions}
+          />
+        </View>
       }>
-      {!isWide && <View style={styles.controls}>{viewControls}</View>}
+      {!hasInlineControls && <View style={styles.controls}>{viewControls}</View>}
       <CalendarBody calendar={calendar} filter={filter} />
     </Screen>
   );

@@ -47,7 +47,11 @@ export function SearchScreen() {
   const { t } = useTranslation('search');
   const { query, setQuery, filter, activeCount, clearFilters } = useTaskFilter();
   const { text, setText, searchText } = useSearchText();
-  const { tasks, comments, terms } = useSearchResults({ searchText, filter, sort: query.sort });
+  const { tasks, commentsByTask, terms } = useSearchResults({
+    searchText,
+    filter,
+    sort: query.sort,
+  });
   const { addRecentSearch } = useRecentSearches();
   const isSelecting = useIsSelecting(SEARCH_SCOPE);
   const openTask = useOpenTask();
@@ -104,7 +108,7 @@ export function SearchScreen() {
           />
           <SearchResults
             tasks={tasks}
-            comments={comments}
+            commentsByTask={commentsByTask}
             terms={terms}
             query={query}
             onOpen={openResult}

@@ -38,15 +38,7 @@ function HighlightedText({ text, terms, variant }) {
 }
 
 function Passage({ task, comments, terms }) {
-  const passage = useMemo(
-    () =>
-      findPassage(
-        task,
-        comments.filter(({ taskId }) => taskId === task.id),
-        terms
-      ),
-    [task, comments, terms]
-  );
+  const passage = useMemo(() => findPassage(task, comments ?? [], terms), [task, comments, terms]);
   if (!passage) return null;
   return (
     <View style={styles.passage}>

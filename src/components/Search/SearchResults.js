@@ -17,7 +17,7 @@ function toggleSelection(task) {
 
 export const SearchResults = memo(function SearchResults({
   tasks,
-  comments,
+  commentsByTask,
   terms,
   query,
   onOpen,
@@ -34,14 +34,14 @@ export const SearchResults = memo(function SearchResults({
     ({ item }) => (
       <SearchResultRow
         task={item}
-        comments={comments}
+        comments={commentsByTask.get(item.id)}
         terms={terms}
         onPress={isSelecting ? toggleSelection : onOpen}
         onLongPress={isSelecting ? toggleSelection : startSelecting}
         onToggle={toggleDone}
       />
     ),
-    [comments, terms, isSelecting, onOpen, toggleDone]
+    [commentsByTask, terms, isSelecting, onOpen, toggleDone]
   );
 
   return <TaskFlashList ref={list} data={tasks} renderItem={renderItem} />;

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../hooks/useLayout';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { captureFocus } from '../../services/focus';
 import { presentActiveToast } from '../../services/toast';
 import { useTheme } from '../../theme/ThemeContext';
 import { motion, radius, spacing } from '../../theme/tokens';
@@ -50,6 +51,10 @@ export function SheetPanel({ title, onClose, footer, isScrollable = true, style,
   const insets = useSafeAreaInsets();
   const translateY = useEntranceOffset();
   const closeSheet = () => onClose();
+
+  // Captured while rendering, before a field with autoFocus takes the focus.
+  const [restoreFocus] = useState(captureFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
 
   // A modal covers the app's toast host, so it has its own and passes the toast back on unmount.
   useEffect(() => presentActiveToast, []);

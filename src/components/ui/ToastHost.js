@@ -12,7 +12,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 // The tab bar with the sync indicator above it.
-const TAB_BAR_CLEARANCE = 96;
+const TAB_BAR_CLEARANCE = 108;
 const TONE_ICONS = { danger: 'alert-circle', success: 'check-circle' };
 
 function ToastMessage({ message, actionLabel, onAction, tone }) {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { createTaskComparator } from '../../../domain/filters/sorts';
 import { splitSearchTerms } from '../../../domain/search/foldText';
-import { searchTasks } from '../../../domain/search/searchTasks';
+import { createTaskSearch, groupCommentsByTask } from '../../../domain/search/searchTasks';
 import { isLive } from '../../../domain/tasks/states';
 import { useRows } from '../data/useRows';
 import { useFilteredTasks } from '../filters/useFilteredTasks';
@@ -22,9 +22,11 @@ export function useSearchResults({ searchText, filter, sort }) {
   const candidates = useFilteredTasks(filter, compare);
   const comments = useRows('comment', isLive);
   const terms = useMemo(() => splitSearchTerms(searchText), [searchText]);
-  const tasks = useMemo(
-    () => searchTasks(candidates, comments, terms),
-    [candidates, comments, terms]
+  const commentsByTask = useMemo(() => groupCommentsByTask(comments), [comments]);
+  const searchTasks = useMemo(
+    () => createTaskSearch(candidates, commentsByTask),
+    [candidates, commentsByTask]
   );
-  return { tasks, comments, terms };
+  const tasks = useMemo(() => searchTasks(terms), [searchTasks, terms]);
+  return { tasks, commentsByTask, terms };
 }

@@ -1,0 +1,4 @@
+// Phones restore the focus themselves when a modal closes.
+export function captureFocus() {
+  return () => {};
+}
