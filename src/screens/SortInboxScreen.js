@@ -11,11 +11,13 @@ import { useInboxSorting } from '../hooks/capture/useInboxSorting';
 import { useSyncStatus } from '../hooks/data/useSyncStatus';
 import { useTaskActions } from '../hooks/data/useTaskActions';
 import { useGoBack } from '../hooks/useGoBack';
+import { useLayout } from '../hooks/useLayout';
 import { spacing } from '../theme/tokens';
 
 export function SortInboxScreen() {
   const { t } = useTranslation('capture');
   const goBack = useGoBack();
+  const { isWide } = useLayout();
   const { toggleDone, deleteTask } = useTaskActions();
   const { task, projects, remainingCount, skippedCount, moveTask, skipTask } = useInboxSorting();
   const isSyncing = useSyncStatus((status) => status.isOnline && !status.isCurrent);
@@ -28,8 +30,8 @@ export function SortInboxScreen() {
       subtitle={task && t('inbox.remaining', { count: remainingCount })}
     />
   );
-  const footer = task && (
-    <View style={styles.footer}>
+  const buttons = task && (
+    <View style={[styles.buttons, !isWide && styles.footer]}>
       <Button
         {...buttonProps}
         variant="danger"
@@ -48,8 +50,9 @@ export function SortInboxScreen() {
   );
 
   return (
-    <Screen isScrollable header={header} footer={footer}>
+    <Screen isScrollable header={header} footer={!isWide && buttons}>
       {task && <InboxCard task={task} projects={projects} onMove={moveTask} />}
+      {isWide && buttons}
       {!task && isSyncing && <Skeleton height={116} />}
       {!task && !isSyncing && (
         <EmptyState
@@ -67,10 +70,8 @@ export function SortInboxScreen() {
 }
 
 const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.lg,
   },

@@ -69,7 +69,7 @@ test('a repeat shows its next occurrence offline, and Undo takes it back', async
 
   await getRows(page).getByText('Pay rent').click();
   await getButton(page, 'Repeat').click();
-  await getButton(page, 'Monthly').click();
+  await page.getByRole('tab', { name: 'Monthly' }).click();
   await getButton(page, 'Save').click();
   await getButton(page, 'Back').click();
   await page.context().setOffline(true);

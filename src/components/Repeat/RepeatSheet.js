@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MAX_REPEAT_INTERVAL } from '../../../domain/repeats/repeatSchema';
-import { REPEAT_PRESETS, useRepeatForm } from '../../hooks/capture/useRepeatForm';
+import {
+  isWorkingWeek,
+  MAX_REPEAT_INTERVAL,
+  REPEAT_UNITS,
+  WORKING_WEEKDAYS,
+} from '../../../domain/repeats/repeatSchema';
+import { useRepeatForm } from '../../hooks/capture/useRepeatForm';
 import { useTaskActions } from '../../hooks/data/useTaskActions';
 import { formatDay } from '../../locales/format';
 import { spacing } from '../../theme/tokens';
@@ -20,7 +25,7 @@ const ORIGINS = ['deadline', 'completion'];
 export function RepeatSheet({ task, onClose }) {
   const { t } = useTranslation('capture');
   const { updateTask } = useTaskActions();
-  const { rule, preset, change, nextDay, updateRule } = useRepeatForm(task);
+  const { rule, change, nextDay, updateRule } = useRepeatForm(task);
 
   function saveFields(fields) {
     updateTask(task.id, fields);
@@ -42,16 +47,12 @@ export function RepeatSheet({ task, onClose }) {
 
   return (
     <Sheet isVisible onClose={onClose} title={t('repeat.title')} footer={footer}>
-      <ChipRow>
-        {Object.entries(REPEAT_PRESETS).map(([name, fields]) => (
-          <Chip
-            key={name}
-            label={t(`repeat.presets.${name}`)}
-            isSelected={name === preset}
-            onPress={() => updateRule(fields)}
-          />
-        ))}
-      </ChipRow>
+      <SegmentedControl
+        label={t('repeat.title')}
+        options={REPEAT_UNITS.map((value) => ({ value, label: t(`repeat.presets.${value}`) }))}
+        value={rule.unit}
+        onChange={(unit) => updateRule({ unit })}
+      />
       <TextField
         label={t('repeat.interval')}
         inputMode="numeric"
@@ -67,10 +68,21 @@ export function RepeatSheet({ task, onClose }) {
         }
       />
       {rule.unit === 'week' && (
-        <WeekdayToggles
-          weekdays={rule.weekdays}
-          onChange={(weekdays) => updateRule({ weekdays })}
-        />
+        <View style={styles.weekdays}>
+          <WeekdayToggles
+            weekdays={rule.weekdays}
+            onChange={(weekdays) => updateRule({ weekdays })}
+          />
+          <ChipRow>
+            <Chip
+              label={t('repeat.presets.weekdays')}
+              isSelected={isWorkingWeek(rule)}
+              onPress={() =>
+                updateRule({ interval: 1, weekdays: isWorkingWeek(rule) ? [] : WORKING_WEEKDAYS })
+              }
+            />
+          </ChipRow>
+        </View>
       )}
       <SegmentedControl
         label={t('repeat.origin')}
@@ -91,5 +103,6 @@ export function RepeatSheet({ task, onClose }) {
 }
 
 const styles = StyleSheet.create({
+  weekdays: { gap: spacing.xs },
   unit: { paddingRight: spacing.lg },
 });

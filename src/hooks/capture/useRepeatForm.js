@@ -3,24 +3,12 @@ import { useState } from 'react';
 import { toDay } from '../../../domain/days';
 import { getNextOccurrenceFields } from '../../../domain/repeats/nextOccurrence';
 import { getRepeatChange } from '../../../domain/repeats/repeatChange';
-import {
-  isWorkingWeek,
-  repeatSchema,
-  WORKING_WEEKDAYS,
-} from '../../../domain/repeats/repeatSchema';
+import { repeatSchema } from '../../../domain/repeats/repeatSchema';
 import { useNow } from '../data/useNow';
 import { useProfile } from '../data/useProfile';
 import { useToday } from '../useToday';
 
 const DEFAULT_RULE = { unit: 'week', interval: 1, from: 'deadline', weekdays: [] };
-
-export const REPEAT_PRESETS = {
-  day: { unit: 'day', weekdays: [] },
-  weekdays: { unit: 'week', weekdays: WORKING_WEEKDAYS, interval: 1 },
-  week: { unit: 'week', weekdays: [] },
-  month: { unit: 'month', weekdays: [] },
-  year: { unit: 'year', weekdays: [] },
-};
 
 /** `change` is the payload to save, and `nextDay` previews it. Both are null while it is invalid. */
 export function useRepeatForm(task) {
@@ -39,7 +27,6 @@ export function useRepeatForm(task) {
 
   return {
     rule,
-    preset: isWorkingWeek(rule) ? 'weekdays' : rule.unit,
     change: isValid ? change : null,
     nextDay: isValid ? getNextDay() : null,
     updateRule: (fields) => setRule({ ...rule, ...fields }),

@@ -35,8 +35,7 @@ export function useUrgency(task) {
       ? t('urgency.overdue', names)
       : t('urgency.dueIn', { ...names, count: dayCount }),
     moveLabel: t('urgency.move', names),
-    keepLabel: t('urgency.keep', names),
     moveTask: () => updateFields({ quadrant: targetQuadrant }, 'urgency.moved'),
-    keepTask: () => updateFields({ urgencyDismissedFor: task.deadline }, 'urgency.kept'),
+    dismissMark: () => updateFields({ urgencyDismissedFor: task.deadline }, 'urgency.kept'),
   };
 }
