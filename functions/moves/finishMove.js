@@ -3,19 +3,24 @@ import { db, readRow, stamp } from '../core/database.js';
 
 const COMMENT_BATCH_SIZE = 300;
 
-/** Returns the number of comments moved. It reads the task again, as it may have moved since. */
-function moveCommentBatch(taskId) {
+/** It reads the task again, because a later move may have overtaken this one. */
+function moveCommentBatch(taskId, references) {
   return db.runTransaction(async (transaction) => {
     const task = await readRow(`tasks/${taskId}`, transaction);
-    if (!task) return 0;
+    if (!task) return;
     const { projectId } = task;
-    const query = db.collection(`tasks/${taskId}/comments`).where('projectId', '!=', projectId);
-    const comments = await transaction.get(query.limit(COMMENT_BATCH_SIZE));
-    for (const comment of comments.docs) {
+    for (const comment of await transaction.getAll(...references)) {
+      if (!comment.exists || comment.get('projectId') === projectId) continue;
       transaction.update(comment.ref, stamp({ projectId, version: comment.get('version') + 1 }));
     }
-    return comments.size;
   });
+}
+
+async function moveComments(taskId) {
+  const references = await db.collection(`tasks/${taskId}/comments`).listDocuments();
+  for (let index = 0; index < references.length; index += COMMENT_BATCH_SIZE) {
+    await moveCommentBatch(taskId, references.slice(index, index + COMMENT_BATCH_SIZE));
+  }
 }
 
 /** Moves a task's comments and attachments to the task's project. It is safe to repeat. */
@@ -24,10 +29,7 @@ export async function finishMove(taskId, now) {
   const move = await readRow(movePath);
   if (!move) return;
 
-  let movedCount;
-  do {
-    movedCount = await moveCommentBatch(taskId);
-  } while (movedCount === COMMENT_BATCH_SIZE);
+  await moveComments(taskId);
   await moveAttachments(taskId, now);
 
   // A later move of the same task replaces the record, and has to keep it until it is finished.

@@ -8,14 +8,15 @@ import { requireProject } from '../core/access.js';
 import { db, readRow, readRows, stamp } from '../core/database.js';
 import { requireEditableTask, writeTaskFields } from '../core/taskWrites.js';
 
-async function assertFilesFit(task, project, now, transaction) {
+// These reads take no locks: each file is checked against the quota again as it moves.
+async function assertFilesFit(task, project, now) {
   const query = db.collection('attachments').where('taskId', '==', task.id);
-  const incomingBytes = (await readRows(query, transaction))
+  const incomingBytes = (await readRows(query))
     .filter((attachment) => attachment.teamId !== project.teamId)
     .reduce((total, attachment) => total + getChargedBytes(attachment), 0);
   if (incomingBytes === 0) return;
 
-  const team = await readRow(`teams/${project.teamId}`, transaction);
+  const team = await readRow(`teams/${project.teamId}`);
   if (!hasStorageFor(team, incomingBytes, now)) {
     throw new Refusal('resource-exhausted', 'storage_full');
   }
@@ -38,7 +39,7 @@ export function startMove({ taskId, projectId }, caller) {
     const { task } = await requireEditableTask(taskId, caller, { transaction });
     if (task.projectId === projectId) return;
     const project = await requireProject(projectId, caller, { role: 'editor', transaction });
-    await assertFilesFit(task, project, caller.now, transaction);
+    await assertFilesFit(task, project, caller.now);
 
     const tombstone = buildMoveTombstone(task, caller.now);
     writeTaskFields(transaction, task, buildMovedTask(task, project, caller), caller.userId);

@@ -10,8 +10,7 @@ export function useHasMinWidth(minWidth) {
   const [hasMinWidth, setHasMinWidth] = useState(useLayout().isWide);
 
   function handleLayout({ nativeEvent: { layout } }) {
-    // A browser reports a width of 0 while the screen is covered by another.
-    if (layout.width > 0) setHasMinWidth(layout.width >= minWidth);
+    setHasMinWidth(layout.width >= minWidth);
   }
 
   return [hasMinWidth, handleLayout];

@@ -1,10 +1,10 @@
 import { DESKTOP, expect, signIn, test } from '../support/browser.js';
 import { dragByMouse, dragByTouch, getPoint, liftByTouch } from '../support/drag.js';
 import {
+  callOperation,
   createProject,
   createTasks,
   createUser,
-  db,
   waitForDocument,
 } from '../support/fixtures.js';
 import { getCell, getRow, getTitles } from '../support/matrix.js';
@@ -70,10 +70,15 @@ test('a cell scrolls while a dragged task is held at its edge', async ({ page })
 test('a member who loses the open project is told and returns to Home', async ({ page }) => {
   const [owner, viewer] = await Promise.all([createUser(), createUser()]);
   const project = await createProject(owner, { viewers: [viewer] });
+  const [task] = await createTasks(project, [{ title: 'Plan' }]);
   await signIn(page, viewer, `/projects/${project.id}`);
   await expect(page.getByText('You’re a viewer here')).toBeVisible();
+  await expect(getRow(page, task.title)).toBeVisible();
 
-  await db.doc(`projects/${project.id}`).delete();
+  await callOperation(owner, 'projects.removeMember', {
+    projectId: project.id,
+    memberId: viewer.id,
+  });
   await expect(page.getByText('You no longer have access')).toBeVisible();
   await expect(page).toHaveURL('/');
 });

@@ -31,10 +31,8 @@ export function useChartViewport(timeline, today) {
   const scrollX = useSharedValue(left);
 
   function recordOffset(x) {
-    const index = (x + ANCHOR_INSET) / dayWidth;
-    if (Math.abs(index - anchorIndexRef.current) * dayWidth < OFFSET_STEP) return;
-    anchorIndexRef.current = index;
-    setAnchorIndex(index);
+    anchorIndexRef.current = (x + ANCHOR_INSET) / dayWidth;
+    setAnchorIndex(floorToStep(x + ANCHOR_INSET, OFFSET_STEP) / dayWidth);
   }
 
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {

@@ -24,7 +24,7 @@ export function CellHeader({ quadrant, name, taskCount, isExpanded, onPress, onA
         accessibilityHint={t(isExpanded ? 'collapseHint' : 'expandHint')}
         onPress={onPress}
         style={[styles.toggle, !onAdd && styles.lastControl]}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, onAdd && styles.besideButton]}>
           <View style={styles.titleRow}>
             <Text weight="bold" style={styles.name} {...textProps}>
               {name}
@@ -55,7 +55,9 @@ const styles = StyleSheet.create({
   },
   lastControl: { paddingRight: spacing.lg },
   labels: { flex: 1 },
-  titleRow: { flexDirection: 'row', gap: spacing.sm },
+  titleRow: { flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.sm },
   name: { flexShrink: 1 },
+  // Reaching into the add button's padding keeps the description on one line at 320 points.
+  besideButton: { marginRight: -spacing.gutter },
   description: { fontSize: 11, lineHeight: 14 },
 });

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useCellTasks } from '../../hooks/matrix/useCellTasks';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { useTheme } from '../../theme/ThemeContext';
@@ -32,6 +33,7 @@ export const MatrixCell = memo(function MatrixCell({
 }) {
   const { ink, tint } = useTheme().quadrants[quadrant];
   const { project, registry } = useMatrixContext();
+  const { canEdit } = useProjectAccess(project?.id);
   const name = useQuadrantName(project)(quadrant);
   const { tasks, taskCount, toggleDone } = useCellTasks(quadrant, filter);
   const { listRef, viewportRef, resolveTarget } = useListDropTarget();
@@ -70,7 +72,7 @@ export const MatrixCell = memo(function MatrixCell({
         onAdd={onAddTask && addTask}
       />
       <View ref={viewportRef} collapsable={false} style={styles.viewport}>
-        <DragSurface style={styles.surface}>
+        <DragSurface isEnabled={!project || canEdit} style={styles.surface}>
           {tasks.length > 0 ? (
             <FlashList
               ref={listRef}

@@ -30,6 +30,8 @@ export const MatrixRow = memo(function MatrixRow({ task, isOneLine, onToggleDone
 
   useEffect(() => {
     if (!isFocusRequested) return;
+    // Only a change of focus scrolls a row into view, and a reordered row has the focus already.
+    bodyRef.current.blur();
     bodyRef.current.focus();
     registry.requestFocus(null);
   }, [isFocusRequested, registry]);
