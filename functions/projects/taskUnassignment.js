@@ -1,44 +1,52 @@
 import { getDeviceKey } from '../../domain/changes/planWrites.js';
-import { db, readRow, readRows, stamp } from '../core/database.js';
+import { db, readRow, stamp, toRow } from '../core/database.js';
 import { createResumableJob } from '../core/resumableJob.js';
 
 const BATCH_SIZE = 200;
 
-/** Returns the number of tasks updated. Trashed tasks are included, as they can be restored. */
-function unassignBatch({ projectId, userId, actorId }) {
-  const query = db
+/** Includes trashed tasks, because they can be restored. */
+async function findAssignedTasks(projectId, userId) {
+  const { docs } = await db
     .collection('tasks')
     .where('projectId', '==', projectId)
     .where('ownerId', '==', userId)
     .where('completedAt', '==', null)
-    .limit(BATCH_SIZE);
+    .select()
+    .get();
+  return docs.map(({ ref }) => ref);
+}
+
+function unassignTasks(references, { projectId, userId, actorId }) {
+  const fields = {
+    ownerId: null,
+    assignedBy: null,
+    updatedBy: actorId,
+    updatedFrom: getDeviceKey(actorId, 'server'),
+  };
+  const isStillAssigned = (task) => task?.projectId === projectId && task.ownerId === userId;
 
   return db.runTransaction(async (transaction) => {
     const project = await readRow(`projects/${projectId}`, transaction);
     // The user can have rejoined before an interrupted job resumes.
-    if (!project || project.memberIds.includes(userId)) return 0;
+    if (!project || project.memberIds.includes(userId)) return;
 
-    const tasks = await readRows(query, transaction);
-    for (const task of tasks) {
-      const fields = {
-        ownerId: null,
-        assignedBy: null,
-        version: task.version + 1,
-        updatedBy: actorId,
-        updatedFrom: getDeviceKey(actorId, 'server'),
-      };
-      transaction.update(db.doc(`tasks/${task.id}`), stamp(fields));
+    const tasks = (await transaction.getAll(...references)).map(toRow);
+    for (const { id, version } of tasks.filter(isStillAssigned)) {
+      transaction.update(db.doc(`tasks/${id}`), stamp({ ...fields, version: version + 1 }));
     }
-    return tasks.length;
   });
 }
 
 export async function unassignOpenTasks({ projectId, userIds, actorId }) {
   for (const userId of userIds) {
-    let taskCount;
-    do {
-      taskCount = await unassignBatch({ projectId, userId, actorId });
-    } while (taskCount === BATCH_SIZE);
+    const references = await findAssignedTasks(projectId, userId);
+    for (let start = 0; start < references.length; start += BATCH_SIZE) {
+      await unassignTasks(references.slice(start, start + BATCH_SIZE), {
+        projectId,
+        userId,
+        actorId,
+      });
+    }
   }
 }
 

@@ -37,7 +37,8 @@ function storeInvitations({ projectId, emails, role }, context) {
     const project = await requireOwnedProject(projectId, context, { transaction });
     assertCanEditProject(project, userId, now);
     const team = await readRow(`teams/${project.teamId}`, transaction);
-    const invitations = await readRows(queryInvitations('teamId', team.id), transaction);
+    // Every transaction that takes a seat reads and writes the team, so this query needs no lock.
+    const invitations = await readRows(queryInvitations('teamId', team.id));
 
     const memberEmails = project.memberIds.map((memberId) => team.members[memberId].email);
     const addedEmails = [...new Set(emails)].filter((email) => !memberEmails.includes(email));

@@ -66,7 +66,7 @@ describe('Project settings', () => {
   test('offers an editor Leave instead of the owner’s actions', async () => {
     const project = assignOwner(upsertMember(SHARED_PROJECT, USER.id, { role: 'editor' }), 'bo');
     await renderProjectSettings({ rows: { project: [project] } });
-    expect(screen.getByRole('button', { name: /Leave project/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Leave project/ })).toBeOnTheScreen();
     expect(screen.queryByText(/Invite people|Delete project|New client link/)).toBeNull();
   });
 });
