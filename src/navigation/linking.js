@@ -1,7 +1,9 @@
 import { HOME, HOME_ROOT_ROUTE, HOME_TAB_ROUTE, listRoutes, TABS_ROUTE } from './routeTree';
 
 function getPaths(...placements) {
-  return Object.fromEntries(listRoutes(...placements).map(({ name, path }) => [name, path]));
+  return Object.fromEntries(
+    listRoutes(...placements).map(({ name, path, nested }) => [name, { path, ...nested }])
+  );
 }
 
 export const LINKING_CONFIG = {

@@ -14,7 +14,9 @@ export function listRoutes(...placements) {
 }
 
 export function getPlacement(routeName) {
-  return ROUTES.find((route) => route.name === routeName)?.placement;
+  return ROUTES.find(
+    (route) => route.name === routeName || route.nested?.screens[routeName] !== undefined
+  )?.placement;
 }
 
 /** Returns the params of TABS_ROUTE that lead to the screen `name`, or null outside the tabs. */

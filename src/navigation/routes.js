@@ -6,6 +6,7 @@ import { loadLazily } from '../components/lazyScreens';
 
 // `placement` is 'tab', 'home' (in Home's stack, with the tab bar), 'stack' (over the tabs),
 // 'signedOut', or 'public' (reachable signed in or out).
+// `nested` is the linking config of a navigator that the screen renders itself.
 export const ROUTES = [
   {
     name: 'Home',
@@ -190,6 +191,10 @@ export const ROUTES = [
   {
     name: 'ClientLink',
     path: '/client/:token',
+    nested: {
+      initialRouteName: 'ClientProject',
+      screens: { ClientProject: '', ClientTask: 'tasks/:taskId' },
+    },
     placement: 'public',
     getComponent: loadLazily(() => import('../screens/ClientLinkScreen')),
   },
