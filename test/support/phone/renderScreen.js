@@ -2,6 +2,7 @@ import '../../../src/locales/i18n';
 
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -21,6 +22,14 @@ import { ThemeContext } from '../../../src/theme/ThemeContext';
 import { THEMES } from '../../../src/theme/themes';
 import { clock } from '../../../src/services/clock';
 import { createMemoryStore } from '../sync/memoryStore';
+
+// react-query's five-minute cache timers would otherwise keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 const Stack = createNativeStackNavigator();
 const CONFIG = { appUrl: 'https://app.example.test' };
