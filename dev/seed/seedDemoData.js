@@ -51,9 +51,9 @@ async function seedTask(demoTask, { project, users, now }) {
   }
 }
 
-/** Creates the demo team, unless the emulators already hold accounts. */
+/** Creates the demo team, unless the emulators already hold it. */
 export async function seedDemoData() {
-  const { users: existingUsers } = await getAuth().listUsers(1);
+  const { users: existingUsers } = await getAuth().getUsers([{ email: TEST_LOGINS.owner.email }]);
   if (existingUsers.length > 0) return;
 
   const now = Date.now();
