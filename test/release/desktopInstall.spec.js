@@ -7,13 +7,13 @@ import { writeServiceWorker } from '../../scripts/release/serviceWorker.js';
 import { expect, signIn } from '../support/browser.js';
 import { getLaunchOptions } from '../support/chromium.js';
 import { createProject, createTask, createUser, waitForDocument } from '../support/fixtures.js';
+import { getCell } from '../support/matrix.js';
 import { test } from './hostedApp.js';
 
 const FIREBASE_URLS = /^https:/;
 const abortRequest = (route) => route.abort();
 
-const getRows = (page, quadrant) =>
-  page.getByTestId(`quadrant-${quadrant}`).getByTestId('matrix-row');
+const getRows = (page, quadrant) => getCell(page, quadrant).getByTestId('matrix-row');
 
 /** Leaves the app cached, Firebase unreachable, and a move to quadrant 1 stored but unsent. */
 async function moveTaskOffline(page) {

@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { dragByMouse } from '../support/drag.js';
 import { expect } from '../support/browser.js';
 import { db, waitForRows } from '../support/fixtures.js';
+import { getCell } from '../support/matrix.js';
 import { test } from './hostedApp.js';
 
 test('the production web build takes a new user to a sorted matrix', async ({ page }) => {
   const getButton = (name) => page.getByRole('button', { name, exact: true });
-  const getRows = (quadrant) => page.getByTestId(`quadrant-${quadrant}`).getByTestId('matrix-row');
+  const getRows = (quadrant) => getCell(page, quadrant).getByTestId('matrix-row');
 
   await page.goto('/');
   await getButton('Create an account').click();
@@ -29,7 +30,7 @@ test('the production web build takes a new user to a sorted matrix', async ({ pa
   await page.keyboard.press('Escape');
   await page.getByRole('checkbox', { name: 'Complete Book the room' }).click();
   await expect(getRows(2)).toHaveCount(1);
-  await dragByMouse(page, getRows(2), page.getByTestId('quadrant-1'));
+  await dragByMouse(page, getRows(2), getCell(page, 1));
 
   const projectId = new URL(page.url()).pathname.split('/').at(-1);
   const query = db.collection('tasks').where('projectId', '==', projectId);

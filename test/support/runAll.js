@@ -9,6 +9,7 @@ import { ROOT_DIRECTORY } from '../../dev/paths.js';
 import { ensureApp, ensureBackend } from './stack.js';
 
 const REPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'test/.output/reports');
+const CONCURRENT_STAGE_COUNT = 2;
 
 const totals = { passed: 0, failed: 0 };
 
@@ -46,22 +47,28 @@ function runJest(name, args) {
   });
 }
 
-function runPlaywright(name, args, env) {
+function runPlaywright(name, env) {
+  const args = [`--project=${name}`, `--output=test/.output/${name}`];
   return runStage(name, ['playwright', 'test', ...args, '--reporter=list,json'], {
     env: { ...env, PLAYWRIGHT_JSON_OUTPUT_FILE: getReportPath(name) },
     countTests: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected }),
   });
 }
 
-async function runNodeStages() {
-  await runStage('lint', ['npm', 'run', 'lint']);
-  await runJest('server', ['--config=jest.server.config.js']);
-  await runJest('unit', ['--maxWorkers=50%']);
-  await runPlaywright('release', ['--project=release', '--output=test/.output/release']);
-}
+// The longest come first, so that no stage runs alone for long at the end.
+const pendingStages = [
+  async () => runPlaywright('app', await ensureApp()),
+  () => runPlaywright('release'),
+  () => runJest('unit', ['--maxWorkers=50%', '--workerIdleMemoryLimit=1500MB']),
+  () => runJest('server', ['--config=jest.server.config.js']),
+  () => runStage('lint', ['npm', 'run', 'lint']),
+];
 
-async function runBrowserStages() {
-  await runPlaywright('browser', ['--project=app'], await ensureApp());
+async function runPendingStages() {
+  while (pendingStages.length > 0) {
+    const runNextStage = pendingStages.shift();
+    await runNextStage();
+  }
 }
 
 runMain(async () => {
@@ -72,7 +79,7 @@ runMain(async () => {
 
   console.log('Running every check. Each stage reports when it ends.');
   await ensureBackend();
-  await Promise.all([runNodeStages(), runBrowserStages()]);
+  await Promise.all(Array.from({ length: CONCURRENT_STAGE_COUNT }, runPendingStages));
 
   console.log(`${totals.passed} passed, ${totals.failed} failed`);
   return totals.failed === 0 ? 0 : 1;
