@@ -4,7 +4,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useOpenUpgrade } from '../../hooks/billing/useOpenUpgrade';
 import { useServices } from '../../hooks/data/useServices';
 import { useCurrentRoute } from '../../hooks/useCurrentRoute';
-import { openInBrowser } from '../../services/desktop/installation';
+import { openInBrowser } from '../../services/desktop/installation.web';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';

@@ -1,10 +1,10 @@
 import { useHasPersonalPro } from '../../hooks/billing/useHasPersonalPro';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useRow } from '../../hooks/data/useRow';
-import { useDesktopAlerts } from '../../hooks/desktop/useDesktopAlerts';
-import { useIsDesktopWindow } from '../../hooks/desktop/useIsDesktopWindow';
-import { DesktopGate } from './DesktopGate';
-import { UpdateNotice } from './UpdateNotice';
+import { useDesktopAlerts } from '../../hooks/desktop/useDesktopAlerts.web';
+import { useIsDesktopWindow } from '../../hooks/desktop/useIsDesktopWindow.web';
+import { DesktopGate } from './DesktopGate.web';
+import { UpdateNotice } from './UpdateNotice.web';
 
 function DesktopAlerts() {
   useDesktopAlerts();

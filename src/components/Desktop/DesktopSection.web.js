@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsDesktopWindow } from '../../hooks/desktop/useIsDesktopWindow';
+import { useIsDesktopWindow } from '../../hooks/desktop/useIsDesktopWindow.web';
 import {
   getNotificationPermission,
   requestNotificationPermission,
-} from '../../services/desktop/systemNotifications';
+} from '../../services/desktop/systemNotifications.web';
 import { SettingsGroup } from '../ui/SettingsGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 import { InstallRow } from './InstallRow';

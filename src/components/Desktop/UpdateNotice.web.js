@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppUpdate } from '../../hooks/desktop/useAppUpdate';
+import { useAppUpdate } from '../../hooks/desktop/useAppUpdate.web';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { Notice } from '../ui/Notice';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { watchForUpdates } from '../../services/desktop/updates';
+import { watchForUpdates } from '../../services/desktop/updates.web';
 import { useServices } from '../data/useServices';
 import { useSyncStatus } from '../data/useSyncStatus';
 

@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { setIconBadge, showSystemNotification } from '../../services/desktop/systemNotifications';
+import {
+  setIconBadge,
+  showSystemNotification,
+} from '../../services/desktop/systemNotifications.web';
 import { useRows } from '../data/useRows';
 import { useOpenNotification } from '../notifications/useOpenNotification';
 import { isUnread } from '../notifications/useUnreadCount';
