@@ -26,6 +26,7 @@ module.exports = {
     package: APP_IDENTIFIER,
     // A restored backup would give two devices one device id and one queue of pending changes.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
