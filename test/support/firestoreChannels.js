@@ -1,17 +1,28 @@
-import { PORTS } from '../../dev/addresses.js';
+import { getServiceUrl } from '../../dev/addresses.js';
+
+// The request that the Firestore SDK sends when it closes a channel itself.
+function getTerminationUrl(requestUrl) {
+  const { pathname, searchParams } = new URL(requestUrl);
+  if (!pathname.endsWith('/Listen/channel') || !searchParams.has('SID')) return null;
+
+  const query = new URLSearchParams({ TYPE: 'terminate', RID: '0' });
+  for (const name of ['VER', 'database', 'SID']) query.set(name, searchParams.get(name));
+  return `${getServiceUrl('firestore')}${pathname}?${query}`;
+}
 
 /**
- * The Firestore emulator reruns every listener's query on each write, and keeps the listeners of a
- * closed browser context. Returns a function that ends the channels that `context` has opened.
+ * The emulator keeps serving the listeners of a page that was reloaded or closed, and each one
+ * slows every later write. Returns a function that closes the channels opened so far.
  */
-export function trackFirestoreChannels(context) {
+export function trackFirestoreChannels(pageOrContext) {
   const terminationUrls = new Set();
-  context.on('request', (request) => {
-    const { origin, port, pathname, searchParams } = new URL(request.url());
-    if (Number(port) !== PORTS.firestore || !searchParams.has('SID')) return;
-    const [VER, database, SID] = ['VER', 'database', 'SID'].map((name) => searchParams.get(name));
-    const query = new URLSearchParams({ VER, database, SID, RID: 0, TYPE: 'terminate' });
-    terminationUrls.add(`${origin}${pathname}?${query}`);
+  pageOrContext.on('request', (request) => {
+    const terminationUrl = getTerminationUrl(request.url());
+    if (terminationUrl) terminationUrls.add(terminationUrl);
   });
-  return () => Promise.all([...terminationUrls].map((url) => fetch(url, { method: 'POST' })));
+
+  return async function closeChannels() {
+    await Promise.all([...terminationUrls].map((url) => fetch(url, { method: 'POST' })));
+    terminationUrls.clear();
+  };
 }
