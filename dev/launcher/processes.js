@@ -9,6 +9,15 @@ const PATH = [path.join(ROOT_DIRECTORY, 'node_modules/.bin'), process.env.PATH].
   path.delimiter
 );
 
+function signalProcessGroup(groupId, signal) {
+  try {
+    process.kill(-groupId, signal);
+  } catch (error) {
+    const hasGroupEnded = error.code === 'ESRCH';
+    if (!hasGroupEnded) throw error;
+  }
+}
+
 /** Starts a child process that is stopped at shutdown. `exited` resolves to its exit code. */
 export function startProcess([command, ...args], { env, ...options } = {}) {
   const child = spawn(command, args, {
@@ -20,9 +29,11 @@ export function startProcess([command, ...args], { env, ...options } = {}) {
   const exited = once(child, 'exit').then(([exitCode]) => exitCode ?? 1);
 
   addCleanup(async () => {
-    if (child.exitCode !== null || child.signalCode !== null) return;
-    process.kill(options.detached ? -child.pid : child.pid, 'SIGINT');
+    if (options.detached) signalProcessGroup(child.pid, 'SIGINT');
+    else child.kill('SIGINT');
     await exited;
+    // A parent that crashed, or exited during a reload, leaves its workers behind.
+    if (options.detached) signalProcessGroup(child.pid, 'SIGKILL');
   });
   return { child, exited };
 }
