@@ -10,7 +10,7 @@ const { colors, quadrants } = THEMES.light;
 const STYLE_SHEET = `
   @page { size: portrait; margin: 12mm; }
   * { box-sizing: border-box; margin: 0; padding: 0; }
-  body { color: ${colors.text}; font: 9pt system-ui, sans-serif; }
+  body { color: ${colors.text}; background: ${colors.card}; font: 9pt system-ui, sans-serif; }
   html { print-color-adjust: exact; -webkit-print-color-adjust: exact; }
   h1, h2, span, small { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
   header { display: flex; align-items: baseline; gap: 4mm; height: 12mm; }
