@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/data/useAccount';
 import { useEngine } from '../../hooks/data/useEngine';
 import { PROJECT_EXIT_MUTATION_KEY } from '../../hooks/teams/projectExit';
+import { showToast } from '../../services/toast';
 import { DestructiveRow } from '../Settings/DestructiveRow';
 import { SettingsGroup } from '../ui/SettingsGroup';
 import { SettingsRow } from '../ui/SettingsRow';
@@ -15,6 +16,11 @@ export function LifecycleSection({ project, isOwner }) {
   const { id: projectId, name, archived } = project;
   const archiveAction = archived ? 'unarchive' : 'archive';
   const exitProps = { mutationKey: PROJECT_EXIT_MUTATION_KEY, textValues: { name } };
+
+  function toggleArchived() {
+    engine.update('project', projectId, { archived: !archived });
+    showToast({ message: t(`project.${archiveAction}.done`) });
+  }
 
   if (!isOwner) {
     return (
@@ -35,7 +41,7 @@ export function LifecycleSection({ project, isOwner }) {
         icon="archive"
         label={t(`project.${archiveAction}.label`)}
         description={t(`project.${archiveAction}.hint`)}
-        onPress={() => engine.update('project', projectId, { archived: !archived })}
+        onPress={toggleArchived}
       />
       <DestructiveRow
         icon="trash-2"

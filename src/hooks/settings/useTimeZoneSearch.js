@@ -10,21 +10,23 @@ export function getTimeZoneLabel(name) {
   return name.split('/').pop().replaceAll('_', ' ');
 }
 
-const TIME_ZONE_OPTIONS = rawTimeZones.map((zone) => {
-  const description = [zone.countryName, zone.alternativeName].filter(Boolean).join(' · ');
-  const keywords = [
-    description,
-    zone.abbreviation,
-    ...zone.group.map(getTimeZoneLabel),
-    ...zone.mainCities,
-  ];
-  return {
-    name: zone.name,
-    label: getTimeZoneLabel(zone.name),
-    description,
-    searchKey: foldText(keywords.join(' ')),
-  };
-});
+const TIME_ZONE_OPTIONS = rawTimeZones
+  .map((zone) => {
+    const description = [zone.countryName, zone.alternativeName].filter(Boolean).join(' · ');
+    const keywords = [
+      description,
+      zone.abbreviation,
+      ...zone.group.map(getTimeZoneLabel),
+      ...zone.mainCities,
+    ];
+    return {
+      name: zone.name,
+      label: getTimeZoneLabel(zone.name),
+      description,
+      searchKey: foldText(keywords.join(' ')),
+    };
+  })
+  .sort((a, b) => (a.label < b.label ? -1 : 1));
 
 /** With no search text, the selected zone and the device's come first. */
 export function useTimeZoneSearch(selectedName) {
