@@ -10,8 +10,11 @@ import {
   createTask,
   createUser,
   db,
+  makePro,
   readRow,
+  signInWithCustomToken,
 } from '../support/fixtures.js';
+import { createClientLink } from '../support/teams.js';
 
 const CONTENT = 'ten bytes!';
 const FILE = { fileName: 'plan.txt', mimeType: 'text/plain', sizeBytes: CONTENT.length };
@@ -99,6 +102,33 @@ describe('access', () => {
   test('a teammate downloads the uploaded bytes', async () => {
     const { result } = await callWithId(users.viewer, 'getUrl', await uploadFile(users.editor));
     expect(await (await fetch(result.url)).text()).toBe(CONTENT);
+  });
+});
+
+describe('client links', () => {
+  let proOwner;
+  let proProject;
+
+  beforeAll(async () => {
+    proOwner = await createUser();
+    proProject = await createProject(proOwner);
+    await makePro(proOwner);
+  });
+
+  test.each([
+    ['includes files', 200, { includesDiscussion: true }],
+    ['excludes files', 403, { includesDiscussion: false }],
+    ['is revoked', 403, { includesDiscussion: true, revokedAt: Date.now() }],
+    ['is for another project', 403, { includesDiscussion: true, projectId: 'other' }],
+  ])('a link that %s gets status %i', async (_name, expectedStatus, linkFields) => {
+    task = await createTask(proProject, { title: 'Plan' });
+    const attachmentId = await uploadFile(proOwner);
+    const link = await createClientLink(proOwner, proProject);
+    const { result } = await callOperation(null, 'clientLinks.open', { token: link.token });
+    const client = await signInWithCustomToken(result.customToken);
+    await db.doc(`clientLinks/${link.id}`).update(linkFields);
+
+    expect((await callWithId(client, 'getClientUrl', attachmentId)).status).toBe(expectedStatus);
   });
 });
 

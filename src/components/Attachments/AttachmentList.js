@@ -7,6 +7,7 @@ import { useAttachments } from '../../hooks/attachments/useAttachments';
 import { useOpenAttachment } from '../../hooks/attachments/useAttachmentUrl';
 import { useRemoveAttachment } from '../../hooks/attachments/useRemoveAttachment';
 import { useAccount } from '../../hooks/data/useAccount';
+import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { spacing } from '../../theme/tokens';
 import { UpgradePrompt } from '../Billing/UpgradePrompt';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -14,7 +15,6 @@ import { FieldBox } from '../ui/FieldBox';
 import { AttachButton } from './AttachButtons';
 import { AttachmentRow } from './AttachmentRow';
 import { ImagePreview } from './ImagePreview';
-import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 
 export function AttachmentList({ task, project, canEdit }) {
   const { t } = useTranslation('attachments');

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_TITLE_LENGTH } from '../../../domain/limits';
 import { useAutosavedLine } from '../../hooks/task/useAutosavedLine';
+import { useTheme } from '../../theme/ThemeContext';
 import { TOUCH_TARGET, radius } from '../../theme/tokens';
 import { GrowingInput } from '../ui/GrowingInput';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { TextInput } from '../ui/TextInput';
 import { Touchable } from '../ui/Touchable';
-import { useTheme } from '../../theme/ThemeContext';
 
 export function ChecklistItem({ item, canEdit, onChange, onOpenMenu }) {
   const { t } = useTranslation('task');

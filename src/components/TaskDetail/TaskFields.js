@@ -131,7 +131,7 @@ export function TaskFields({ task, project, canEdit }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  field: { minWidth: 0, flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
   value: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   chip: { minHeight: 22, paddingHorizontal: spacing.md, borderRadius: 8 },
 });

@@ -25,7 +25,7 @@ export function TaskMenuButton({ task, project, onDeleted }) {
   const extraActions = [
     {
       label: t('menu.openProject', { name: project.name }),
-      icon: 'grid',
+      icon: 'corner-up-right',
       onPress: () => navigation.navigate('Project', { projectId: project.id }),
     },
     {

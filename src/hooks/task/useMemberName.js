@@ -7,7 +7,7 @@ export function useMemberName(project) {
   const { t } = useTranslation('task');
   const account = useAccount();
   return (userId) => {
-    if (userId === account.userId) return t('common:you');
+    if (!account.isClient && userId === account.userId) return t('common:you');
     return project.members[userId]?.displayName ?? t('formerMember');
   };
 }
