@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   // Reaching into the add button's padding keeps the description on one line at 320 points.
   besideButton: { marginRight: -spacing.gutter },
-  description: { fontSize: 11, lineHeight: 14 },
+  description: { fontSize: 11, lineHeight: 14, letterSpacing: -0.15 },
 });

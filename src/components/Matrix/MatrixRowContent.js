@@ -27,15 +27,15 @@ export function MatrixRowContent({ task, project, isOneLine }) {
         {task.title}
       </Text>
       <View style={[styles.details, isOneLine && styles.oneLineDetails]}>
-        <View style={[styles.chips, isOneLine && styles.oneLineChips]}>
-          <MatrixRowChips task={task} />
-          {spansProjects && (
-            <Text variant="meta" color="muted" numberOfLines={1} style={styles.project}>
-              {project?.name}
-            </Text>
-          )}
-        </View>
-        {owner && !isOwnerImplied && <Avatar name={owner.displayName} size={22} />}
+        <MatrixRowChips task={task} />
+        {spansProjects && (
+          <Text variant="meta" color="muted" numberOfLines={1} style={styles.project}>
+            {project?.name}
+          </Text>
+        )}
+        {owner && !isOwnerImplied && (
+          <Avatar name={owner.displayName} size={22} style={!isOneLine && styles.stackedOwner} />
+        )}
       </View>
     </View>
   );
@@ -50,16 +50,12 @@ const styles = StyleSheet.create({
   oneLineTitle: { flex: 1 },
   done: { textDecorationLine: 'line-through' },
   project: { flexShrink: 1, paddingLeft: 1 },
-  details: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
-  oneLineDetails: { maxWidth: '60%', alignItems: 'center', gap: spacing.md, padding: 3 },
-  chips: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignSelf: 'center',
-    gap: spacing.xs,
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  oneLineDetails: {
+    maxWidth: '60%',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    padding: 3,
   },
-  oneLineChips: { justifyContent: 'flex-end', columnGap: spacing.sm },
+  stackedOwner: { marginLeft: 'auto' },
 });
