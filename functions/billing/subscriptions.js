@@ -1,37 +1,46 @@
 import { derivePlan, getNextVerificationTime } from '../../domain/billing/subscriptions.js';
 import { Refusal } from '../../domain/errors.js';
+import { copyTeamPlan } from '../account/copyTeamPlan.js';
 import { db, readRow, readRows, stamp } from '../core/database.js';
 import { hashSecret } from '../core/secrets.js';
+
+// An unchanged team is skipped, because each write triggers a copy to all of its projects.
+function writeTeamPlans(transaction, teams, { plan, proExpiresAt }) {
+  for (const team of teams) {
+    if (team.plan === plan && team.proExpiresAt === proExpiresAt) continue;
+    transaction.update(db.doc(`teams/${team.id}`), stamp({ plan, proExpiresAt }));
+  }
+}
 
 /**
  * Binds the verified `purchase` to `userId` and writes the resulting plan to the user and to the
  * teams that they own, in one transaction. Returns that plan.
  */
-export function recordPurchase({ userId, receipt, purchase }, now) {
+export async function recordPurchase({ userId, receipt, purchase }, now) {
   const { subscriptionId, expiresAt, willRenew } = purchase;
   const id = hashSecret(subscriptionId);
   const verifyAt = getNextVerificationTime(expiresAt, now);
+  const subscription = { userId, subscriptionId, receipt, expiresAt, willRenew, verifyAt };
+  const userSubscriptions = db.collection('subscriptions').where('userId', '==', userId);
+  const candidateTeams = await readRows(db.collection('teams').where('ownerId', '==', userId));
 
-  return db.runTransaction(async (transaction) => {
-    const stored = await readRow(`subscriptions/${id}`, transaction);
+  const recordedPlan = await db.runTransaction(async (transaction) => {
+    const [stored, subscriptions, teams] = await Promise.all([
+      readRow(`subscriptions/${id}`, transaction),
+      readRows(userSubscriptions, transaction),
+      Promise.all(candidateTeams.map((team) => readRow(`teams/${team.id}`, transaction))),
+    ]);
     if (stored && stored.userId !== userId) throw new Refusal('already-exists', 'receipt_in_use');
 
-    const [subscriptions, teams] = await Promise.all([
-      readRows(db.collection('subscriptions').where('userId', '==', userId), transaction),
-      readRows(db.collection('teams').where('ownerId', '==', userId), transaction),
-    ]);
-    const otherSubscriptions = subscriptions.filter((subscription) => subscription.id !== id);
-    const userPlan = derivePlan([purchase, ...otherSubscriptions], now);
-    const { plan, proExpiresAt } = userPlan;
-
-    const subscription = { userId, subscriptionId, receipt, expiresAt, willRenew, verifyAt };
+    const userPlan = derivePlan([purchase, ...subscriptions.filter((row) => row.id !== id)], now);
+    const ownedTeams = teams.filter((team) => team?.ownerId === userId);
     transaction.set(db.doc(`subscriptions/${id}`), subscription);
     transaction.update(db.doc(`users/${userId}`), stamp(userPlan));
-    teams
-      .filter((team) => team.plan !== plan || team.proExpiresAt !== proExpiresAt)
-      .forEach((team) =>
-        transaction.update(db.doc(`teams/${team.id}`), stamp({ plan, proExpiresAt }))
-      );
+    writeTeamPlans(transaction, ownedTeams, userPlan);
     return userPlan;
   });
+
+  // The team trigger also copies the plan, but the buyer returns to the feature before it runs.
+  await Promise.all(candidateTeams.map((team) => copyTeamPlan(team.id)));
+  return recordedPlan;
 }

@@ -16,6 +16,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { useSyncStatus } from '../hooks/data/useSyncStatus';
 import { useReportExport } from '../hooks/reports/useReportExport';
 import { useReportQuery } from '../hooks/reports/useReportQuery';
 import { useReportSelection } from '../hooks/reports/useReportSelection';
@@ -26,6 +27,7 @@ export function ReportsScreen() {
   const selection = useReportSelection();
   const summary = useReportQuery('reports.getSummary', selection.input);
   const { exportReport, isExporting } = useReportExport(selection);
+  const isProjectListCurrent = useSyncStatus(({ isCurrent }) => isCurrent);
   const [figure, setFigure] = useState(null);
   const { report } = summary;
 
@@ -34,7 +36,7 @@ export function ReportsScreen() {
     setFigure({ period, now: generatedAt, projects: selection.projects, ...fields });
   }
 
-  if (selection.allProjects.length === 0 && report) {
+  if (isProjectListCurrent && selection.allProjects.length === 0) {
     return (
       <Screen
         isScrollable

@@ -7,6 +7,7 @@ import { useIsNarrow } from '../../hooks/reports/useIsNarrow';
 import { useMemberLookup } from '../../hooks/reports/useMemberLookup';
 import { useLayout } from '../../hooks/useLayout';
 import { formatNumber } from '../../locales/format';
+import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
@@ -23,7 +24,8 @@ function compareRows(a, b) {
 function useColumnStyles() {
   const isNarrow = useIsNarrow();
   const { isWide } = useLayout();
-  if (isNarrow) return { name: styles.fullLine, figure: styles.thirdColumn };
+  const divider = { borderTopWidth: 1, borderTopColor: useTheme().colors.border };
+  if (isNarrow) return { row: divider, name: styles.fullLine, figure: styles.thirdColumn };
   return { name: styles.name, figure: isWide ? styles.wideColumn : styles.regularColumn };
 }
 
@@ -34,7 +36,7 @@ function MemberRow({ row, columnStyles, onOpenFigure }) {
   const NameContainer = hasPage ? Touchable : View;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, columnStyles.row]}>
       <NameContainer
         onPress={() => navigation.navigate('Person', { userId: memberId })}
         style={[styles.member, columnStyles.name]}>

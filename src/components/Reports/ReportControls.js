@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PERIOD_UNITS } from '../../../domain/reports/periods';
+import { useIsNarrow } from '../../hooks/reports/useIsNarrow';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -45,6 +46,7 @@ function ProjectSelector({ selection }) {
 export function ReportControls({ selection }) {
   const { t } = useTranslation('reports');
   const { input, offset, selectUnit, selectOffset } = selection;
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.controls}>
       <SegmentedControl
@@ -55,7 +57,7 @@ export function ReportControls({ selection }) {
       />
       <View style={styles.row}>
         <ProjectSelector selection={selection} />
-        {offset < 0 && (
+        {offset < 0 && !isNarrow && (
           <Button
             variant="link"
             label={t(`current.${input.unit}`)}
