@@ -1,16 +1,11 @@
-import { Suspense, lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/data/useAccount';
 import { CommentThread } from '../Comments/CommentThread';
+import { TaskHistory } from '../History/TaskHistory';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Skeleton } from '../ui/Skeleton';
 
 const TABS = ['comments', 'history'];
-
-const TaskHistory = lazy(async () => ({
-  default: (await import('../History/TaskHistory')).TaskHistory,
-}));
 
 export function TaskActivity({ tab, onChangeTab, onEditComment, ...sectionProps }) {
   const { t } = useTranslation('task');
@@ -28,9 +23,7 @@ export function TaskActivity({ tab, onChangeTab, onEditComment, ...sectionProps 
       {tab === 'comments' ? (
         <CommentThread {...sectionProps} onEdit={onEditComment} />
       ) : (
-        <Suspense fallback={<Skeleton count={2} />}>
-          <TaskHistory {...sectionProps} />
-        </Suspense>
+        <TaskHistory {...sectionProps} />
       )}
     </>
   );

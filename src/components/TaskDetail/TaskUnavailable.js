@@ -7,9 +7,9 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { Skeleton } from '../ui/Skeleton';
 import { PaneHeader } from './PaneHeader';
 
-function selectCause({ isOnline, isCurrent }) {
+function selectCause({ isOnline, isCurrent, loadingProjects }) {
   if (!isOnline) return 'offline';
-  return isCurrent ? 'missing' : 'loading';
+  return isCurrent && Object.keys(loadingProjects).length === 0 ? 'missing' : 'loading';
 }
 
 export function TaskUnavailable({ onClose, isPane }) {
