@@ -5,7 +5,6 @@ import {
   createProject,
   createTask,
   createUser,
-  db,
   makePro,
   readRow,
 } from '../support/fixtures.js';
