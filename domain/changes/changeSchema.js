@@ -17,16 +17,15 @@ import { STATUSES } from '../tasks/states.js';
 
 // Adding 1 to a position of this size still gives a different number.
 const MAX_POSITION = 1e15;
-// Tags travel as object keys, and the callable protocol cannot encode these.
+// Tags and checklist ids travel as object keys, and the callable protocol cannot encode these.
 const RESERVED_KEYS = ['@type', 'hasOwnProperty'];
+const encodableKeyCheck = z.refine((key) => !RESERVED_KEYS.includes(key));
 
 const createOptionalFields = (shape) => z.partial(z.strictObject(shape));
 
 const titleSchema = createRequiredTextSchema(limits.MAX_TITLE_LENGTH);
 const positionSchema = z.number().check(z.gte(-MAX_POSITION), z.lte(MAX_POSITION));
-const tagSchema = createRequiredTextSchema(limits.MAX_TAG_LENGTH).check(
-  z.refine((tag) => !RESERVED_KEYS.includes(tag))
-);
+const tagSchema = createRequiredTextSchema(limits.MAX_TAG_LENGTH).check(encodableKeyCheck);
 const checklistItemSchema = createOptionalFields({
   text: titleSchema,
   done: z.boolean(),
@@ -46,7 +45,7 @@ export const taskFieldsSchema = createOptionalFields({
   urgencyDismissedFor: z.nullable(instantSchema),
   repeat: z.nullable(repeatSchema),
   tags: z.record(tagSchema, z.boolean()),
-  checklist: z.record(idSchema, z.nullable(checklistItemSchema)),
+  checklist: z.record(idSchema.check(encodableKeyCheck), z.nullable(checklistItemSchema)),
   deleted: z.boolean(),
 });
 
@@ -111,6 +110,10 @@ const envelopeSchema = z.object({
   baseNotes: z.optional(z.string()),
   createdAt: instantSchema,
 });
+
+export const INVALID_CHANGE_RESULT = {
+  refusal: { code: 'invalid-argument', reason: 'invalid_input' },
+};
 
 export function isValidChange(change) {
   if (!envelopeSchema.safeParse(change).success) return false;

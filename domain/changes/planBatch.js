@@ -1,5 +1,5 @@
 import { Refusal } from '../errors.js';
-import { isValidChange } from './changeSchema.js';
+import { INVALID_CHANGE_RESULT, isValidChange } from './changeSchema.js';
 import { ENTITIES } from './entities/index.js';
 import { getChangePath, getDocumentPath } from './paths.js';
 import { resolveChange } from './resolveChange.js';
@@ -54,7 +54,7 @@ export async function planBatch(changes, { actorId, now, loadRows }) {
   for (const change of changes) {
     const { refusal, writes, rows, isMerged } = validChanges.includes(change)
       ? tryResolveChange(change, createContext(change))
-      : { refusal: { code: 'invalid-argument', reason: 'invalid_input' } };
+      : INVALID_CHANGE_RESULT;
 
     if (refusal) {
       results.push({ refusal });

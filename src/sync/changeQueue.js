@@ -79,9 +79,12 @@ export function createChangeQueue({ storage, tabs, createId, freeSpace, onUpdate
     if (unsaved.length === 0) return;
 
     const changes = unsaved;
+    // Storage can lose its latest writes, as in a power cut. A reused sequence would pass for
+    // applied, so sequences also keep up with the clock.
+    const firstSequence = Math.max(device.lastSequence + 1, changes[0].createdAt);
     const numbering = changes.map((_, index) => ({
       deviceId: device.id,
-      sequence: device.lastSequence + index + 1,
+      sequence: firstSequence + index,
     }));
     const nextDevice = { id: device.id, lastSequence: numbering.at(-1).sequence };
     const entries = changes.map((change, index) => toEntry({ ...change, ...numbering[index] }));
@@ -114,7 +117,8 @@ export function createChangeQueue({ storage, tabs, createId, freeSpace, onUpdate
   /** Records the server's `results` for the first changes of `batch`. */
   function settle(batch, results) {
     const settled = batch.slice(0, results.length);
-    const outcomes = settled.map((change, index) => ({
+    // `baseNotes` is the project's text, which a user who has lost access must not keep.
+    const outcomes = settled.map(({ baseNotes: _baseNotes, ...change }, index) => ({
       ...change,
       refusal: results[index].refusal,
     }));

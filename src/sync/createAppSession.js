@@ -60,7 +60,7 @@ export function createAppSession(config, { fileStore } = {}) {
     return withUploads(engine, { storage, fileStore, callOperation });
   }
 
-  const session = createSession({ keyValueStore, loadBackend, openAccountEngine });
+  const session = createSession({ keyValueStore, clock, loadBackend, openAccountEngine });
 
   return {
     ...session,

@@ -1,14 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 
 import { parseStoredJson } from './accountStorage';
+import { createBackoff } from './backoff';
 
 // Remembered apart from Firebase's session, which needs the SDK and may wait for the network.
 const ACCOUNT_KEY = 'v1/account';
 const SIGNED_OUT = { status: 'signedOut', account: null, engine: null };
 
 /** Who is signed in, and their sync engine. `openAccountEngine(account)` opens one. */
-export function createSession({ keyValueStore, loadBackend, openAccountEngine }) {
+export function createSession({ keyValueStore, clock, loadBackend, openAccountEngine }) {
   const store = createStore(() => ({ ...SIGNED_OUT, status: 'loading', isExpired: false }));
+  const backoff = createBackoff(clock);
   let lastTransition = Promise.resolve();
   let signUpName;
   let stopWatchingUser;
@@ -62,7 +64,8 @@ export function createSession({ keyValueStore, loadBackend, openAccountEngine })
     try {
       await connectBackend();
     } catch {
-      // In a browser the SDK is a separate download, which the next call tries again.
+      // In a browser the SDK is a separate download, which can fail.
+      backoff.schedule(reconnect);
       const { engine } = store.getState();
       if (engine) engine.status.setState({ isOnline: false });
       else store.setState(SIGNED_OUT);
@@ -114,6 +117,7 @@ export function createSession({ keyValueStore, loadBackend, openAccountEngine })
     },
 
     stop() {
+      backoff.cancel();
       stopWatchingUser?.();
       stopWatchingUser = undefined;
       return runInOrder(async () => {

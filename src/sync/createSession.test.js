@@ -1,17 +1,24 @@
 import { createMemoryStore } from '../../test/support/sync/memoryStore';
 import { createSession } from './createSession';
+import { createSyncStatus } from './syncStatus';
 
 const ANA = { userId: 'ana', email: 'ana@example.test' };
 
 const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
-async function startSession({ isBackendReachable = true } = {}) {
+async function startSession({ downloadBackend = async () => {} } = {}) {
   const values = new Map([['v1/account', JSON.stringify(ANA)]]);
   const auth = { watchUser: jest.fn(() => () => {}), signOut: jest.fn() };
   const session = createSession({
     keyValueStore: createMemoryStore({ values }),
-    loadBackend: () => (isBackendReachable ? Promise.resolve({ auth }) : new Promise(() => {})),
-    openAccountEngine: async () => ({ retry: jest.fn(), close: jest.fn(), erase: jest.fn() }),
+    clock: { setTimeout: queueMicrotask, clearTimeout() {}, getJitter: () => 0 },
+    loadBackend: () => downloadBackend().then(() => ({ auth })),
+    openAccountEngine: async () => ({
+      status: createSyncStatus(),
+      retry: jest.fn(),
+      close: jest.fn(),
+      erase: jest.fn(),
+    }),
   });
   session.start();
   await flushPromises();
@@ -20,9 +27,16 @@ async function startSession({ isBackendReachable = true } = {}) {
 }
 
 test('the stored account opens before Firebase has loaded', async () => {
-  const { store } = await startSession({ isBackendReachable: false });
+  const { store } = await startSession({ downloadBackend: () => new Promise(() => {}) });
 
   expect(store.getState()).toMatchObject({ status: 'signedIn', account: ANA });
+});
+
+test('a failed download of Firebase is retried with no network event', async () => {
+  const downloadBackend = jest.fn(async () => {}).mockRejectedValueOnce(new Error('Status 503'));
+  await startSession({ downloadBackend });
+
+  expect(downloadBackend).toHaveBeenCalledTimes(2);
 });
 
 test('an expired session keeps the data on the device', async () => {

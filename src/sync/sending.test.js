@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../domain/days';
 import { createSimulation } from '../../test/support/sync/createSimulation';
 
 let simulation, server, anaDevice, ana, ben;
@@ -105,6 +106,38 @@ test('a project and its task created offline survive a restart and sync', async 
   await setAnaOnline(true);
   expect(server.getRow('task', taskId)).toMatchObject({ projectId, ownerId: 'ana' });
   expect(ana.status.getState().pendingCount).toBe(0);
+});
+
+test('an edit takes effect after storage loses the latest sequence number', async () => {
+  await updateTask(ana, 'brief', { title: 'First' });
+  const earlierCounter = anaDevice.disk.values.get('v1/ana/device');
+  await updateTask(ana, 'brief', { title: 'Second' });
+  anaDevice.disk.values.set('v1/ana/device', earlierCounter);
+  await updateTask(ana, 'brief', { title: 'Third' });
+
+  expect(server.getRow('task', 'brief').title).toBe('Third');
+});
+
+test('a backlog that is too large for one request is sent in parts', async () => {
+  await setAnaOnline(false);
+  for (const letter of 'abcdefghijkl')
+    ana.update('task', 'brief', { notes: letter.repeat(20_000) });
+  anaDevice.network.maxRequestLength = 50_000;
+  await setAnaOnline(true);
+
+  expect(server.getRow('task', 'brief').version).toBe(13);
+});
+
+test('a restore that arrives when its task is due for the purge is refused', async () => {
+  await updateTask(ana, 'brief', { deleted: true });
+  await setAnaOnline(false);
+  await updateTask(ana, 'brief', { deleted: false });
+  ana.kill();
+  await simulation.scheduler.advance(30 * DAY_MS);
+  ana = await anaDevice.openTab();
+  await setAnaOnline(true);
+
+  expect(ana.status.getState().refused).toMatchObject([{ refusal: { reason: 'not_found' } }]);
 });
 
 describe('a refused change', () => {

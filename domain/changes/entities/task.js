@@ -1,6 +1,6 @@
 import { assertCanEditProject, canBeAssigned, getRole } from '../../access.js';
 import { Refusal } from '../../errors.js';
-import { MAX_CHECKLIST_ITEM_COUNT, MAX_TAG_COUNT } from '../../limits.js';
+import { MAX_CHECKLIST_ITEM_COUNT, MAX_TAG_COUNT, RETENTION_MS } from '../../limits.js';
 import { applyChange } from '../../tasks/applyChange.js';
 import { buildTask } from '../../tasks/buildTask.js';
 import { getNextOccurrenceId, planNextOccurrence } from '../../tasks/occurrences.js';
@@ -30,6 +30,10 @@ export const taskEntity = {
   authorize({ change, before, after }, { read, actorId, now }) {
     const project = read('project', after.projectId);
     assertCanEditProject(project, actorId, now);
+    // The purge may have selected the task already, and would delete it even if it were restored.
+    if (before?.deletedAt && now - before.deletedAt >= RETENTION_MS) {
+      throw new Refusal('not-found', 'not_found');
+    }
 
     const { ownerId } = change.payload;
     if (ownerId && ownerId !== before?.ownerId && !canBeAssigned(project, ownerId, now)) {

@@ -51,6 +51,9 @@ export function createBackend(config) {
       const error = createServiceError(sdkError);
       const isSameSession = refreshToken === auth.currentUser?.refreshToken;
       if (error.reason === 'session_expired' && isSameSession) await authService.signOut();
+      // The SDK times a token's expiry on the device's clock, which can have been set back since.
+      if (error.code === 'unauthenticated')
+        await auth.currentUser?.getIdToken(true).catch(throwServiceError);
       throw error;
     }
   }

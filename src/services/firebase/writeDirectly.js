@@ -4,6 +4,16 @@ import { getChangePath } from '../../../domain/changes/paths';
 import { isDirectChange, resolveChange } from '../../../domain/changes/resolveChange';
 import { readSnapshotRow } from './queries';
 
+// Neither the SDK nor Android's HTTP client times out a request on a connection that has died.
+const TRANSACTION_TIMEOUT_MS = 10_000;
+
+function rejectAfterTimeout(request, timeoutMs) {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error(`No response in ${timeoutMs} ms`)), timeoutMs);
+    request.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 /**
  * Applies a change to a document that this user owns, in a transaction on its current version.
  * Other rows come from the device's copy, since security rules check the result against the
@@ -29,5 +39,6 @@ export function writeDirectly(db, change, context) {
   }
 
   // The SDK's own retries take 8 seconds to notice an outage.
-  return runTransaction(db, applyInTransaction, { maxAttempts: 1 });
+  const request = runTransaction(db, applyInTransaction, { maxAttempts: 1 });
+  return rejectAfterTimeout(request, TRANSACTION_TIMEOUT_MS);
 }

@@ -7,7 +7,8 @@ const createOutageError = () =>
 
 /**
  * The engine's `remote` for one tab, over a network that `network` controls:
- * `isOnline`, and `nextFault` for the next write ('lostReply', 'lateReply' or 'lateRequest').
+ * `isOnline`, `nextFault` for the next write ('lostReply', 'lateReply' or 'lateRequest'), and
+ * `maxRequestLength`, above which a write times out.
  */
 export function createMemoryRemote({ server, scheduler, tabProcess, network, userId }) {
   const getLatency = () => scheduler.getRandomInteger(MAX_LATENCY_MS);
@@ -95,7 +96,8 @@ export function createMemoryRemote({ server, scheduler, tabProcess, network, use
         };
       }),
 
-    sendChanges(changes) {
+    async sendChanges(changes) {
+      if (JSON.stringify(changes).length > network.maxRequestLength) throw createOutageError();
       const sentChanges = clone(changes);
       const fault = network.nextFault;
       network.nextFault = null;
