@@ -15,14 +15,25 @@ export function createAccountStorage(store, userId) {
   const root = `v${FORMAT_VERSION}/${userId}/`;
   const addRoot = (key) => root + key;
   const removeRoot = (key) => key.slice(root.length);
+  const removePrefix = async (prefix) => store.removeMany(await store.getKeys(addRoot(prefix)));
+  let isErased = false;
 
   return {
+    removePrefix,
     get: (key) => store.get(addRoot(key)),
     getKeys: async (prefix) => (await store.getKeys(addRoot(prefix))).map(removeRoot),
     getEntries: async (prefix) =>
       (await store.getEntries(addRoot(prefix))).map(([key, value]) => [removeRoot(key), value]),
-    setMany: (entries) => store.setMany(entries.map(([key, value]) => [addRoot(key), value])),
     removeMany: (keys) => store.removeMany(keys.map(addRoot)),
-    removePrefix: async (prefix) => store.removeMany(await store.getKeys(addRoot(prefix))),
+
+    async setMany(entries) {
+      if (!isErased) await store.setMany(entries.map(([key, value]) => [addRoot(key), value]));
+    },
+
+    /** Removes every value, and ignores later writes: screens save their drafts as they close. */
+    erase() {
+      isErased = true;
+      return removePrefix('');
+    },
   };
 }

@@ -5,18 +5,33 @@ import { followIncrementalFeed, followWholeFeeds } from './followFeed';
  * Mirrors everything that a user can read, for the length of one connection.
  * `onCurrent` is called once the profile and the project list are. Returns a stop function.
  */
-export function followAccount(userId, options) {
-  const { copy, getPastServerTime, onProjectProgress, onCurrent } = options;
+export function followAccount(userId, { onCurrent, ...options }) {
+  const { copy, getPastServerTime, onProjectProgress } = options;
   const stopFunctionsByProjectId = new Map();
   const stopFunctions = [];
 
-  const followFromCursor = (feed, onProgress) =>
-    followIncrementalFeed(feed, { ...options, startTime: getPastServerTime(), onProgress });
+  const followFromCursor = (feed, handlers) =>
+    followIncrementalFeed(feed, { ...options, ...handlers, startTime: getPastServerTime() });
+
+  // A purge leaves no tombstones for a task's comments and files. A row updated since
+  // `updatedBefore` stays, because its task may not have arrived yet.
+  function removeRowsWithoutTask(projectId, updatedBefore) {
+    const isOrphan = (row) =>
+      row.projectId === projectId &&
+      row.updatedAt < updatedBefore &&
+      !copy.getRow('task', row.taskId);
+    copy.removeWhere('comment', isOrphan);
+    copy.removeWhere('attachment', isOrphan);
+  }
 
   function followProject(projectId) {
-    const reportProgress = (rowCount) => onProjectProgress(projectId, rowCount);
+    const startTime = getPastServerTime();
+    const taskHandlers = {
+      onProgress: (rowCount) => onProjectProgress(projectId, rowCount),
+      onCurrent: () => removeRowsWithoutTask(projectId, startTime),
+    };
     const stops = listProjectFeeds(projectId).map((feed) =>
-      followFromCursor(feed, feed.entity === 'task' ? reportProgress : undefined)
+      followFromCursor(feed, feed.entity === 'task' ? taskHandlers : {})
     );
     stopFunctionsByProjectId.set(projectId, stops);
   }

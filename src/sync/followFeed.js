@@ -28,10 +28,11 @@ export function followWholeFeeds(feeds, { remote, copy, onCurrent, onError }) {
 /**
  * Mirrors a feed from its cursor, after fetching it whole if it has no usable one.
  * `startTime` is a server time that has already passed. `onProgress` gets the number of rows
- * fetched so far, then null. Returns a function that stops it.
+ * fetched so far, then null. `onCurrent` is called once the copy has caught up.
+ * Returns a function that stops it.
  */
 export function followIncrementalFeed(feed, options) {
-  const { remote, copy, copyStore, startTime, onProgress, onError } = options;
+  const { remote, copy, copyStore, startTime, onProgress, onCurrent, onError } = options;
   const { key, entity, scope } = feed;
   const scopeFilter = [scope.field, '==', scope.value];
   let isStopped = false;
@@ -61,11 +62,12 @@ export function followIncrementalFeed(feed, options) {
     onProgress?.(null);
   }
 
-  function handleChange({ rows, removedIds }) {
+  function handleChange({ rows, removedIds, isFirst }) {
     copy.putRows(entity, rows);
     removeFromScope(new Set(removedIds));
     const cursor = rows.reduce((latest, row) => Math.max(latest, row.updatedAt), startTime);
     if (cursor > copyStore.getCursor(key)) copyStore.setCursor(key, cursor);
+    if (isFirst) onCurrent?.();
   }
 
   async function start() {

@@ -116,7 +116,7 @@ export async function openEngine(
       tabs.close();
       reloadBackup?.close();
     }
-    if (isErasing) await storage.removePrefix('');
+    if (isErasing) await storage.erase();
   }
 
   function handleTabMessage(message) {

@@ -54,6 +54,24 @@ test('erasing leaves nothing on the device', async () => {
   expect(device.disk.values.size).toBe(0);
 });
 
+test('a screen that saves as it closes stores nothing after erasing', async () => {
+  await simulation.scheduler.runUntilSettled(engine.erase());
+  engine.update('task', 'task0', { title: 'Autosaved' });
+  engine.local.set('draft', 'Secret draft');
+  await simulation.settle();
+
+  expect(device.disk.values.size).toBe(0);
+});
+
+test('a refused edit keeps none of the notes of a lost project', async () => {
+  server.setRole('alpha', 'ben', null);
+  engine.update('task', 'task0', { notes: 'From Ben' }, { baseNotes: 'Secret notes' });
+  await simulation.settle();
+
+  expect(readDiskText()).toContain('From Ben');
+  expect(readDiskText()).not.toContain('Secret notes');
+});
+
 test('losing access removes the project, its tasks and its drafts', async () => {
   engine.local.set('draft', 'Secret draft', { projectId: 'alpha' });
   await simulation.settle();
@@ -92,6 +110,37 @@ test('a purged task leaves a device that was off for two months', async () => {
   await restartDevice();
 
   expect(engine.getRows('task')).toHaveLength(39);
+});
+
+describe('on a device that connects every 20 days, the comment of a deleted task', () => {
+  async function skipTwentyDays() {
+    engine.kill();
+    await simulation.scheduler.advance(20 * DAY_MS);
+    server.purgeTasks();
+    await restartDevice();
+  }
+
+  beforeEach(async () => {
+    engine.create('comment', { taskId: 'task0', body: 'A remark' });
+    engine.update('task', 'task0', { deleted: true });
+    await simulation.settle();
+    await skipTwentyDays();
+  });
+
+  test('leaves when the task is purged', async () => {
+    await skipTwentyDays();
+
+    expect(engine.getRows('comment')).toEqual([]);
+  });
+
+  test('stays when the task is restored in between', async () => {
+    engine.kill();
+    const ana = await simulation.addDevice('ana').openTab();
+    ana.update('task', 'task0', { deleted: false });
+    await skipTwentyDays();
+
+    expect(engine.getRows('comment')).toHaveLength(1);
+  });
 });
 
 test('every stored key carries the format version', () => {
