@@ -1,0 +1,138 @@
+import Papa from 'papaparse';
+
+import { unescapeFormula } from '../csv.js';
+import { addExtra } from './items.js';
+import { assertRowCount, createFileRefusal } from './limits.js';
+import { findColumnField, toKeyword } from './vocabulary.js';
+
+// A row is `{ line, cells }`. A table is `{ name, columnNames, rows, hasHeader, isHeaderKnown }`.
+
+export const HEADER_SEARCH_ROW_COUNT = 30;
+const DELIMITER_SAMPLE_LENGTH = 100_000;
+// The first wins a tie, so a list with one column keeps its commas.
+const DELIMITERS = ['\t', ', ', '; ', ',', ';', '|'];
+const DELIMITER_HINT_PATTERN = /^"?sep=.?"?$/im;
+
+const countFilledCells = (row) => row.cells.filter(Boolean).length;
+
+/** Trims the cells, and returns null for a row that has no content. */
+export function createRow(line, rawCells) {
+  const cells = rawCells.map((cell) => unescapeFormula(cell.trim()));
+  return cells.some(Boolean) ? { line, cells } : null;
+}
+
+function getMedian(numbers) {
+  return [...numbers].sort((a, b) => a - b)[Math.floor(numbers.length / 2)] ?? 0;
+}
+
+/** The row with the most known column names, or else the first row as full as a typical one. */
+function findHeader(rows) {
+  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const typicalCellCount = getMedian(candidates.map(countFilledCells));
+  const firstFullIndex = candidates.findIndex((row) => countFilledCells(row) >= typicalCellCount);
+  const knownCounts = candidates.map(({ cells }, index) => {
+    const knownCount = new Set(cells.map(findColumnField).filter(Boolean)).size;
+    // A single known name can also be a title above the table, or a value such as "Done".
+    return knownCount > 1 || index === firstFullIndex ? knownCount : 0;
+  });
+  const knownCount = Math.max(0, ...knownCounts);
+  return { index: knownCount > 0 ? knownCounts.indexOf(knownCount) : firstFullIndex, knownCount };
+}
+
+// Papa's own detection is misled by a title or preamble above the header.
+function chooseDelimiter(text) {
+  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
+  const candidates = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse(sample, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
+    const rows = data.map((cells) => createRow(0, cells)).filter(Boolean);
+    const { index, knownCount } = findHeader(rows);
+    const widths = rows.slice(index).map((row) => row.cells.length);
+    const isConsistent = knownCount > 0 || widths.every((width) => width === widths[0]);
+    return { delimiter, knownCount, width: isConsistent ? widths[0] : 0 };
+  });
+  return candidates.sort((a, b) => b.knownCount - a.knownCount || b.width - a.width)[0].delimiter;
+}
+
+/** The rows of CSV or TSV `text`, whose lines end in '\n'. */
+export function parseDelimitedText(fullText) {
+  const text = fullText.replace(DELIMITER_HINT_PATTERN, (hint, index) => (index === 0 ? '' : hint));
+  const rows = [];
+  let line = 1;
+  Papa.parse(text, {
+    delimiter: chooseDelimiter(text),
+    newline: '\n',
+    step({ data: cells, errors }) {
+      // An unbalanced quote would merge the rows after it into one cell.
+      if (errors.length > 0) throw createFileRefusal('unbalanced_quote', { line });
+      const row = createRow(line, cells);
+      if (row) rows.push(row);
+      assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
+      line += cells.join('').split('\n').length;
+    },
+  });
+  return rows;
+}
+
+function listColumnNames(headerCells, rows) {
+  const width = rows.reduce((max, row) => Math.max(max, row.cells.length), headerCells.length);
+  const names = new Set();
+  for (let index = 0; index < width; index += 1) {
+    const name = headerCells[index] || `Column ${index + 1}`;
+    names.add(names.has(name) ? `${name} (column ${index + 1})` : name);
+  }
+  return [...names];
+}
+
+function isLikelyHeader({ cells }, knownCount) {
+  if (knownCount > 1 || cells.some((cell) => findColumnField(cell) === 'title')) return true;
+  return cells.length > 1 && !cells.some((cell) => /^\d/.test(cell));
+}
+
+/** Builds a table from non-empty `rows`. `options.hasHeader` overrides the detection. */
+export function buildTable({ name, rows }, options) {
+  const { index, knownCount } = findHeader(rows);
+  const hasHeader = options.hasHeader ?? isLikelyHeader(rows[index], knownCount);
+  const dataRows = hasHeader ? rows.slice(index + 1) : rows;
+  return {
+    name,
+    columnNames: listColumnNames(hasHeader ? rows[index].cells : [], dataRows),
+    rows: dataRows,
+    hasHeader,
+    isHeaderKnown: knownCount > 1,
+  };
+}
+
+export function hasColumns(table, names) {
+  const keywords = table.columnNames.map(toKeyword);
+  return names.every((name) => keywords.includes(toKeyword(name)));
+}
+
+/**
+ * Converts each row to `{ line, values, otherCells }`. `indexesByField` gives the column of each
+ * key of `values` (-1 for none); `otherCells` has the remaining `[columnName, cell]` pairs.
+ */
+export function listRecords(table, indexesByField) {
+  const fieldIndexes = Object.entries(indexesByField);
+  const usedIndexes = new Set(Object.values(indexesByField));
+  return table.rows.map(({ line, cells }) => ({
+    line,
+    values: Object.fromEntries(fieldIndexes.map(([field, index]) => [field, cells[index] ?? ''])),
+    otherCells: cells
+      .map((cell, index) => [table.columnNames[index], cell])
+      .filter((_, index) => !usedIndexes.has(index)),
+  }));
+}
+
+/** Like `listRecords`, with each field's column given by its name. */
+export function listNamedRecords(table, namesByField) {
+  const keywords = table.columnNames.map(toKeyword);
+  const entries = Object.entries(namesByField).map(([field, name]) => [
+    field,
+    keywords.indexOf(toKeyword(name)),
+  ]);
+  return listRecords(table, Object.fromEntries(entries));
+}
+
+export function addOtherCells(item, record) {
+  record.otherCells.forEach(([columnName, cell]) => addExtra(item, columnName, cell));
+}

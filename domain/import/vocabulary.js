@@ -1,0 +1,56 @@
+import { foldText } from '../search/foldText.js';
+
+/** Reduces a column name or keyword to its letters and digits, without case or accents. */
+export function toKeyword(text) {
+  return foldText(text).replace(/[^\p{L}\p{N}%]/gu, '');
+}
+
+/** `entries` pairs a value with its comma-separated names. Returns `find(text)`. */
+function createLookup(entries) {
+  const valuesByKeyword = new Map(
+    entries.flatMap(([value, names]) => names.split(',').map((name) => [toKeyword(name), value]))
+  );
+  return (text) => valuesByKeyword.get(toKeyword(text));
+}
+
+export const findQuadrant = createLookup([
+  [1, 'urgent, high, highest, critical, do first, 1, p1, q1'],
+  [2, 'important, medium, normal, schedule, 2, p2, q2'],
+  [3, 'delegate, 3, p3, q3'],
+  [4, 'low, lowest, later, 4, p4, q4'],
+]);
+
+const findStatusByWord = createLookup([
+  ['open', 'open, to do, not started, new, backlog, pending, incomplete, not done, no, n, false'],
+  ['in_progress', 'in progress, in process, doing, started, active, ongoing, in review'],
+  ['done', 'done, complete, completed, finished, closed, resolved, yes, y, true, x, erledigt'],
+]);
+
+/** The status that a word, a check mark or a percentage stands for, or undefined. */
+export function findStatus(text) {
+  if (/^[✓✔✅☑]/u.test(text) || /^(1|100 ?%?)$/.test(text)) return 'done';
+  if (/^\d{1,2}([.,]\d+)? ?%?$/.test(text)) return /[1-9]/.test(text) ? 'in_progress' : 'open';
+  return findStatusByWord(text);
+}
+
+export const findColumnField = createLookup([
+  ['title', 'title, name, task, tasks, task name, task title, subject, summary, content, item'],
+  ['title', 'to do, action, action item, card name, titel, aufgabe, titre, tâche, tarea, título'],
+  ['notes', 'notes, note, description, details, notizen, beschreibung, notas, descripción'],
+  ['priority', 'priority, quadrant, importance, priorität, priorité, prioridad'],
+  ['status', 'status, state, progress, done, complete, completed, % complete, statut, estado'],
+  ['due', 'due, due date, due day, due on, due by, deadline, date, end date, finish'],
+  ['due', 'fällig, datum, échéance, fecha'],
+  ['start', 'start, start date, start on, starts'],
+  ['completedAt', 'completed at, completed on, completed date, date completed, completed time'],
+  ['createdAt', 'created, created at, created on, created date, date created, created time'],
+  ['assignee', 'assignee, assigned to, owner, responsible, who'],
+  ['assigneeEmail', 'assignee email, owner email'],
+  ['tags', 'tags, tag, labels, label, categories, category'],
+  ['project', 'project, projects, project name, list name, projekt, projet, proyecto'],
+  ['checklist', 'checklist, checklist items, subtasks'],
+  ['comments', 'comments, comment'],
+  ['repeat', 'repeat, repeats, recurrence'],
+  ['key', 'id, task id, key'],
+  ['parent', 'parent, parent task, parent id'],
+]);

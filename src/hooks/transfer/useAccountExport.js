@@ -1,0 +1,26 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { describeError } from '../../locales/describeError';
+import { showToast } from '../../services/toast';
+import { useCallOperation } from '../data/useCallOperation';
+import { useToday } from '../useToday';
+import { saveExport } from './saveExport';
+
+export function useAccountExport() {
+  const callOperation = useCallOperation();
+  const today = useToday();
+
+  return useMutation({
+    async mutationFn() {
+      const { account, projectIds } = await callOperation('transfer.exportAccount');
+      // One call for each project keeps a large account within the size limit of a response.
+      const projects = await Promise.all(
+        projectIds.map((projectId) => callOperation('transfer.exportProject', { projectId }))
+      );
+      return JSON.stringify({ ...account, projects });
+    },
+    onSuccess: (text) =>
+      saveExport({ fileName: `fourmost-${today}.json`, mimeType: 'application/json', text }),
+    onError: (error) => showToast({ tone: 'danger', message: describeError(error) }),
+  });
+}
