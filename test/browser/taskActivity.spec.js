@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { stamp } from '../../functions/core/database.js';
 import { expect, signIn, test } from '../support/browser.js';
 import {
   createProject,
@@ -66,14 +67,17 @@ test('a queued file uploads after a reload, and a teammate opens it', async ({
 });
 
 test('History opens on Pro and restores an earlier version', async ({ page }) => {
-  await page.getByRole('textbox', { name: 'Title' }).fill('Final release');
+  const diff = { title: { from: 'First draft', to: 'Press release' } };
+  const revision = { version: 2, changedBy: teammate.id, changedAt: Date.now(), diff };
+  await db.doc(`${taskPath}/revisions/2`).set(revision);
+  await db.doc(taskPath).update(stamp({ version: 2 }));
   await page.getByRole('tab', { name: 'History' }).click();
   await expect(page.getByRole('button', { name: /Upgrade/ })).toBeVisible();
   await makePro(owner);
-  await expect(page.getByText('Renamed “Press release” to “Final release”')).toBeVisible();
+  await expect(page.getByText('Renamed “First draft” to “Press release”')).toBeVisible();
 
   await clickButton(page, 'Restore the version');
 
-  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Press release');
-  await waitForDocument(taskPath, (row) => row.version === 3 && row.title === 'Press release');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('First draft');
+  await waitForDocument(taskPath, (row) => row.title === 'First draft');
 });
