@@ -20,6 +20,7 @@ import { createGanttFeature } from './gantt/index.js';
 import { createMovesFeature } from './moves/index.js';
 import { createRetentionFeature } from './retention/index.js';
 import { createTeamsFeature } from './teams/index.js';
+import { createTransferFeature } from './transfer/index.js';
 
 // Each returns any of `{ operations, functions, jobs, onTaskWritten }`.
 const FEATURE_FACTORIES = [
@@ -40,6 +41,7 @@ const FEATURE_FACTORIES = [
   createGanttFeature,
   createMovesFeature,
   createRetentionFeature,
+  createTransferFeature,
 ];
 
 /** Every feature's parts, merged. Tests and the dev launcher call `jobs` and `sweep` directly. */

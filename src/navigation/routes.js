@@ -61,6 +61,18 @@ export const ROUTES = [
     getComponent: loadLazily(() => import('../screens/TrashScreen')),
   },
   {
+    name: 'PasteTasks',
+    path: '/projects/:projectId/paste',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/PasteTasksScreen')),
+  },
+  {
+    name: 'Import',
+    path: '/import',
+    placement: 'stack',
+    getComponent: loadLazily(() => import('../screens/ImportScreen')),
+  },
+  {
     name: 'Upgrade',
     path: '/upgrade',
     placement: 'stack',

@@ -64,8 +64,13 @@ export function HomeScreen() {
           title={t('empty.title')}
           message={t('empty.message')}
           actionLabel={t('empty.action')}
-          onAction={startCreating}
-        />
+          onAction={startCreating}>
+          <Button
+            variant="link"
+            label={t('transfer:homeAction')}
+            onPress={() => navigation.navigate('Import')}
+          />
+        </EmptyState>
       )}
       <ArchivedProjectsButton onOpen={openProject} />
       <NewProjectSheet

@@ -7,6 +7,7 @@ import { NotificationsSection } from '../components/Settings/NotificationsSectio
 import { PreferencesSection } from '../components/Settings/PreferencesSection';
 import { ProfileSection } from '../components/Settings/ProfileSection';
 import { TeamsSection } from '../components/Settings/TeamsSection';
+import { DataSection } from '../components/Transfer/DataSection';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 
@@ -19,6 +20,7 @@ export function SettingsScreen() {
       <PreferencesSection />
       <NotificationsSection />
       <IntegrationsSection />
+      <DataSection />
       <DesktopSection />
       <AccountSection />
     </Screen>

@@ -15,6 +15,7 @@ import {
 import { createRoleFixtures, EDITORS, MEMBERS, ROLES, SIGNED_IN, TEAM } from '../support/roles.js';
 
 const OWNER = ['owner'];
+const TASK_FILE = { fileName: 'Tasks.csv', base64: btoa('Title\nPlan') };
 const UNKNOWN_TOKEN = '0'.repeat(32);
 
 const createEmail = () => `${randomUUID()}@example.com`;
@@ -121,6 +122,12 @@ const TABLE = {
   'teams.countSeats': [TEAM, inTeam()],
   'teams.removeMember': [OWNER, inTeam({ memberId: 'unknown' })],
   'teams.rename': [OWNER, inTeam({ name: 'Studio' })],
+  'transfer.exportAccount': [SIGNED_IN],
+  'transfer.exportCsv': [MEMBERS, ({ project }) => ({ projectIds: [project.id] })],
+  'transfer.exportProject': [MEMBERS, inProject()],
+  'transfer.importFile': [TEAM, inTeam(TASK_FILE)],
+  'transfer.importLines': [EDITORS, inProject({ pasteId: 'paste', text: 'Plan', quadrant: 2 })],
+  'transfer.previewFile': [SIGNED_IN, () => TASK_FILE],
 };
 
 const callers = { signedOut: null };

@@ -70,5 +70,6 @@ export const QUERIES_BY_FILE = {
     defineQuery('savedFilters', [], ['deletedAt']),
     defineQuery('rateLimits', [], ['expiresAt']),
   ],
+  'functions/transfer/exportOperations.js': [defineGroupQuery('comments', ['projectId'], [])],
   'functions/teams/index.js': [defineQuery('invitations', [], ['expiresAt'])],
 };

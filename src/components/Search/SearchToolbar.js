@@ -6,6 +6,7 @@ import { SORTS } from '../../../domain/filters/sorts';
 import { formatNumber } from '../../locales/format';
 import { useIsSelecting, useSelectionStore } from '../../store/selectionStore';
 import { spacing } from '../../theme/tokens';
+import { ExportResultsButton } from '../Transfer/ExportResultsButton';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { OptionSheet } from '../ui/OptionSheet';
@@ -40,6 +41,7 @@ export function SearchToolbar({ tasks, sort, onSortChange }) {
         isActive={isSelecting}
         onPress={() => (isSelecting ? stopSelecting() : startSelecting(SEARCH_SCOPE))}
       />
+      <ExportResultsButton tasks={tasks} />
       <OptionSheet
         isVisible={isChoosingSort}
         title={t('sort.title')}

@@ -6,7 +6,16 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function EmptyState({ icon, title, message, actionLabel, onAction, isCompact, style }) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  isCompact,
+  style,
+  children,
+}) {
   const { colors } = useTheme();
   const circleSize = isCompact ? 56 : 96;
   return (
@@ -37,6 +46,7 @@ export function EmptyState({ icon, title, message, actionLabel, onAction, isComp
           style={styles.action}
         />
       )}
+      {children}
     </View>
   );
 }

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useSelectionStore } from '../../store/selectionStore';
 import { useProjectAccess } from '../data/useProjectAccess';
 import { useProjectDocumentActions } from '../integrations/useProjectDocumentActions';
+import { useProjectTransferActions } from '../transfer/useProjectTransferActions';
 
 /** The entries of a project's "…" menu. */
 export function useProjectMenuActions(project, view) {
   const { t } = useTranslation('matrix');
   const navigation = useNavigation();
   const documentActions = useProjectDocumentActions(project);
+  const transferActions = useProjectTransferActions(project);
   const projectId = project.id;
   const { canEdit } = useProjectAccess(projectId);
   const startSelection = useSelectionStore((state) => state.start);
@@ -21,6 +23,7 @@ export function useProjectMenuActions(project, view) {
         icon: 'check-square',
         onPress: () => startSelection(projectId),
       },
+    ...transferActions,
     ...documentActions,
     {
       label: t('trash'),
