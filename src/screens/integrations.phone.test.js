@@ -4,8 +4,15 @@ import { Platform } from 'react-native';
 
 import { addDaysToDay, toDay } from '../../domain/days';
 import { buildDeviceEntries } from '../../domain/integrations/deviceEntries';
+import { getBotId, getIntegrationId } from '../../domain/integrations/records';
 import { device } from '../../test/support/phone/fakeCalendar';
-import { buildTestTask, PROJECT, renderScreen } from '../../test/support/phone/renderScreen';
+import {
+  buildTestTask,
+  PROJECT,
+  renderScreen,
+  TEAM,
+  USER,
+} from '../../test/support/phone/renderScreen';
 import { DeviceReminderSync, SYNC_DELAY_MS } from '../components/Integrations/DeviceReminderSync';
 import { ProjectIntegrationsSection } from '../components/Integrations/ProjectIntegrationsSection';
 import { deviceReminders } from '../services/deviceReminders';
@@ -61,6 +68,16 @@ describe('screens', () => {
   ])('the %s screen renders', async (topic, expectedText) => {
     await renderScreen(IntegrationScreen, { params: { topic }, operations });
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a link made in a Teams channel asks for confirmation', async () => {
+    const id = getIntegrationId(USER.id, 'chat_bot', getBotId(TEAM.id, 'teams'));
+    await renderScreen(IntegrationScreen, {
+      params: { topic: 'teams' },
+      rows: { integration: [{ id, enabled: false, senderName: 'Kim' }] },
+      operations: { 'chat.getBot': () => ({ isConnected: true }) },
+    });
+    expect(await screen.findByText('Kim sent your code in Microsoft Teams.')).toBeOnTheScreen();
   });
 
   test('Project Settings shows the address and the feed', async () => {
