@@ -1,7 +1,7 @@
-import { TaskDetail } from '../components/TaskDetail/TaskDetail';
+import { LazyTaskDetail } from '../components/TaskDetail/LazyTaskDetail';
 import { useGoBack } from '../hooks/useGoBack';
 
 export function TaskScreen({ route }) {
   const goBack = useGoBack();
-  return <TaskDetail taskId={route.params.taskId} onClose={goBack} />;
+  return <LazyTaskDetail taskId={route.params.taskId} onClose={goBack} />;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../theme/ThemeContext';
-import { TaskDetail } from '../TaskDetail/TaskDetail';
+import { LazyTaskDetail } from '../TaskDetail/LazyTaskDetail';
 import { ClientProject } from './ClientProject';
 
 /** A client's project, with the task `paneTaskId` beside it on a wide screen. */
@@ -21,7 +21,7 @@ export function ClientView({ project, viewName, paneTaskId }) {
       />
       {hasDetailPane && Boolean(paneTaskId) && (
         <View style={[styles.pane, { borderLeftColor: colors.border }]}>
-          <TaskDetail
+          <LazyTaskDetail
             isPane
             taskId={paneTaskId}
             onClose={() => navigation.setParams({ task: undefined })}

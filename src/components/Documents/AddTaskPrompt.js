@@ -10,7 +10,7 @@ import { useEngine } from '../../hooks/data/useEngine';
 import { useDefaultProject } from '../../hooks/integrations/useDefaultProject';
 import { formatFileSize } from '../../locales/format';
 import { spacing } from '../../theme/tokens';
-import { QuickAddForm } from '../QuickAdd/QuickAddForm';
+import { LazyQuickAddForm } from '../QuickAdd/LazyQuickAddForm';
 import { Card } from '../ui/Card';
 import { FieldBox } from '../ui/FieldBox';
 import { Screen } from '../ui/Screen';
@@ -54,7 +54,7 @@ export function AddTaskPrompt({ text, files = [], notice, onFinished }) {
       }>
       {notice}
       <Card style={styles.form}>
-        <QuickAddForm
+        <LazyQuickAddForm
           key={project?.id}
           text={title}
           onChangeText={setTitle}
