@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TaskDetail } from '../components/TaskDetail/TaskDetail';
+import { LazyTaskDetail } from '../components/TaskDetail/LazyTaskDetail';
 import { useCurrentRoute } from '../hooks/useCurrentRoute';
 import { useLayout } from '../hooks/useLayout';
 import { navigationRef } from '../services/navigationRef';
@@ -40,7 +40,7 @@ export function TaskPane() {
       aria-label={t('navigation.taskPane')}
       style={[styles.pane, { backgroundColor: colors.background, borderLeftColor: colors.border }]}>
       <ScreenBoundary>
-        <TaskDetail isPane taskId={taskId} onClose={closePane} />
+        <LazyTaskDetail isPane taskId={taskId} onClose={closePane} />
       </ScreenBoundary>
     </View>
   );

@@ -1,8 +1,15 @@
+import { createLazyComponent } from '../components/createLazyComponent';
 import { HomeScreen } from '../screens/HomeScreen';
+import { LoadingScreen } from '../screens/LoadingScreen';
 import { ProjectScreen } from '../screens/ProjectScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { TaskScreen } from '../screens/TaskScreen';
-import { loadLazily } from '../components/lazyScreens';
+
+/** A route's `getComponent` for a screen outside the start bundle. */
+function loadLazily(importScreen) {
+  const LazyScreen = createLazyComponent(importScreen, LoadingScreen);
+  return () => LazyScreen;
+}
 
 // `placement` is 'tab', 'home' (in Home's stack, with the tab bar), 'stack' (over the tabs),
 // 'signedOut', or 'public' (reachable signed in or out).

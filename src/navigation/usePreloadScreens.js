@@ -1,16 +1,40 @@
 import { useEffect } from 'react';
 
+import { PROJECT_VIEWS } from '../components/Project/projectViews';
+import { LazyQuickAddForm } from '../components/QuickAdd/LazyQuickAddForm';
+import { LazyTaskDetail } from '../components/TaskDetail/LazyTaskDetail';
+import { useSession } from '../hooks/data/useSession';
 import { useSyncStatus } from '../hooks/data/useSyncStatus';
-import { preloadScreens } from '../components/lazyScreens';
+import { waitForPaint } from '../services/waitForPaint';
+import { ROUTES } from './routes';
 
-const PRELOAD_DELAY_MS = 1000;
+const EDITING_COMPONENTS = [LazyQuickAddForm, LazyTaskDetail];
+const SCREENS = [...Object.values(PROJECT_VIEWS), ...ROUTES.map((route) => route.getComponent())];
 
-/** Loads the lazy screens once the first screen has its data. */
-export function usePreloadScreens() {
-  const isCurrent = useSyncStatus((status) => status.isCurrent);
+/** Loads the lazy ones among `components`, one a frame, so that input stays responsive. */
+function usePreload(components, isEnabled) {
   useEffect(() => {
-    if (!isCurrent) return undefined;
-    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isCurrent]);
+    let isCancelled = false;
+
+    async function preloadComponents() {
+      for (const component of components) {
+        await waitForPaint();
+        if (isCancelled) return;
+        await component.preload?.();
+      }
+    }
+
+    if (isEnabled) preloadComponents();
+    return () => {
+      isCancelled = true;
+    };
+  }, [components, isEnabled]);
+}
+
+/** Loads the code outside the start bundle, so that each screen opens at once, and offline too. */
+export function usePreloadScreens() {
+  const isSignedIn = useSession().status === 'signedIn';
+  const isConnecting = useSyncStatus(({ isOnline, isCurrent }) => isOnline && !isCurrent);
+  usePreload(EDITING_COMPONENTS, isSignedIn);
+  usePreload(SCREENS, isSignedIn && !isConnecting);
 }

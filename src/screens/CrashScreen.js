@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 
-/** The error boundaries' fallback. It reloads the app, as React caches a failed lazy import. */
+/** The error boundaries' fallback. */
 export function CrashScreen() {
   const { t } = useTranslation();
   return (

@@ -1,4 +1,4 @@
-import { Suspense, useCallback } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProjectNotices } from '../components/Project/ProjectNotices';
@@ -6,7 +6,6 @@ import { ProjectUnavailable } from '../components/Project/ProjectUnavailable';
 import { PROJECT_VIEWS } from '../components/Project/projectViews';
 import { ViewHeader } from '../components/Project/ViewHeader';
 import { Screen } from '../components/ui/Screen';
-import { Skeleton } from '../components/ui/Skeleton';
 import { useOpenUpgrade } from '../hooks/billing/useOpenUpgrade';
 import { useProjectAccess } from '../hooks/data/useProjectAccess';
 import { useSyncStatus } from '../hooks/data/useSyncStatus';
@@ -14,7 +13,6 @@ import { useLeaveLostProject } from '../hooks/matrix/useLeaveLostProject';
 import { useProjectMenuActions } from '../hooks/matrix/useProjectMenuActions';
 import { useViewFilter } from '../hooks/matrix/useViewFilter';
 import { useLayout } from '../hooks/useLayout';
-import { spacing } from '../theme/tokens';
 
 const VIEW_NAMES = Object.keys(PROJECT_VIEWS);
 
@@ -60,9 +58,7 @@ function LoadedProject({ project, isPro, view, navigation }) {
   return (
     <Screen maxWidth={null} header={header}>
       <ProjectNotices projectId={projectId} />
-      <Suspense fallback={<Skeleton style={{ padding: spacing.gutter }} />}>
-        <ProjectView project={project} filter={filter} emptyReason={emptyReason} />
-      </Suspense>
+      <ProjectView project={project} filter={filter} emptyReason={emptyReason} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { keyValueStore } from '../services/keyValueStore';
 import { createReloadBackup } from '../services/reloadBackup';
 import { openTabChannel } from '../services/tabChannel';
 import { createUploadStorage } from '../services/uploadStorage';
+import { waitForPaint } from '../services/waitForPaint';
 import { createSession } from './createSession';
 import { openEngine } from './openEngine';
 import { waitUntilSent } from './waitUntilSent';
@@ -18,9 +19,9 @@ export function createAppSession(config, { fileStore } = {}) {
 
   // The SDK loads after the stored copy is on screen, so that starting never waits for it.
   async function loadBackend() {
-    backendRequest ??= import('../services/firebase/backend').then(({ createBackend }) =>
-      createBackend(config)
-    );
+    backendRequest ??= waitForPaint()
+      .then(() => import('../services/firebase/backend'))
+      .then(({ createBackend }) => createBackend(config));
     try {
       backend = await backendRequest;
       return backend;

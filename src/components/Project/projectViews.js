@@ -1,8 +1,13 @@
-import { loadLazily } from '../lazyScreens';
+import { spacing } from '../../theme/tokens';
+import { createLazyComponent } from '../createLazyComponent';
+import { Skeleton } from '../ui/Skeleton';
 import { ProjectMatrix } from './ProjectMatrix';
 
-const getCalendar = loadLazily(() => import('../Calendar/ProjectCalendar'));
-const getGantt = loadLazily(() => import('../Gantt/ProjectGantt'));
+const LoadingView = () => <Skeleton style={{ padding: spacing.gutter }} />;
 
 /** A project's views by their name in the URL. Each gets `{ project, filter, emptyReason }`. */
-export const PROJECT_VIEWS = { matrix: ProjectMatrix, calendar: getCalendar(), gantt: getGantt() };
+export const PROJECT_VIEWS = {
+  matrix: ProjectMatrix,
+  calendar: createLazyComponent(() => import('../Calendar/ProjectCalendar'), LoadingView),
+  gantt: createLazyComponent(() => import('../Gantt/ProjectGantt'), LoadingView),
+};
