@@ -1,6 +1,6 @@
 import * as chrono from 'chrono-node';
 
-import { addDaysToDay, DAY_MS, isValidTimeZone, toDay, toInstant } from '../days.js';
+import { addDaysToDay, DAY_MS, isValidTimeZone, toInstant } from '../days.js';
 import { daySchema } from '../schemas.js';
 
 const MAX_DATE_LENGTH = 80;
@@ -49,11 +49,14 @@ function parseWrittenDay(text, { today, language }) {
   const [year, month, day] = today.split('-').map(Number);
   // chrono works in the host's zone, so only calendar components go in and come out.
   const reference = new Date(year, month - 1, day, 12);
-  const locales = new Set([CHRONO_LOCALES.get(language) ?? chrono.en, chrono.en]);
-  const { start } =
-    [...locales]
-      .flatMap((locale) => locale.casual.parse(text, reference, { forwardDate: true }))
-      .find((result) => result.text === text) ?? {};
+  const parseWholeText = (locale, input) =>
+    locale?.casual
+      .parse(input, reference, { forwardDate: true })
+      .find((result) => result.text === input)?.start;
+  // chrono's German needs the point after a day's number, which Todoist omits.
+  const localText = language === 'de' ? text.replace(/^(\d\d?) /, '$1. ') : text;
+  const start =
+    parseWholeText(CHRONO_LOCALES.get(language), localText) ?? parseWholeText(chrono.en, text);
   if (!start || !(start.isCertain('day') || start.isCertain('weekday'))) return null;
 
   const isYearAssumed = start.isCertain('day') && !start.isCertain('year');

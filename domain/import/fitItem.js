@@ -3,7 +3,7 @@ import { MAX_CHECKLIST_ITEM_COUNT, MAX_TAG_COUNT, MAX_TITLE_LENGTH } from '../li
 import { fitTaskText, toSingleLine, truncateText } from '../tasks/fitTaskText.js';
 import { addExtra, addWarning, keepUnreadValue } from './items.js';
 
-const isValidTag = (tag) => taskFieldsSchema.safeParse({ tags: { [tag]: true } }).success;
+const isValidTag = (tag) => taskFieldsSchema.shape.tags.safeParse({ [tag]: true }).success;
 
 function fitTags(item) {
   const tags = [...new Set(item.tags.map(toSingleLine).filter(Boolean))];

@@ -2,10 +2,18 @@ import { toInstant } from '../days.js';
 import { inferDateOrder, parseDate } from './dates.js';
 import { addWarning, keepUnreadValue } from './items.js';
 
+/** `parse(text, context)`, cached for the file: its dates recur, and written ones are slow to parse. */
+export function parseOnce(parse, text, context) {
+  const { cache, language, timeZone } = context;
+  const key = [parse.name, language, timeZone, text].join('|');
+  if (!cache.has(key)) cache.set(key, parse(text, context));
+  return cache.get(key);
+}
+
 /** Like `parseDate`, but records on `item` a date that is unreadable or has no year. */
 export function readDate(item, label, text, context) {
   if (!text) return null;
-  const date = parseDate(text, context);
+  const date = parseOnce(parseDate, text, context);
   if (!date) keepUnreadValue(item, 'unreadable_date', label, text);
   else if (date.isYearAssumed) addWarning(item, 'year_assumed', text);
   return date;

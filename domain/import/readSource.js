@@ -7,12 +7,14 @@ import { isTickTickTable, readTickTick } from './readers/tickTick.js';
 import { isTodoistTable, readTodoist } from './readers/todoist.js';
 import { readTrello, trelloBoardSchema } from './readers/trello.js';
 import { buildTable, parseDelimitedText } from './tables.js';
+import { findColumnField } from './vocabulary.js';
 
 // A source is `{ format, items }`, with any of `projects`, `warnings`, `columns`, `hasHeader` and
-// `ambiguousDate`. `options` is `{ now, today, timeZone }`, with any of the user's `dateOrder`,
-// `columns` and `hasHeader`.
+// `ambiguousDate`. `options` is `{ now, today, timeZone, cache }`, with any of the user's
+// `dateOrder`, `columns` and `hasHeader`.
 
-const JSON_PATTERN = /^\s*(\{\s*["}]|\[\s*[{[])/;
+const CODE_FENCE_PATTERN = /^```\w*(\n.*\n)```\s*$/s;
+const JSON_PATTERN = /^\s*(\/\/.*\n\s*)*(\{\s*["}]|\[\s*[{[])/;
 const BINARY_OR_MARKUP_PATTERN = /[\x01-\x06]|^\s*(%PDF|<\?xml|<!doctype|<html|\{\\rtf)/i;
 
 function parseJson(text) {
@@ -39,6 +41,16 @@ function readJson(value, options) {
   return readTrello(validateJson(trelloBoardSchema, value), options);
 }
 
+function readTables(tables, options) {
+  assertRowCount(tables.reduce((sum, table) => sum + table.rows.length, 0));
+  if (tables.length === 1 && isTodoistTable(tables[0])) return readTodoist(tables[0], options);
+  if (tables.length === 1 && isTickTickTable(tables[0])) return readTickTick(tables[0], options);
+  return readSpreadsheet(tables, options);
+}
+
+const hasTitleColumn = (table) =>
+  table.columnNames.some((name) => findColumnField(name) === 'title');
+
 /** Reads `sheets` (`{ name, rows }`) in the format that their columns indicate. */
 export function readSheets(sheets, options) {
   const tables = sheets
@@ -46,16 +58,22 @@ export function readSheets(sheets, options) {
     .map((sheet) => buildTable(sheet, options))
     .filter((table) => table.rows.length > 0);
   if (tables.length === 0) throw createFileRefusal('no_tasks');
-  assertRowCount(tables.reduce((sum, table) => sum + table.rows.length, 0));
 
-  if (tables.length === 1 && isTodoistTable(tables[0])) return readTodoist(tables[0], options);
-  if (tables.length === 1 && isTickTickTable(tables[0])) return readTickTick(tables[0], options);
-  return readSpreadsheet(tables, options);
+  // Beside a sheet of tasks, one without a title column is a cover page or a legend.
+  const taskTables = tables.some(hasTitleColumn) ? tables.filter(hasTitleColumn) : tables;
+  const source = readTables(taskTables, options);
+  const tableWarnings = tables.flatMap((table) =>
+    taskTables.includes(table) ? table.warnings : [{ reason: 'sheet_omitted', value: table.name }]
+  );
+  return { ...source, warnings: [...tableWarnings, ...(source.warnings ?? [])] };
 }
 
 /** Reads a text file in the format that its content indicates. */
 export function readText(rawText, options) {
-  const text = rawText.replace(/\r\n?/g, '\n').replaceAll('\0', '');
+  const text = rawText
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\0', '')
+    .replace(CODE_FENCE_PATTERN, '$1');
   if (JSON_PATTERN.test(text)) return readJson(parseJson(text), options);
   if (/^\s*BEGIN:VCALENDAR/i.test(text)) return readICalendar(text, options);
   if (BINARY_OR_MARKUP_PATTERN.test(text.slice(0, 1000))) throw createFileRefusal('unknown_format');

@@ -5,24 +5,34 @@ import { addExtra } from './items.js';
 import { assertRowCount, createFileRefusal } from './limits.js';
 import { findColumnField, toKeyword } from './vocabulary.js';
 
-// A row is `{ line, cells }`. A table is `{ name, columnNames, rows, hasHeader, isHeaderKnown }`.
-
 export const HEADER_SEARCH_ROW_COUNT = 30;
+const CONCLUSIVE_NAME_COUNT = 4;
 const DELIMITER_SAMPLE_LENGTH = 100_000;
 // The first wins a tie, so a list with one column keeps its commas.
-const DELIMITERS = ['\t', ', ', '; ', ',', ';', '|'];
+const DELIMITERS = ['\t', ',', ';', '|'];
 const DELIMITER_HINT_PATTERN = /^"?sep=.?"?$/im;
 
 const countFilledCells = (row) => row.cells.filter(Boolean).length;
 
-/** Trims the cells, and returns null for a row that has no content. */
+/** Returns `{ line, cells }` with trimmed cells, or null for a row that has no content. */
 export function createRow(line, rawCells) {
   const cells = rawCells.map((cell) => unescapeFormula(cell.trim()));
-  return cells.some(Boolean) ? { line, cells } : null;
+  const width = cells.findLastIndex(Boolean) + 1;
+  return width > 0 ? { line, cells: cells.slice(0, width) } : null;
 }
 
 function getMedian(numbers) {
   return [...numbers].sort((a, b) => a - b)[Math.floor(numbers.length / 2)] ?? 0;
+}
+
+/** Known names also occur in a title above the table, and as values such as "Task" and "Done". */
+function startsTable(row, previousRow, knownCount) {
+  const cellCount = countFilledCells(row);
+  const followsFullRow =
+    previousRow?.line === row.line - 1 && countFilledCells(previousRow) >= cellCount;
+  return (
+    knownCount >= (followsFullRow ? Math.max(2, Math.min(cellCount, CONCLUSIVE_NAME_COUNT)) : 2)
+  );
 }
 
 /** The row with the most known column names, or else the first row as full as a typical one. */
@@ -30,21 +40,34 @@ function findHeader(rows) {
   const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   const typicalCellCount = getMedian(candidates.map(countFilledCells));
   const firstFullIndex = candidates.findIndex((row) => countFilledCells(row) >= typicalCellCount);
-  const knownCounts = candidates.map(({ cells }, index) => {
-    const knownCount = new Set(cells.map(findColumnField).filter(Boolean)).size;
-    // A single known name can also be a title above the table, or a value such as "Done".
-    return knownCount > 1 || index === firstFullIndex ? knownCount : 0;
+  const knownCounts = candidates.map((row, index) => {
+    const knownCount = new Set(row.cells.map(findColumnField).filter(Boolean)).size;
+    const canBeHeader =
+      index === firstFullIndex || startsTable(row, candidates[index - 1], knownCount);
+    return canBeHeader ? knownCount : 0;
   });
   const knownCount = Math.max(0, ...knownCounts);
   return { index: knownCount > 0 ? knownCounts.indexOf(knownCount) : firstFullIndex, knownCount };
+}
+
+/** Papa takes a quote as text when a space precedes it, as in `a, "b, c"`. */
+function trimQuotedFields(text, delimiter) {
+  const quotedField = new RegExp(
+    `(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*") *(?=[${delimiter}]|$)`,
+    'gm'
+  );
+  return text.replace(quotedField, '$1$2');
 }
 
 // Papa's own detection is misled by a title or preamble above the header.
 function chooseDelimiter(text) {
   const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
   const candidates = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse(sample, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
-    const rows = data.map((cells) => createRow(0, cells)).filter(Boolean);
+    const { data } = Papa.parse(trimQuotedFields(sample, delimiter), {
+      delimiter,
+      preview: HEADER_SEARCH_ROW_COUNT,
+    });
+    const rows = data.map((cells, index) => createRow(index + 1, cells)).filter(Boolean);
     const { index, knownCount } = findHeader(rows);
     const widths = rows.slice(index).map((row) => row.cells.length);
     const isConsistent = knownCount > 0 || widths.every((width) => width === widths[0]);
@@ -58,8 +81,9 @@ export function parseDelimitedText(fullText) {
   const text = fullText.replace(DELIMITER_HINT_PATTERN, (hint, index) => (index === 0 ? '' : hint));
   const rows = [];
   let line = 1;
-  Papa.parse(text, {
-    delimiter: chooseDelimiter(text),
+  const delimiter = chooseDelimiter(text);
+  Papa.parse(trimQuotedFields(text, delimiter), {
+    delimiter,
     newline: '\n',
     step({ data: cells, errors }) {
       // An unbalanced quote would merge the rows after it into one cell.
@@ -88,15 +112,22 @@ function isLikelyHeader({ cells }, knownCount) {
   return cells.length > 1 && !cells.some((cell) => /^\d/.test(cell));
 }
 
+function isTotalsRow({ cells }) {
+  const [label, ...otherWords] = cells.filter((cell) => /\p{L}/u.test(cell));
+  return /^(grand )?totals?:?$/i.test(label) && otherWords.length === 0;
+}
+
 /** Builds a table from non-empty `rows`. `options.hasHeader` overrides the detection. */
 export function buildTable({ name, rows }, options) {
   const { index, knownCount } = findHeader(rows);
   const hasHeader = options.hasHeader ?? isLikelyHeader(rows[index], knownCount);
   const dataRows = hasHeader ? rows.slice(index + 1) : rows;
+  const totalsRow = dataRows.slice(-1).find(isTotalsRow);
   return {
     name,
     columnNames: listColumnNames(hasHeader ? rows[index].cells : [], dataRows),
-    rows: dataRows,
+    rows: totalsRow ? dataRows.slice(0, -1) : dataRows,
+    warnings: totalsRow ? [{ line: totalsRow.line, reason: 'totals_row' }] : [],
     hasHeader,
     isHeaderKnown: knownCount > 1,
   };

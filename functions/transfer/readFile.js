@@ -14,7 +14,11 @@ const UTF_16_SIGNATURE_PATTERN = /^(fffe|feff)/;
 /** Reads a file's `bytes` into a source (see domain/import/readSource.js), or throws a Refusal. */
 export async function readFile(bytes, readOptions) {
   assertFileSize(bytes.length);
-  const options = { ...readOptions, today: toDay(readOptions.now, readOptions.timeZone) };
+  const options = {
+    ...readOptions,
+    today: toDay(readOptions.now, readOptions.timeZone),
+    cache: new Map(),
+  };
   const signature = bytes.toString('hex', 0, 4);
 
   if (signature === COMPOUND_FILE_SIGNATURE) throw createFileRefusal('legacy_workbook');

@@ -15,12 +15,8 @@ import { addOtherCells, listRecords } from '../tables.js';
 import { findQuadrant, findStatus } from '../vocabulary.js';
 import { parseListLine } from './lines.js';
 
+const TASK_FIELDS = COLUMN_FIELDS.filter((field) => field !== 'extra');
 const DATE_FIELDS = ['start', 'due', 'createdAt', 'completedAt'];
-
-function isTotalsRow({ cells }) {
-  const [label, ...figures] = cells.filter(Boolean);
-  return /^(grand )?totals?:?$/i.test(label) && figures.every((cell) => !/\p{L}/u.test(cell));
-}
 
 function readCompletion(item, values, context) {
   const status = values.status ? findStatus(values.status) : undefined;
@@ -73,24 +69,15 @@ function selectAsanaProjects(items) {
   }
 }
 
-function readSheet(fullTable, sheetName, options) {
-  const lastRow = fullTable.rows.at(-1);
-  const hasTotals = isTotalsRow(lastRow);
-  const table = hasTotals ? { ...fullTable, rows: fullTable.rows.slice(0, -1) } : fullTable;
+function readSheet(table, sheetName, options) {
   const columns = mapColumns(table, options.columns);
   const findIndex = (field) => columns.find((column) => column.field === field)?.index ?? -1;
-  const indexesByField = Object.fromEntries(
-    COLUMN_FIELDS.map((field) => [field, findIndex(field)])
-  );
+  const indexesByField = Object.fromEntries(TASK_FIELDS.map((field) => [field, findIndex(field)]));
   const guessedColumn = columns.length > 1 && columns.find((column) => column.isGuessed);
-  const warnings = [
-    guessedColumn && { reason: 'title_column_guessed', value: guessedColumn.name },
-    hasTotals && { line: lastRow.line, reason: 'totals_row' },
-  ];
   return {
     columns,
     records: listRecords(table, indexesByField).map((record) => ({ ...record, sheetName })),
-    warnings: warnings.filter(Boolean),
+    warnings: guessedColumn ? [{ reason: 'title_column_guessed', value: guessedColumn.name }] : [],
   };
 }
 

@@ -1,6 +1,6 @@
 import { resolveSchedule } from '../../quickAdd/schedule.js';
 import { parseDate, parseTimeZone, splitTime } from '../dates.js';
-import { readDate, readInstant, resolveDateOrder } from '../itemDates.js';
+import { parseOnce, readDate, readInstant, resolveDateOrder } from '../itemDates.js';
 import { addExtra, createAssignee, createItem, keepUnreadValue, setSchedule } from '../items.js';
 import { parseRepeatPhrase } from '../repeats.js';
 import { addOtherCells, hasColumns, listNamedRecords } from '../tables.js';
@@ -40,7 +40,7 @@ function parseRecurringDate(text, context) {
 }
 
 function readSchedule(item, values, context) {
-  const recurringFields = parseRecurringDate(values.date, context);
+  const recurringFields = parseOnce(parseRecurringDate, values.date, context);
   if (recurringFields) {
     Object.assign(item, recurringFields);
     addExtra(item, 'Deadline', values.deadline);
