@@ -1,4 +1,5 @@
 import { listTaskEvents } from '../../domain/notifications/events.js';
+import { readRow } from '../core/database.js';
 import { onRowWritten } from '../core/triggers.js';
 import { createTokenOperations } from './pushTokens.js';
 import { scheduleReminderCheck, sendDueReminders } from './reminders.js';
@@ -9,8 +10,13 @@ import { handleCommentWritten, sendTaskEvents } from './taskEvents.js';
 async function retractFromRemovedMembers({ before, after }) {
   if (!before) return;
   const removedIds = before.memberIds.filter((userId) => !after?.memberIds.includes(userId));
+  if (removedIds.length === 0) return;
+  // A member can have rejoined before a late trigger runs.
+  const project = await readRow(`projects/${before.id}`);
   await Promise.all(
-    removedIds.map((userId) => retractNotifications({ userId, projectId: before.id }))
+    removedIds
+      .filter((userId) => !project?.memberIds.includes(userId))
+      .map((userId) => retractNotifications({ userId, projectId: before.id }))
   );
 }
 

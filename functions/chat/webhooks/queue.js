@@ -1,3 +1,5 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/days.js';
 import {
   describeChannelEvents,
@@ -21,9 +23,17 @@ const MAX_EVENT_AGE_MS = DAY_MS;
 export async function enqueueTaskEvent({ before, after }) {
   const event = getChannelEvent(before, after);
   if (!event || !(await readRow(`webhooks/${after.projectId}`))) return;
-  await db
-    .doc(`webhookEvents/${after.id}-${after.version}`)
-    .set({ ...event, projectId: after.projectId, createdAt: after.updatedAt });
+  const fields = { ...event, projectId: after.projectId, createdAt: after.updatedAt };
+  try {
+    // The marker outlives the posted event, so that a redelivered trigger cannot queue it again.
+    await db
+      .batch()
+      .create(db.doc(`tasks/${after.id}/webhookMarkers/${after.version}`), {})
+      .set(db.doc(`webhookEvents/${after.id}-${after.version}`), fields)
+      .commit();
+  } catch (error) {
+    if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+  }
 }
 
 /** Returns the webhook, unless it is waiting to retry or an overlapping sweep holds its lease. */
