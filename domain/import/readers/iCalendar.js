@@ -84,7 +84,7 @@ function addOtherProperties(item, todo) {
 
     if (name === 'comment') item.comments.push({ body: value, authorName: '', createdAt: null });
     else if (type === 'binary') addWarning(item, 'attachments_omitted');
-    else addExtra(item, name[0].toUpperCase() + name.slice(1), value);
+    else addExtra(item, name.charAt(0).toUpperCase() + name.slice(1), value);
   }
   for (const alarm of todo.getAllSubcomponents('valarm')) {
     addExtra(item, 'Reminder', getText(alarm, 'trigger'));
