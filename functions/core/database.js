@@ -22,9 +22,20 @@ export async function readRows(query, transaction) {
   return snapshot.docs.map(toRow);
 }
 
+/** The SDK encodes an unpaired surrogate, such as half an emoji, as invalid UTF-8. */
+function replaceUnpairedSurrogates(value) {
+  if (typeof value === 'string') return value.toWellFormed();
+  if (Array.isArray(value)) return value.map(replaceUnpairedSurrogates);
+  const isMap = value && Object.getPrototypeOf(value)?.constructor.name === 'Object';
+  if (!isMap) return value;
+  return Object.fromEntries(
+    Object.entries(value).map(([key, item]) => [key, replaceUnpairedSurrogates(item)])
+  );
+}
+
 /** Document data from `fields`: without `id`, and with the `updatedAt` that devices sync by. */
 export function stamp({ id: _id, ...fields }) {
-  return { ...fields, updatedAt: FieldValue.serverTimestamp() };
+  return { ...replaceUnpairedSurrogates(fields), updatedAt: FieldValue.serverTimestamp() };
 }
 
 /** Deletes a task or a project, and keeps a device's late retry from creating it again. */
