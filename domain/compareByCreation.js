@@ -1,0 +1,3 @@
+export function compareByCreation(first, second) {
+  return first.createdAt - second.createdAt;
+}
