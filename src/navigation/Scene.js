@@ -1,5 +1,7 @@
-// On phones, react-native-screens hides the inactive screens.
-export { Fragment as Scene } from 'react';
-
 export const STACK_OPTIONS = { headerShown: false };
 export const TAB_BACK_BEHAVIOR = 'history';
+
+/** On phones, react-native-screens hides the inactive screens, and a back swipe reveals them. */
+export function Scene({ children }) {
+  return children;
+}

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 // By default a covered screen gets `display: none`. Its lists then measure each row as 0 high,
@@ -8,10 +9,15 @@ export const STACK_OPTIONS = { headerShown: false, presentation: 'transparentMod
 // Each tab change is an entry in the browser's history.
 export const TAB_BACK_BEHAVIOR = 'fullHistory';
 
-/** Hides an inactive screen from view and from the keyboard, without changing its layout. */
-export function Scene({ children }) {
+/**
+ * Hides an inactive screen from view and from the keyboard, without changing its layout.
+ * With `isLazy`, the screen mounts when it first has the focus.
+ */
+export function Scene({ isLazy, children }) {
   const isFocused = useIsFocused();
-  return <View style={[styles.scene, !isFocused && styles.hidden]}>{children}</View>;
+  const [isMounted, setIsMounted] = useState(!isLazy);
+  if (isFocused && !isMounted) setIsMounted(true);
+  return <View style={[styles.scene, !isFocused && styles.hidden]}>{isMounted && children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,11 @@
-import { getScreenId } from './routeTree';
+import { getScreenId, HOME_ROOT_ROUTE } from './routeTree';
 import { Scene } from './Scene';
 import { ScreenBoundary } from './ScreenBoundary';
 
-export function renderScreenLayout({ children }) {
+export function renderScreenLayout({ route, children }) {
+  // Home lies beneath every deep link, and should not delay it.
   return (
-    <Scene>
+    <Scene isLazy={route.name === HOME_ROOT_ROUTE}>
       <ScreenBoundary>{children}</ScreenBoundary>
     </Scene>
   );

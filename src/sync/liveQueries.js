@@ -23,7 +23,7 @@ function createLiveQuery(tables, entity, { build, patch }) {
           result = patch(result, updates);
           revision += 1;
         }
-        onChange();
+        onChange(updates);
       }),
   };
 }

@@ -1,7 +1,8 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 
 import { createLiveList } from '../../sync/liveQueries';
 import { useEngine } from './useEngine';
+import { useQuerySnapshot } from './useQuerySnapshot';
 
 /** Includes soft-deleted rows. A new `filter` or `compare` function rebuilds the list. */
 export function useRows(entity, filter, compare) {
@@ -10,5 +11,5 @@ export function useRows(entity, filter, compare) {
     () => createLiveList(view, entity, filter, compare),
     [view, entity, filter, compare]
   );
-  return useSyncExternalStore(list.subscribe, list.getSnapshot);
+  return useQuerySnapshot(list);
 }
