@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,8 +25,8 @@ function getLinkId({ name, params }) {
   return isTab ? name : (params?.projectId ?? name);
 }
 
-function SidebarLink({ name, params, currentLinkId, ...rowProps }) {
-  const isCurrent = getLinkId({ name, params }) === currentLinkId;
+const SidebarLink = memo(function SidebarLink({ name, projectId, isCurrent, ...rowProps }) {
+  const params = projectId && { projectId };
   return (
     <MenuRow
       role="link"
@@ -37,7 +38,7 @@ function SidebarLink({ name, params, currentLinkId, ...rowProps }) {
       {...rowProps}
     />
   );
-}
+});
 
 export function Sidebar() {
   const { t } = useTranslation();
@@ -69,7 +70,7 @@ export function Sidebar() {
             name={name}
             icon={icon}
             label={t(labelKey)}
-            currentLinkId={currentLinkId}
+            isCurrent={currentLinkId === name}
           />
         ))}
         <SidebarLink
@@ -77,7 +78,7 @@ export function Sidebar() {
           icon="bell"
           label={t('navigation.notifications')}
           trailing={<CountBadge count={unreadCount} />}
-          currentLinkId={currentLinkId}
+          isCurrent={currentLinkId === 'Notifications'}
         />
         {projects.length > 0 && (
           <Text variant="label" color="muted" style={styles.sectionLabel}>
@@ -88,10 +89,10 @@ export function Sidebar() {
           <SidebarLink
             key={project.id}
             name="Project"
-            params={{ projectId: project.id }}
+            projectId={project.id}
             icon={getProjectIcon(project)}
             label={project.name}
-            currentLinkId={currentLinkId}
+            isCurrent={currentLinkId === project.id}
           />
         ))}
       </ScrollView>
@@ -101,7 +102,7 @@ export function Sidebar() {
           name="Settings"
           icon="settings"
           label={t('navigation.settings')}
-          currentLinkId={currentLinkId}
+          isCurrent={currentLinkId === 'Settings'}
         />
       </View>
     </View>

@@ -6,6 +6,7 @@ import { useExpandedQuadrant } from '../../hooks/matrix/useExpandedQuadrant';
 import { useRowActions } from '../../hooks/matrix/useRowActions';
 import { useHasMinWidth } from '../../hooks/useHasMinWidth';
 import { useLayout } from '../../hooks/useLayout';
+import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { useSelectionStore } from '../../store/selectionStore';
 import { spacing } from '../../theme/tokens';
 import { DragArea } from '../Drag/DragArea';
@@ -38,9 +39,10 @@ export function Matrix({ filter, project, onAddTask, selectionScope, emptyReason
 
   const openMenu = useCallback((task) => setMenu({ taskId: task.id, isVisible: true }), []);
   const actions = useRowActions({ project, registry, selectionScope, openMenu });
+  const getQuadrantName = useQuadrantName(project);
   const context = useMemo(
-    () => ({ project, actions, registry, selectionScope }),
-    [actions, project, registry, selectionScope]
+    () => ({ project, actions, registry, selectionScope, getQuadrantName }),
+    [actions, getQuadrantName, project, registry, selectionScope]
   );
 
   // A bulk action must not reach tasks that a filter has since hidden.

@@ -1,6 +1,9 @@
 import { createContext, useContext } from 'react';
 
-/** `{ project, actions, registry, selectionScope }`. `project` is undefined across projects. */
+/**
+ * `{ project, actions, registry, selectionScope, getQuadrantName }`.
+ * `project` is undefined across projects.
+ */
 export const MatrixContext = createContext(null);
 
 export function useMatrixContext() {

@@ -1,10 +1,8 @@
 import { memo, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
-import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { useIsSelected, useIsSelecting } from '../../store/selectionStore';
 import { useTheme } from '../../theme/ThemeContext';
 import { DragSource } from '../Drag/DragSource';
@@ -18,11 +16,9 @@ import { handleRowKey } from './rowKeys';
 import { CHECKBOX_SIZE, rowStyles } from './rowStyles';
 
 export const MatrixRow = memo(function MatrixRow({ task, isOneLine, onToggleDone }) {
-  const { t } = useTranslation('matrix');
   const { colors } = useTheme();
-  const { project: matrixProject, actions, registry, selectionScope } = useMatrixContext();
+  const { actions, registry, selectionScope, getQuadrantName } = useMatrixContext();
   const { project, canEdit } = useProjectAccess(task.projectId);
-  const getQuadrantName = useQuadrantName(matrixProject);
   const isSelecting = useIsSelecting(selectionScope) && canEdit;
   const isSelected = useIsSelected(selectionScope, task.id) && canEdit;
   const isFocusRequested = useStore(registry.focusStore, (state) => state.taskId === task.id);
@@ -77,7 +73,7 @@ export const MatrixRow = memo(function MatrixRow({ task, isOneLine, onToggleDone
         ref={bodyRef}
         onPress={handlePress}
         style={[rowStyles.body, isSelected && { borderColor: colors.link }]}
-        {...(canEdit && getAccessibilityActionProps(task, { actions, getQuadrantName, t }))}>
+        {...(canEdit && getAccessibilityActionProps(task, { actions, getQuadrantName }))}>
         <MatrixRowContent task={task} project={project} isOneLine={isOneLine} />
       </Touchable>
     </DragSource>

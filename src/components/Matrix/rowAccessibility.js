@@ -1,7 +1,11 @@
 import { QUADRANTS } from '../../../domain/tasks/quadrants';
+import { i18n } from '../../locales/i18n';
+
+// Shared by all rows: `useTranslation` is slow to mount.
+const t = i18n.getFixedT(null, 'matrix');
 
 /** The props that give VoiceOver and TalkBack users actions in place of dragging. */
-export function getAccessibilityActionProps(task, { actions, getQuadrantName, t }) {
+export function getAccessibilityActionProps(task, { actions, getQuadrantName }) {
   const quadrantActions = QUADRANTS.filter((quadrant) => quadrant !== task.quadrant).map(
     (quadrant) => ({
       name: `moveToQuadrant${quadrant}`,

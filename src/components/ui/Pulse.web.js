@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-// In a browser, Animated renders on every frame. As a Suspense fallback it would keep interrupting
-// the render of the screen that it stands in for, so this is a CSS animation.
+// In a browser, Animated renders on every frame, so this is a CSS animation.
 export function Pulse({ style, ...viewProps }) {
   return <View style={[style, styles.pulse]} {...viewProps} />;
 }

@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { useColor } from '../../theme/ThemeContext';
 import { fonts, typography } from '../../theme/tokens';
@@ -13,7 +13,7 @@ export function Text({ variant = 'body', color = 'text', weight, align, style, .
       aria-level={textProps.role ? undefined : headingLevel}
       maxFontSizeMultiplier={2}
       style={[
-        typography[variant],
+        variantStyles[variant],
         { color: useColor(color) },
         weight && { fontFamily: fonts[weight] },
         align && { textAlign: align },
@@ -23,3 +23,5 @@ export function Text({ variant = 'body', color = 'text', weight, align, style, .
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
