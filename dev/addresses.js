@@ -7,6 +7,8 @@ export const PORTS = {
   app: 8081,
   auth: 9099,
   firestore: 8080,
+  // Behind the proxy on the port above.
+  firestoreEmulator: 8180,
   functions: 5001,
   emulatorHub: 4400,
   smtp: 1025,

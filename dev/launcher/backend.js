@@ -17,6 +17,7 @@ import { createLocalVerifier } from '../billing/localVerifier.js';
 import { refreshSubscriptionNow } from '../billing/refreshSubscription.js';
 import { startStoreServer } from '../billing/storeServer.js';
 import { startMirrorServer } from '../fileStore/mirrorServer.js';
+import { startFirestoreProxy } from '../firestoreProxy/startFirestoreProxy.js';
 import { DATA_DIRECTORY, FILE_DIRECTORY } from '../paths.js';
 import { startPushRelay } from '../push/pushRelay.js';
 import { startEmulators } from './emulators.js';
@@ -55,9 +56,10 @@ function startTestStore({ host }) {
 export const BACKEND_SERVICES = [
   {
     name: 'Firebase emulators',
-    ports: [PORTS.auth, PORTS.firestore, PORTS.functions, PORTS.emulatorHub],
+    ports: [PORTS.auth, PORTS.firestoreEmulator, PORTS.functions, PORTS.emulatorHub],
     start: startEmulators,
   },
+  { name: 'Firestore proxy', ports: [PORTS.firestore], start: startFirestoreProxy },
   { name: 'mail inbox', ports: [PORTS.smtp, PORTS.inbox], start: startInbox },
   { name: 'mail bridge', ports: [PORTS.mailBridge], start: startMailBridge },
   { name: 'file mirror', ports: [PORTS.fileMirror], start: startFileMirror },

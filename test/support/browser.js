@@ -1,7 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { blockHotReload } from './chromium.js';
-import { trackFirestoreChannels } from './firestoreChannels.js';
 import { signIn } from './session.js';
 
 export { expect, signIn };
@@ -25,26 +24,25 @@ export const test = baseTest.extend({
   },
 
   context: async ({ context, pageErrors }, provide) => {
-    const closeContext = await prepareContext(context, pageErrors);
+    await prepareContext(context, pageErrors);
     await provide(context);
-    await closeContext();
   },
 
   /** Opens a page with its own storage, as on another device. `user` null leaves it signed out. */
   openDevice: async ({ browser, pageErrors }, provide) => {
-    const closeFunctions = [];
+    const contexts = [];
     await provide(async (user, path = '/', contextOptions = {}) => {
       const context = await browser.newContext(contextOptions);
-      closeFunctions.push(await prepareContext(context, pageErrors));
+      contexts.push(context);
+      await prepareContext(context, pageErrors);
       const page = await context.newPage();
       await (user ? signIn(page, user, path) : page.goto(path));
       return page;
     });
-    await Promise.all(closeFunctions.map((closeContext) => closeContext()));
+    await Promise.all(contexts.map((context) => context.close()));
   },
 });
 
-/** Returns a function that closes the context. */
 async function prepareContext(context, pageErrors) {
   context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
   context.on('console', (message) => {
@@ -52,10 +50,4 @@ async function prepareContext(context, pageErrors) {
     if (message.type() === 'error' && !isNetworkMessage) pageErrors.push(message.text());
   });
   if (process.env.DEV_SERVER_RUN_ID) await blockHotReload(context);
-
-  const closeChannels = trackFirestoreChannels(context);
-  return async () => {
-    await context.close();
-    await closeChannels();
-  };
 }

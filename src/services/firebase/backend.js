@@ -10,7 +10,6 @@ import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/
 
 import { createAuthService } from './auth';
 import { authPersistence } from './authPersistence';
-import { closeOnUnload } from './closeOnUnload';
 import { createServiceError, throwServiceError } from './errors';
 import { fetchPage, listen, watchRows } from './queries';
 import { sendChanges } from './sendChanges';
@@ -41,7 +40,6 @@ export function createBackend(config) {
   });
   const authService = createAuthService(auth);
   let hasConnected = false;
-  closeOnUnload(db);
 
   async function callOperation(operation, input, timeout = OPERATION_TIMEOUT_MS) {
     const refreshToken = auth.currentUser?.refreshToken;

@@ -1,2 +1,0 @@
-/** A phone's connections end with its process. */
-export function closeOnUnload() {}
