@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { compareByCreation } from '../../../domain/compareByCreation';
 import { useRow } from '../../hooks/data/useRow';
 import { useRows } from '../../hooks/data/useRows';
 import { FeedGroup } from './FeedGroup';
 import { SetupSteps } from './SetupSteps';
 
 const isProjectFeed = ({ kind, projectId }) => kind === 'calendar_feed' && Boolean(projectId);
-const compareByCreation = (a, b) => a.createdAt - b.createdAt;
 
 function ProjectFeed({ projectId }) {
   const { t } = useTranslation('integrations');

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useIsSelected, useIsSelecting } from '../../store/selectionStore';
 import { useTheme } from '../../theme/ThemeContext';
+import { UrgencyMark } from '../Coaching/UrgencyMark';
 import { DragSource } from '../Drag/DragSource';
 import { SelectionBox } from '../Task/SelectionBox';
 import { TaskCheckbox } from '../Task/TaskCheckbox';
@@ -76,6 +77,7 @@ export const MatrixRow = memo(function MatrixRow({ task, isOneLine, onToggleDone
         {...(canEdit && getAccessibilityActionProps(task, { actions, getQuadrantName }))}>
         <MatrixRowContent task={task} project={project} isOneLine={isOneLine} />
       </Touchable>
+      {task.deadline !== null && <UrgencyMark task={task} hasActions={canEdit && !isSelecting} />}
     </DragSource>
   );
 });

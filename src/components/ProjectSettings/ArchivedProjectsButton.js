@@ -2,16 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { compareByName } from '../../../domain/compareByName';
-import { useRows } from '../../hooks/data/useRows';
+import { useArchivedProjects } from '../../hooks/data/useArchivedProjects';
 import { ActionMenu } from '../ui/ActionMenu';
 import { Button } from '../ui/Button';
 
-const isArchived = (project) => project.archived;
-
 export function ArchivedProjectsButton({ onOpen }) {
   const { t } = useTranslation('teams');
-  const projects = useRows('project', isArchived, compareByName);
+  const projects = useArchivedProjects();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   if (projects.length === 0) return null;
 

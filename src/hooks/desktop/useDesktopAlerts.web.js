@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { compareByCreation } from '../../../domain/compareByCreation';
 import {
   setIconBadge,
   showSystemNotification,
@@ -7,8 +8,6 @@ import {
 import { useRows } from '../data/useRows';
 import { useOpenNotification } from '../notifications/useOpenNotification';
 import { isUnread } from '../notifications/useUnreadCount';
-
-const compareByCreation = (a, b) => a.createdAt - b.createdAt;
 
 /** Keeps the unread count on the app's icon, and raises each new notification on the desktop. */
 export function useDesktopAlerts() {

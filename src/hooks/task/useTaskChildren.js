@@ -1,9 +1,8 @@
 import { useCallback } from 'react';
 
+import { compareByCreation } from '../../../domain/compareByCreation';
 import { isLive } from '../../../domain/tasks/states';
 import { useRows } from '../data/useRows';
-
-const compareByCreation = (a, b) => a.createdAt - b.createdAt;
 
 /** A task's rows of `entity` ('comment' or 'attachment'), oldest first. */
 export function useTaskChildren(entity, taskId) {
