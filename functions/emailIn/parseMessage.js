@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { compile } from 'html-to-text';
+import iconv from 'iconv-lite';
 import PostalMime from 'postal-mime';
 
 const MAX_FORWARD_DEPTH = 5;
@@ -8,12 +9,22 @@ const MAX_HTML_TAG_COUNT = 200_000;
 // Inline and attached forwards then take one path, collectContent.
 const PARSER_OPTIONS = { forceRfc822Attachments: true };
 const HEADING_TAGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
+// Invitations and inline images arrive unnamed, and a phone opens a file by its extension.
+const DEFAULT_FILE_NAMES = new Map([
+  ['text/calendar', 'invitation.ics'],
+  ['message/rfc822', 'message.eml'],
+  ['application/pdf', 'document.pdf'],
+  ['image/png', 'image.png'],
+  ['image/jpeg', 'image.jpg'],
+  ['image/gif', 'image.gif'],
+]);
 
 const convertHtmlToText = compile({
   wordwrap: false,
   limits: { maxInputLength: Infinity },
   selectors: [
     { selector: 'img', format: 'skip' },
+    { selector: 'title', format: 'skip' },
     { selector: 'a', options: { hideLinkHrefIfSameAsText: true, linkBrackets: ['(', ')'] } },
     { selector: 'td', format: 'block' },
     { selector: 'th', format: 'block' },
@@ -25,6 +36,14 @@ function getHeader(email, name) {
   return email.headers.find((header) => header.key === name)?.value.toLowerCase() ?? '';
 }
 
+/** Exchange marks its out-of-office replies as it does the mail that a rule forwards. */
+function isExchangeAutoReply(email) {
+  return (
+    getHeader(email, 'auto-submitted').startsWith('auto-generated') &&
+    /^(automatic reply|out of office( autoreply)?):/i.test(email.subject ?? '')
+  );
+}
+
 /**
  * True for bounces, read receipts and auto-replies. `Auto-Submitted: auto-generated` is accepted,
  * because alerts and forwarding rules carry it.
@@ -32,6 +51,7 @@ function getHeader(email, name) {
 function isAutomaticResponse(email) {
   return (
     getHeader(email, 'auto-submitted').startsWith('auto-replied') ||
+    isExchangeAutoReply(email) ||
     getHeader(email, 'content-type').startsWith('multipart/report') ||
     getHeader(email, 'precedence') === 'auto_reply' ||
     getHeader(email, 'return-path') === '<>' ||
@@ -39,6 +59,16 @@ function isAutomaticResponse(email) {
       getHeader(email, name)
     ) ||
     /^mailer-daemon@/i.test(email.from?.address ?? '')
+  );
+}
+
+/**
+ * Node's TextDecoder, which the parser uses, reads Windows-1252 as Latin-1 in versions 20 and 22.
+ * That turns the euro sign, dashes and curly quotes into control characters.
+ */
+function restoreWindows1252(text) {
+  return text.replace(/[\x80-\x9F]+/g, (controlCharacters) =>
+    iconv.decode(Buffer.from(controlCharacters, 'latin1'), 'windows-1252')
   );
 }
 
@@ -59,8 +89,10 @@ function getBodyText({ text = '', html = '' }) {
 }
 
 function toFile(attachment) {
+  const fileName =
+    attachment.filename || DEFAULT_FILE_NAMES.get(attachment.mimeType) || 'attachment';
   return {
-    fileName: attachment.filename || 'attachment',
+    fileName: restoreWindows1252(fileName),
     mimeType: attachment.mimeType,
     bytes: Buffer.from(attachment.content),
   };
@@ -109,9 +141,9 @@ export async function parseMessage(rawMessage) {
   const email = await PostalMime.parse(rawMessage, PARSER_OPTIONS);
   const content = await collectContent(email);
   return {
-    ...content,
-    subject: email.subject?.trim() ?? '',
-    sender: formatSender(email),
+    subject: restoreWindows1252(email.subject?.trim() ?? ''),
+    text: restoreWindows1252(content.text),
+    files: content.files,
     fingerprint: computeFingerprint(email, content),
     isAutomaticResponse: isAutomaticResponse(email),
   };

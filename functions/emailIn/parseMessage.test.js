@@ -22,9 +22,31 @@ describe('parseMessage', () => {
     expect((await parseMessage(rawMessage)).text).toBe('чай');
   });
 
+  test.each(['windows-1252', 'iso-8859-1'])(
+    'keeps the euro sign and curly quotes of a message labelled %s',
+    async (charset) => {
+      const headers = [
+        `Subject: =?${charset}?Q?Kim=92s_quote?=`,
+        `Content-Type: text/plain; charset=${charset}`,
+      ];
+      expect(await parseMessage(buildMessage(headers, '\x93\x80400\x94'))).toMatchObject({
+        subject: 'Kim’s quote',
+        text: '“€400”',
+      });
+    }
+  );
+
+  test('gives an unnamed file the extension of its type', async () => {
+    const part = buildMessage(['Content-Type: text/calendar; method=REQUEST'], 'BEGIN:VCALENDAR');
+    const message = await parseMessage(
+      buildMessage(['Content-Type: multipart/mixed; boundary=b'], `--b\r\n${part}\r\n--b--`)
+    );
+    expect(message.files).toMatchObject([{ fileName: 'invitation.ics' }]);
+  });
+
   test('reads HTML-only mail as text, with its links and without its styles', async () => {
     const html =
-      '<style>p{margin:0}</style><h1>Plan</h1><p>See <a href="https://example.org/a">this</a></p>';
+      '<title>Mail</title><style>p{margin:0}</style><h1>Plan</h1><p>See <a href="https://example.org/a">this</a></p>';
     const message = await parseMessage(buildMessage(['Content-Type: text/html'], html));
     expect(message.text).toBe('Plan\n\nSee this (https://example.org/a)');
   });
@@ -54,6 +76,14 @@ describe('parseMessage', () => {
     ['Precedence: bulk', false],
   ])('with "%s", isAutomaticResponse is %s', async (header, expected) => {
     expect((await parseMessage(buildMessage([header]))).isAutomaticResponse).toBe(expected);
+  });
+
+  test.each([
+    ['Automatic reply: Quote', true],
+    ['FW: Quote', false],
+  ])('for "%s" from Exchange, isAutomaticResponse is %s', async (subject, expected) => {
+    const rawMessage = buildMessage(['Auto-Submitted: auto-generated', `Subject: ${subject}`]);
+    expect((await parseMessage(rawMessage)).isAutomaticResponse).toBe(expected);
   });
 
   test('gives a retry without Message-ID the same fingerprint', async () => {
