@@ -69,7 +69,7 @@ function chooseDelimiter(text) {
     });
     const rows = data.map((cells, index) => createRow(index + 1, cells)).filter(Boolean);
     const { index, knownCount } = findHeader(rows);
-    const widths = rows.slice(index).map((row) => row.cells.length);
+    const widths = rows.slice(index).map(({ line }) => data[line - 1].length);
     const isConsistent = knownCount > 0 || widths.every((width) => width === widths[0]);
     return { delimiter, knownCount, width: isConsistent ? widths[0] : 0 };
   });

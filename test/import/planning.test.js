@@ -52,6 +52,15 @@ describe('columns', () => {
     ]);
   });
 
+  test('an unknown header is split although some rows end in empty cells', async () => {
+    expect(await listTitles('Wat;Waar\nPlan;Gent\nShip;')).toEqual(['Plan', 'Ship']);
+  });
+
+  test('a task number, a percentage and an unknown priority are kept in the notes', async () => {
+    const { notes } = await planFirstTask('ID,Title,Progress,Priority\nOPS-7,Plan,40%,Someday');
+    expect(notes).toBe('- Progress: 40%\n- Priority: Someday\n- Number: OPS-7');
+  });
+
   test('a row of totals is not a task', async () => {
     expect(await listTitles('Title,Hours\nPlan,2\nTotal,2')).toEqual(['Plan']);
   });

@@ -112,7 +112,9 @@ describe('dates', () => {
 
 /** An archive whose central directory declares one byte more than the limit. */
 function buildOversizedWorkbook() {
-  const bytes = Buffer.from(zipSync({ 'xl/workbook.xml': Buffer.from('<workbook/>') }));
+  const bytes = Buffer.from(
+    zipSync({ 'xl/workbook.xml': Buffer.from('<workbook/>') }, { level: 0 })
+  );
   const uncompressedSizeOffset = bytes.indexOf('PK\x01\x02') + 24;
   bytes.writeUInt32LE(MAX_UNPACKED_BYTES + 1, uncompressedSizeOffset);
   return bytes;

@@ -27,6 +27,8 @@ function readCompletion(item, values, context) {
     return;
   }
   addExtra(item, 'Completed', values.completedAt);
+  if (status === 'in_progress' && /\d/.test(values.status))
+    addExtra(item, 'Progress', values.status);
   if (values.status && !status) keepUnreadValue(item, 'unknown_status', 'Status', values.status);
 }
 
@@ -48,22 +50,26 @@ function readTask(record, context) {
     comments: values.comments ? [{ body: values.comments, authorName: '', createdAt: null }] : [],
   });
   const due = readDate(item, 'Due', values.due, context);
-  setSchedule(item, { start: readDate(item, 'Start', values.start, context), due });
+  setSchedule(item, { due });
+  item.startDate = readDate(item, 'Start', values.start, context)?.day ?? null;
   setRepeat(item, values.repeat, due?.day);
   item.createdAt = readInstant(item, 'Created', values.createdAt, context);
   readCompletion(item, values, context);
+  if (!findQuadrant(values.priority)) addExtra(item, 'Priority', values.priority);
   addOtherCells(item, record);
   return item;
 }
 
 /** Asana lists every project of a task. The task goes into the one that has the most tasks. */
 function selectAsanaProjects(items) {
+  // A comma followed by a space is part of a name.
+  const listProjectNames = (item) => item.projectKey.split(/,(?! )/).filter(Boolean);
   const taskCounts = new Map();
-  for (const name of items.flatMap((item) => splitList(item.projectKey))) {
+  for (const name of items.flatMap((item) => listProjectNames(item))) {
     taskCounts.set(name, (taskCounts.get(name) ?? 0) + 1);
   }
   for (const item of items) {
-    const names = splitList(item.projectKey).sort((a, b) => taskCounts.get(b) - taskCounts.get(a));
+    const names = listProjectNames(item).sort((a, b) => taskCounts.get(b) - taskCounts.get(a));
     if (names.length > 1) addExtra(item, 'Projects', item.projectKey);
     item.projectKey = names[0] ?? '';
   }
@@ -91,6 +97,8 @@ export function readSpreadsheet(tables, options) {
   const items = records.map((record) => readTask(record, context));
   const isAsana = tables.every(isAsanaTable);
   if (isAsana) selectAsanaProjects(items);
+  // People refer to a spreadsheet's tasks by their numbers, but not to Asana's.
+  else items.forEach((item) => addExtra(item, 'Number', item.key));
 
   const columns = sheets.flatMap((sheet) => sheet.columns);
   return {
