@@ -11,12 +11,14 @@ export function IncomingShareScreen() {
   const { t } = useTranslation('integrations');
   const share = useIncomingShare();
   if (!share) return <LoadingScreen />;
+  // On Android, expo-sharing reports a single .txt file as an empty share.
+  const isUnreadable = share.text === '' && share.files.length === 0;
   return (
     <AddTaskPrompt
       key={JSON.stringify(share)}
       text={share.text}
       files={share.files}
-      notice={share.isUnreadable && <Notice tone="warning" message={t('addTask.unreadable')} />}
+      notice={isUnreadable && <Notice tone="warning" message={t('addTask.unreadable')} />}
       onFinished={clearIncomingShare}
     />
   );

@@ -103,12 +103,26 @@ describe('sharing from another app', () => {
     expect(Sharing.getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
   });
 
-  test('a file is listed with its size', async () => {
-    const payload = { shareType: 'file', contentUri: 'file:///cache/1', originalName: 'scan.pdf' };
+  test.each([
+    ['scan.pdf', 'file'],
+    ['budget.csv', 'text'],
+  ])('the file %s is listed with its size', async (originalName, shareType) => {
+    const payload = {
+      shareType,
+      originalName,
+      value: 'content://downloads/1',
+      contentUri: 'file:///cache/1',
+    };
     Sharing.getSharedPayloads.mockReturnValue([payload]);
     Sharing.getResolvedSharedPayloadsAsync.mockResolvedValue([payload]);
     await renderScreen(IncomingShareScreen);
-    expect(screen.getByText('scan.pdf · 2 KB')).toBeOnTheScreen();
+    expect(screen.getByText(`${originalName} · 2 KB`)).toBeOnTheScreen();
+  });
+
+  test('an empty share is reported as unreadable', async () => {
+    Sharing.getSharedPayloads.mockReturnValue([]);
+    await renderScreen(IncomingShareScreen);
+    expect(screen.getByText(/couldn’t be read/)).toBeOnTheScreen();
   });
 });
 

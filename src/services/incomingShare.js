@@ -6,7 +6,10 @@ import {
 
 import { measureFile } from './deviceFiles';
 
-const isText = ({ shareType }) => shareType === 'text' || shareType === 'url';
+/** Android gives a file of any text/* type, such as CSV, the shareType 'text' and its URI as value. */
+function isText({ shareType, value }) {
+  return shareType === 'url' || (shareType === 'text' && !value.startsWith('content://'));
+}
 
 async function toFile({ contentUri, originalName, contentMimeType }) {
   return {
