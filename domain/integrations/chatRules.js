@@ -2,6 +2,8 @@ import { foldText } from '../search/foldText.js';
 import { toSingleLine } from '../tasks/fitTaskText.js';
 
 const VERBS_WITH_ARGUMENT = ['add', 'done', 'link'];
+// Other scripts, such as Chinese, have no spaces that mark the start of a word.
+const ENDS_INSIDE_WORD = /[\d\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}]$/u;
 
 /** Splits `text` into `{ verb, argument }`. Anything unknown or incomplete is 'help'. */
 export function parseCommand(text) {
@@ -18,12 +20,17 @@ export function isVisibleToBot(project, { bot, link, isReplyPublic }) {
   return link.includesAllProjects && !isReplyPublic;
 }
 
+function hasWordStartingWith(text, prefix) {
+  const precedingTexts = text.split(prefix).slice(0, -1);
+  return precedingTexts.some((precedingText) => !ENDS_INSIDE_WORD.test(precedingText));
+}
+
 /** The tasks titled exactly `query` if there are any, else those with all of its words. */
 export function matchTasksByTitle(tasks, query) {
   const phrase = foldText(query);
   const words = phrase.split(' ');
   const matches = tasks.filter(({ title }) =>
-    words.every((word) => foldText(title).includes(word))
+    words.every((word) => hasWordStartingWith(foldText(title), word))
   );
   const exactMatches = matches.filter(({ title }) => foldText(title) === phrase);
   return exactMatches.length > 0 ? exactMatches : matches;

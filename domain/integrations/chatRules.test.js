@@ -30,6 +30,14 @@ describe('matchTasksByTitle', () => {
     expect(matchTasksByTitle(tasks, 'book room')).toEqual([tasks[0]]);
   });
 
+  test('does not match inside a word', () => {
+    expect(matchTasksByTitle([{ title: 'Call the parents' }], 'rent')).toEqual([]);
+  });
+
+  test('matches inside a title that has no spaces', () => {
+    expect(matchTasksByTitle([{ title: '提交季度报告' }], '报告')).toHaveLength(1);
+  });
+
   test('matches words in any order', () => {
     expect(matchTasksByTitle(tasks, 'demo book')).toEqual([tasks[1]]);
   });

@@ -31,6 +31,17 @@ describe('slack', () => {
     expect(slack.parseRequest({ rawBody }).text).toBe('add Q&A <draft>');
   });
 
+  test.each([
+    ['<@U012AB|kim>', '@kim'],
+    ['<#C012AB|launch>', '#launch'],
+    ['<mailto:kim@example.org|kim@example.org>', 'kim@example.org'],
+    ['<https://example.org/?a=1&amp;b=2>', 'https://example.org/?a=1&b=2'],
+    ['<https://example.org/1|the brief>', 'the brief https://example.org/1'],
+  ])('reads the reference %s as %s', (text, expected) => {
+    const rawBody = Buffer.from(new URLSearchParams({ text }).toString());
+    expect(slack.parseRequest({ rawBody }).text).toBe(expected);
+  });
+
   test('escapes control characters in the preview text', () => {
     expect(slack.formatPost(MESSAGE).text).toBe(
       '&lt;!channel&gt; @channel *a* [b](https://example.org) &amp; c'

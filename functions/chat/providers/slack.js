@@ -14,6 +14,16 @@ function unescapeText(text) {
   return text.replaceAll('&lt;', '<').replaceAll('&gt;', '>').replaceAll('&amp;', '&');
 }
 
+/** With "Escape channels, users, and links" on, Slack sends `<@U1|kim>` and `<url|label>`. */
+function unwrapReferences(text) {
+  return text
+    .replace(/<([@#])[A-Z\d]+\|([^<>]+)>/g, '$1$2')
+    .replace(/<mailto:([^<>|]+)(?:\|[^<>]*)?>/g, '$1')
+    .replace(/<(https?:[^<>|]+)(?:\|([^<>]*))?>/g, (_match, url, label = '') =>
+      url.includes(label) ? url : `${label} ${url}`
+    );
+}
+
 function toRichTextElement({ text, url, isCode }) {
   if (url) return { type: 'link', url, text };
   return isCode ? { type: 'text', text, style: { code: true } } : { type: 'text', text };
@@ -41,7 +51,7 @@ export const slack = {
 
   parseRequest(request) {
     const command = parseSlashCommand(request);
-    return { ...command, text: unescapeText(command.text) };
+    return { ...command, text: unescapeText(unwrapReferences(command.text)) };
   },
 
   formatPost,
