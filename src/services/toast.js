@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -13,7 +14,8 @@ export function showToast({ message, actionLabel, onAction, tone }) {
     props: { message, actionLabel, onAction, tone },
     expiresAt: Date.now() + duration,
   };
-  presentActiveToast();
+  // The edit that a toast reports is painted first.
+  startTransition(presentActiveToast);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
