@@ -1,9 +1,8 @@
 import { DAY_MS } from '../../domain/days.js';
 
-// Each action takes `{ simulation, device, tab, log }`. Every task edit also adds a checklist item
-// with a unique id, so the final task shows which edits took effect.
-
-const PROJECT_IDS = ['alpha', 'beta'];
+// Each action takes `{ simulation, device, tab, log }`. Most task edits also add a checklist item
+// with a unique id, so the final task shows which edits took effect. A direct write cannot hold
+// one, so a scalar edit shows only in the task's version.
 
 function createMarker(simulation) {
   const markerId = simulation.createId();
@@ -38,6 +37,15 @@ function editTask(context) {
   log.recordEdit({ device, tab, taskId: task.id, markerId });
 }
 
+function renameTask(context) {
+  const { simulation, device, tab, log } = context;
+  const task = pickTask(context);
+  if (!task) return;
+  const markerId = simulation.createId();
+  tab.update('task', task.id, { title: markerId });
+  log.recordEdit({ device, tab, taskId: task.id, markerId, isScalar: true });
+}
+
 function addComment(context) {
   const { simulation, device, tab, log } = context;
   const task = pickTask(context);
@@ -51,20 +59,19 @@ function createProject({ tab }) {
   tab.create('project', { name: 'Private' });
 }
 
-function moveTask({ simulation: { scheduler, server }, log }) {
-  const isMovable = (task) => !task.movedTaskId && PROJECT_IDS.includes(task.projectId);
+async function moveTask({ simulation: { scheduler, server, projectIds }, log }) {
+  await server.refresh?.();
+  const isMovable = (task) => !task.movedTaskId && projectIds.includes(task.projectId);
   const task = scheduler.pickRandom(server.listRows('task').filter(isMovable));
   if (!task) return;
-  server.moveTask(
-    task.id,
-    PROJECT_IDS.find((id) => id !== task.projectId)
-  );
-  log.movedTaskIds.push(task.id);
+  const otherProjectId = projectIds.find((id) => id !== task.projectId);
+  const { isMoved } = await server.moveTask(task.id, otherProjectId);
+  if (isMoved) log.movedTaskIds.push(task.id);
 }
 
-function changeRole({ simulation: { scheduler, server } }) {
+function changeRole({ simulation: { scheduler, server, projectIds, editorId } }) {
   const role = scheduler.pickRandom(['editor', 'editor', 'viewer', null]);
-  server.setRole(scheduler.pickRandom(PROJECT_IDS), 'ben', role);
+  return server.setRole(scheduler.pickRandom(projectIds), editorId, role);
 }
 
 function toggleNetwork({ simulation, device }) {
@@ -94,18 +101,23 @@ function changeDiskCapacity({ simulation, device }) {
   device.disk.capacity = simulation.scheduler.pickRandom([undefined, undefined, 3000, 300]);
 }
 
-/** Every device is off for two months, after which the server purges the Trash. */
-async function skipTwoMonths({ simulation, log }) {
+/** Every device is off, for less or more than a cursor lasts. The server then purges the Trash. */
+async function skipWeeks({ simulation, log }) {
   log.devices.flatMap(({ tabs }) => tabs).forEach((tab) => tab.kill());
-  await simulation.scheduler.advance(60 * DAY_MS);
+  await simulation.scheduler.advance(simulation.scheduler.pickRandom([20, 20, 60]) * DAY_MS);
   simulation.server.purgeTasks();
   for (const device of log.devices) {
     for (const index of device.tabs.keys()) device.tabs[index] = await device.openTab();
   }
 }
 
-const ACTION_WEIGHTS = [
-  [editTask, 30],
+/** Each action as many times as its weight, for a uniform pick. */
+const expandWeights = (weights) =>
+  weights.flatMap(([action, weight]) => Array(weight).fill(action));
+
+export const REAL_TIME_ACTIONS = expandWeights([
+  [editTask, 22],
+  [renameTask, 12],
   [createTask, 8],
   [addComment, 6],
   [createProject, 1],
@@ -116,10 +128,6 @@ const ACTION_WEIGHTS = [
   [restartTab, 8],
   [changeClock, 2],
   [changeDiskCapacity, 2],
-  [skipTwoMonths, 1],
-];
+]);
 
-/** Each action as many times as its weight, for a uniform pick. */
-export const WEIGHTED_ACTIONS = ACTION_WEIGHTS.flatMap(([action, weight]) =>
-  Array(weight).fill(action)
-);
+export const ALL_ACTIONS = [...REAL_TIME_ACTIONS, ...expandWeights([[skipWeeks, 2]])];

@@ -1,27 +1,29 @@
 import { createSimulation } from '../support/sync/createSimulation.js';
-import { WEIGHTED_ACTIONS } from './actions.js';
-import { findDivergedRows, findLeakedRows, findLostEdits, findRepeatedEdits } from './checks.js';
+import { ALL_ACTIONS } from './actions.js';
+import { findViolations } from './checks.js';
 
 const STEP_COUNT = 60;
 const STEP_DURATIONS_MS = [0, 2, 5, 10, 40, 100, 400, 3000];
 
 function createLog(devices) {
+  const attemptedEdits = [];
   const savedEdits = [];
 
   /** An edit counts from the moment that the screen would say "Saved". */
   function recordEdit(edit) {
+    attemptedEdits.push(edit);
     const unsubscribe = edit.tab.status.subscribe(({ unsavedCount }) => {
       if (unsavedCount > 0) return;
       savedEdits.push(edit);
       unsubscribe();
     });
   }
-  return { devices, savedEdits, movedTaskIds: [], recordEdit };
+  return { devices, attemptedEdits, savedEdits, movedTaskIds: [], recordEdit };
 }
 
 /** Three devices of two users: two phones, and a browser with two tabs. */
-async function openDevices(simulation) {
-  const devices = ['ana', 'ben', 'ben'].map(simulation.addDevice);
+async function openDevices({ ownerId, editorId, addDevice }) {
+  const devices = [ownerId, editorId, editorId].map(addDevice);
   for (const device of devices) {
     device.network.pageSize = 3;
     device.tabs = [await device.openTab()];
@@ -32,17 +34,16 @@ async function openDevices(simulation) {
   return devices;
 }
 
-/** Runs one random scenario, ends its faults, and returns the violations by kind. */
-export async function runScenario(seed) {
-  const simulation = createSimulation(seed);
-  const { scheduler, server } = simulation;
+/** Runs a random sequence of `actions`, ends its faults, and returns what was done. */
+export async function playScenario(simulation, actions) {
+  const { scheduler } = simulation;
   const devices = await openDevices(simulation);
   const log = createLog(devices);
   await scheduler.advance(300);
 
   for (let step = 0; step < STEP_COUNT; step++) {
     const device = scheduler.pickRandom(devices);
-    const runAction = scheduler.pickRandom(WEIGHTED_ACTIONS);
+    const runAction = scheduler.pickRandom(actions);
     await runAction({ simulation, device, tab: scheduler.pickRandom(device.tabs), log });
     await scheduler.advance(scheduler.pickRandom(STEP_DURATIONS_MS));
   }
@@ -52,13 +53,13 @@ export async function runScenario(seed) {
     disk.capacity = undefined;
     tabs.filter((tab) => tab.status.getState().hasStorageError).forEach((tab) => tab.retry());
   }
-  await simulation.settle();
+  return log;
+}
 
-  return {
-    editCount: log.savedEdits.length,
-    diverged: findDivergedRows(server, log),
-    lost: findLostEdits(server, log),
-    repeated: findRepeatedEdits(server, log),
-    leaked: findLeakedRows(server, log),
-  };
+/** Runs one scenario in virtual time, and returns its `violations` by kind. */
+export async function runScenario(seed) {
+  const simulation = createSimulation(seed);
+  const log = await playScenario(simulation, ALL_ACTIONS);
+  await simulation.settle();
+  return { editCount: log.savedEdits.length, violations: findViolations(simulation.server, log) };
 }

@@ -4,7 +4,9 @@ const RUN_COUNT = 200;
 const outcomes = [];
 
 const listViolations = (kind) =>
-  outcomes.flatMap(({ seed, ...outcome }) => outcome[kind].map((text) => `seed ${seed}: ${text}`));
+  outcomes.flatMap(({ seed, violations }) =>
+    violations[kind].map((text) => `seed ${seed}: ${text}`)
+  );
 
 beforeAll(async () => {
   for (let seed = 1; seed <= RUN_COUNT; seed++)
@@ -30,4 +32,8 @@ test('no edit takes effect twice', () => {
 
 test('no device stores a row that its user cannot read', () => {
   expect(listViolations('leaked')).toEqual([]);
+});
+
+test('every queue drains', () => {
+  expect(listViolations('stalled')).toEqual([]);
 });

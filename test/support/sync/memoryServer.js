@@ -111,6 +111,7 @@ export function createMemoryServer(getNow) {
           toEntry('comment', { ...comment, projectId, version: comment.version + 1 })
         ),
       ]);
+      return { isMoved: true };
     },
 
     purgeTasks() {

@@ -1,4 +1,4 @@
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { createRandom } from './random.js';
 
 const START_TIME = Date.UTC(2027, 0, 4, 9);
 const MAX_EVENT_COUNT = 1_000_000;
@@ -7,13 +7,8 @@ const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 /** Virtual time and seeded randomness: the same seed gives the same order of events. */
 export function createScheduler(seed) {
-  const generator = xoroshiro128plus(seed);
-  generator.jump();
   const events = [];
   let now = START_TIME;
-
-  const getRandom = () => (generator.next() >>> 0) / 2 ** 32;
-  const getRandomInteger = (bound) => Math.floor(getRandom() * bound);
 
   function schedule(callback, delay) {
     const event = { time: now + Math.round(delay), callback, isCancelled: false };
@@ -39,12 +34,10 @@ export function createScheduler(seed) {
   }
 
   return {
+    ...createRandom(seed),
     schedule,
     advance,
-    getRandom,
-    getRandomInteger,
     getNow: () => now,
-    pickRandom: (items) => items[getRandomInteger(items.length)],
 
     /** Runs events until `promise` settles, and returns its value. */
     async runUntilSettled(promise) {
