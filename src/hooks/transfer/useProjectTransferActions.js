@@ -14,7 +14,7 @@ export function useProjectTransferActions({ id: projectId, name }) {
   return [
     canEdit && {
       label: t('paste.title'),
-      icon: 'clipboard',
+      icon: 'list',
       onPress: () => navigation.navigate('PasteTasks', { projectId }),
     },
     {
