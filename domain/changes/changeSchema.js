@@ -84,7 +84,7 @@ const PAYLOAD_SCHEMAS = {
     displayName: nameSchema,
     timezone: timeZoneSchema,
     weekStart: z.int().check(z.gte(0), z.lte(6)),
-    reminderLeadHours: z.literal([1, 24, 48]),
+    reminderLeadHours: z.literal(limits.REMINDER_LEAD_HOURS),
     notifyAssigned: z.boolean(),
     notifyComment: z.boolean(),
     notifyDueSoon: z.boolean(),
