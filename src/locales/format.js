@@ -2,6 +2,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 import { countDaysBetween, toDay, toTime } from '../../domain/days';
 import { i18n } from './i18n';
+import { numberFormatter } from './numberFormat';
 
 const [{ languageTag, regionCode }] = getLocales();
 const [{ uses24hourClock }] = getCalendars();
@@ -34,7 +35,6 @@ const FILE_SIZE_UNITS = ['bytes', 'kilobytes', 'megabytes', 'gigabytes'];
 const FILE_SIZE_BASE = 1024;
 
 const dateFormatters = {};
-const numberFormatter = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 });
 const percentFormatter = new Intl.NumberFormat(languageTag, { style: 'percent' });
 
 // `day` and `time` are already local, so they are read and formatted as UTC.
@@ -60,12 +60,17 @@ export function formatTime(instant, zone) {
   return formatClockTime(toTime(instant, zone));
 }
 
+/** Formats `day` in `style`, or with its year if that differs from the year of `today`. */
+export function formatAbsoluteDay(day, today, style = 'short') {
+  const isSameYear = day.slice(0, 4) === today.slice(0, 4);
+  return formatDay(day, isSameYear ? style : 'withYear');
+}
+
 export function formatRelativeDay(day, today) {
   const dayOffset = countDaysBetween(today, day);
   if (RELATIVE_DAY_KEYS[dayOffset]) return i18n.t(RELATIVE_DAY_KEYS[dayOffset]);
   if (dayOffset > 0 && dayOffset < 7) return formatDay(day, 'weekday');
-  const isSameYear = day.slice(0, 4) === today.slice(0, 4);
-  return formatDay(day, isSameYear ? 'short' : 'withYear');
+  return formatAbsoluteDay(day, today);
 }
 
 export function formatDateTime(instant, zone, now) {
