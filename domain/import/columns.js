@@ -12,6 +12,7 @@ const VAGUE_NAMES = [
   'date',
   'datum',
   'progress',
+  '%complete',
   'state',
   'category',
 ];

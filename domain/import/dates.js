@@ -15,6 +15,9 @@ const SERIAL_PATTERN = /^\d{5}([.,]\d+)?$/;
 
 const CHRONO_LOCALES = new Map(Object.entries(chrono).filter(([, locale]) => locale?.casual));
 
+// The languages tried, after English, for a date whose file does not state one.
+const FALLBACK_LANGUAGES = ['de', 'fr', 'es', 'pt', 'nl', 'ja'];
+
 const padNumber = (number) => String(number).padStart(2, '0');
 const joinDay = (year, month, day) => `${year}-${padNumber(month)}-${padNumber(day)}`;
 
@@ -30,9 +33,21 @@ export function formatWallClock(instant) {
   return isoText.slice(0, 19).replace('T00:00:00', '');
 }
 
+/** Rewrites the times "14.30" and "14h30" after a year, and the zone "(GMT+1)", for TIME_PATTERN. */
+function normalizeTime(text) {
+  return text
+    .replace(/\s/g, ' ')
+    .replace(/(?<=\d{4},? \d\d?)[.h](?=\d\d$)/, ':')
+    .replace(/\((UTC|GMT[-+\d:]*)\)$/, '$1')
+    .replace(
+      /(?<=(?:GMT|UTC)[+-])(\d\d?)(:\d\d)?$/,
+      (_match, hours, minutes = ':00') => padNumber(hours) + minutes
+    );
+}
+
 /** Splits a trailing clock time from `text`. `time` is 'HH:mm', and undefined if there is none. */
 export function splitTime(text) {
-  const match = text.length <= MAX_DATE_LENGTH && TIME_PATTERN.exec(text.replace(/\s/g, ' '));
+  const match = text.length <= MAX_DATE_LENGTH && TIME_PATTERN.exec(normalizeTime(text));
   if (!match || Number(match.groups.hours) > 23) return { dateText: text };
 
   const { hours, minutes = '00', seconds = 0, meridiem, utc, offset } = match.groups;
@@ -45,19 +60,32 @@ export function splitTime(text) {
   };
 }
 
+/** chrono's result for the whole of `text` in `language`, or undefined. */
+function parseInLanguage(text, language, reference) {
+  // chrono's German needs the point after a day's number, which Todoist omits.
+  const input = language === 'de' ? text.replace(/^(\d\d?) /, '$1. ') : text;
+  return CHRONO_LOCALES.get(language)
+    ?.casual.parse(input, reference, { forwardDate: true })
+    .find((result) => result.text === input);
+}
+
+function listLanguages(text, language) {
+  if (language) return [language, 'en'];
+  const hasYear = /\d{4}/.test(text);
+  return hasYear ? ['en', ...FALLBACK_LANGUAGES] : ['en'];
+}
+
 function parseWrittenDay(text, { today, language }) {
   const [year, month, day] = today.split('-').map(Number);
   // chrono works in the host's zone, so only calendar components go in and come out.
   const reference = new Date(year, month - 1, day, 12);
-  const parseWholeText = (locale, input) =>
-    locale?.casual
-      .parse(input, reference, { forwardDate: true })
-      .find((result) => result.text === input)?.start;
-  // chrono's German needs the point after a day's number, which Todoist omits.
-  const localText = language === 'de' ? text.replace(/^(\d\d?) /, '$1. ') : text;
-  const start =
-    parseWholeText(CHRONO_LOCALES.get(language), localText) ?? parseWholeText(chrono.en, text);
+  let result;
+  for (const code of listLanguages(text, language))
+    result ??= parseInLanguage(text, code, reference);
+  const { start, end } = result ?? {};
   if (!start || !(start.isCertain('day') || start.isCertain('weekday'))) return null;
+  // The end of a range, or a time that splitTime could not read, would be lost.
+  if (end || start.isCertain('hour')) return null;
 
   const isYearAssumed = start.isCertain('day') && !start.isCertain('year');
   const parsedYear = isYearAssumed ? year : start.get('year');

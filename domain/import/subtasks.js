@@ -50,6 +50,19 @@ function findHosts(items, parents) {
   return hosts;
 }
 
+/** Gives each sub-task without a project, as in Asana, that of its nearest ancestor with one. */
+function inheritProjects(items, parents) {
+  const childrenByParent = groupBy([...parents.keys()], (item) => parents.get(item));
+  const itemsWithProject = new Set(items.filter((item) => item.projectKey));
+  // The loop also visits the entries that it adds.
+  for (const parent of itemsWithProject) {
+    for (const child of childrenByParent.get(parent) ?? []) {
+      child.projectKey ||= parent.projectKey;
+      itemsWithProject.add(child);
+    }
+  }
+}
+
 function mergeIntoChecklist(host, item) {
   const title = toSingleLine(item.title) || 'Untitled sub-task';
   const details = [
@@ -69,12 +82,12 @@ function mergeIntoChecklist(host, item) {
 /** Moves sub-tasks into their ancestors' checklists, and returns the items that remain tasks. */
 export function foldSubtasks(items) {
   const parents = findParents(items);
+  inheritProjects(items, parents);
   const hosts = findHosts(items, parents);
   for (const [item, parent] of parents) {
     if (hosts.get(item) !== item) {
       mergeIntoChecklist(hosts.get(item), item);
     } else if (hosts.get(parent) !== item) {
-      item.projectKey ||= hosts.get(parent).projectKey;
       addExtra(item, 'Sub-task of', parent.title);
       addExtra(hosts.get(parent), 'Sub-task', item.title);
       addWarning(item, 'separate_subtask', parent.title);

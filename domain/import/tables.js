@@ -3,13 +3,15 @@ import Papa from 'papaparse';
 import { unescapeFormula } from '../csv.js';
 import { addExtra } from './items.js';
 import { assertRowCount, createFileRefusal } from './limits.js';
-import { findColumnField, toKeyword } from './vocabulary.js';
+import { findColumnField, findQuadrant, toKeyword } from './vocabulary.js';
 
 export const HEADER_SEARCH_ROW_COUNT = 30;
 const CONCLUSIVE_NAME_COUNT = 4;
 const DELIMITER_SAMPLE_LENGTH = 100_000;
 // The first wins a tie, so a list with one column keeps its commas.
 const DELIMITERS = ['\t', ',', ';', '|'];
+// A cell such as `"Big" idea` shows that its file, like Google Sheets' TSV, does not quote cells.
+const UNQUOTED_TSV_PATTERN = /(^|\t)"[^"\t\n]+" *[^"\t\n ]/m;
 const DELIMITER_HINT_PATTERN = /^"?sep=.?"?$/im;
 
 const countFilledCells = (row) => row.cells.filter(Boolean).length;
@@ -59,14 +61,18 @@ function trimQuotedFields(text, delimiter) {
   return text.replace(quotedField, '$1$2');
 }
 
+function parseWithDelimiter(text, delimiter, options) {
+  const isUnquoted = delimiter === '\t' && UNQUOTED_TSV_PATTERN.test(text);
+  // Papa's fastMode reads quotes as text.
+  if (isUnquoted) return Papa.parse(text, { ...options, delimiter, fastMode: true });
+  return Papa.parse(trimQuotedFields(text, delimiter), { ...options, delimiter });
+}
+
 // Papa's own detection is misled by a title or preamble above the header.
 function chooseDelimiter(text) {
   const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
   const candidates = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse(trimQuotedFields(sample, delimiter), {
-      delimiter,
-      preview: HEADER_SEARCH_ROW_COUNT,
-    });
+    const { data } = parseWithDelimiter(sample, delimiter, { preview: HEADER_SEARCH_ROW_COUNT });
     const rows = data.map((cells, index) => createRow(index + 1, cells)).filter(Boolean);
     const { index, knownCount } = findHeader(rows);
     const widths = rows.slice(index).map(({ line }) => data[line - 1].length);
@@ -81,9 +87,7 @@ export function parseDelimitedText(fullText) {
   const text = fullText.replace(DELIMITER_HINT_PATTERN, (hint, index) => (index === 0 ? '' : hint));
   const rows = [];
   let line = 1;
-  const delimiter = chooseDelimiter(text);
-  Papa.parse(trimQuotedFields(text, delimiter), {
-    delimiter,
+  parseWithDelimiter(text, chooseDelimiter(text), {
     newline: '\n',
     step({ data: cells, errors }) {
       // An unbalanced quote would merge the rows after it into one cell.
@@ -107,9 +111,11 @@ function listColumnNames(headerCells, rows) {
   return [...names];
 }
 
-function isLikelyHeader({ cells }, knownCount) {
+function isLikelyHeader({ cells }, nextRow, knownCount) {
   if (knownCount > 1 || cells.some((cell) => findColumnField(cell) === 'title')) return true;
-  return cells.length > 1 && !cells.some((cell) => /^\d/.test(cell));
+  const isValue = (cell, index) =>
+    /^\d/.test(cell) || (findQuadrant(cell) && findQuadrant(nextRow?.cells[index] ?? ''));
+  return cells.length > 1 && !cells.some(isValue);
 }
 
 function isTotalsRow({ cells }) {
@@ -120,7 +126,7 @@ function isTotalsRow({ cells }) {
 /** Builds a table from non-empty `rows`. `options.hasHeader` overrides the detection. */
 export function buildTable({ name, rows }, options) {
   const { index, knownCount } = findHeader(rows);
-  const hasHeader = options.hasHeader ?? isLikelyHeader(rows[index], knownCount);
+  const hasHeader = options.hasHeader ?? isLikelyHeader(rows[index], rows[index + 1], knownCount);
   const dataRows = hasHeader ? rows.slice(index + 1) : rows;
   const totalsRow = dataRows.slice(-1).find(isTotalsRow);
   return {

@@ -17,6 +17,14 @@ import { parseListLine } from './lines.js';
 
 const TASK_FIELDS = COLUMN_FIELDS.filter((field) => field !== 'extra');
 const DATE_FIELDS = ['start', 'due', 'createdAt', 'completedAt'];
+// Outlook writes "None" for an empty date.
+const EMPTY_DATE_PATTERN = /^(none|n\/a|[-–—])$/i;
+
+function clearEmptyDates(record) {
+  const emptyFields = DATE_FIELDS.filter((field) => EMPTY_DATE_PATTERN.test(record.values[field]));
+  const emptyValues = Object.fromEntries(emptyFields.map((field) => [field, '']));
+  return { ...record, values: { ...record.values, ...emptyValues } };
+}
 
 function readCompletion(item, values, context) {
   const status = values.status ? findStatus(values.status) : undefined;
@@ -92,7 +100,7 @@ export function readSpreadsheet(tables, options) {
   const sheets = tables.map((table) =>
     readSheet(table, tables.length > 1 ? table.name : '', options)
   );
-  const records = sheets.flatMap((sheet) => sheet.records);
+  const records = sheets.flatMap((sheet) => sheet.records).map(clearEmptyDates);
   const context = resolveDateOrder(records, DATE_FIELDS, options);
   const items = records.map((record) => readTask(record, context));
   const isAsana = tables.every(isAsanaTable);

@@ -1,4 +1,5 @@
 import { resolveSchedule } from '../../quickAdd/schedule.js';
+import { getDayOfMonth, getNextRepeatDay } from '../../repeats/repeatDays.js';
 import { parseDate, parseTimeZone, splitTime } from '../dates.js';
 import { parseOnce, readDate, readInstant, resolveDateOrder } from '../itemDates.js';
 import { addExtra, createAssignee, createItem, keepUnreadValue, setSchedule } from '../items.js';
@@ -23,6 +24,9 @@ const COLUMNS = {
   deadlineLanguage: 'DEADLINE_LANG',
   isCollapsed: 'IS_COLLAPSED',
 };
+// "every 14 Mar" and "every Mar 14" repeat yearly.
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const YEARLY_PATTERN = new RegExp(`^every (?=\\d\\d?(?:st|nd|rd|th)? ${MONTH}|${MONTH} \\d)`, 'i');
 const LABEL_PATTERN = /(?:^|\s)@([\p{L}\p{N}_/-]+)(?=\s|$)/gu;
 
 export const isTodoistTable = (table) =>
@@ -32,11 +36,18 @@ const removeUserId = (person) => person.replace(/ \(\d+\)$/, '');
 
 /** The repeat and first deadline of a text such as "every Friday at 2pm", or null. */
 function parseRecurringDate(text, context) {
-  const phrase = parseRepeatPhrase(text.replace(/^ev\b/i, 'every'));
+  const fullText = text.replace(/^ev\b/i, 'every').replace(YEARLY_PATTERN, 'every year from ');
+  const phrase = parseRepeatPhrase(fullText);
   if (!phrase) return null;
   const { dateText, time } = splitTime(phrase.remainder);
   const firstDate = dateText ? parseDate(dateText.replace(/^(starting|from) /i, ''), context) : {};
-  return firstDate && resolveSchedule({ day: firstDate.day, time }, phrase, context);
+  if (!firstDate) return null;
+  const hasPassedThisYear =
+    phrase.repeat.unit === 'year' && firstDate.isYearAssumed && firstDate.day < context.today;
+  const day = hasPassedThisYear
+    ? getNextRepeatDay(phrase.repeat, firstDate.day, getDayOfMonth(firstDate.day))
+    : firstDate.day;
+  return resolveSchedule({ day, time }, phrase, context);
 }
 
 function readSchedule(item, values, context) {
