@@ -5,6 +5,7 @@ import { useProfile } from '../../hooks/data/useProfile';
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useDeadlineLabel } from '../../hooks/useDeadlineLabel';
 import { formatTime } from '../../locales/format';
+import { createContextMenuHandler } from '../../store/taskMenuStore';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { Avatar } from '../ui/Avatar';
@@ -55,13 +56,16 @@ export const TaskListRow = memo(function TaskListRow({
   const { project, canEdit } = useProjectAccess(task.projectId);
   const ownerName = project?.members[task.ownerId]?.displayName;
   const isDone = task.status === 'done';
-  const surfaceStyle = isSelected
-    ? { backgroundColor: colors.soft, borderColor: colors.link }
-    : { backgroundColor: colors.card, borderColor: colors.border };
+  const surfaceStyle =
+    isSelected && canEdit
+      ? { backgroundColor: colors.soft, borderColor: colors.link }
+      : { backgroundColor: colors.card, borderColor: colors.border };
 
   return (
-    <View style={[styles.row, surfaceStyle, style]}>
-      {isSelecting ? (
+    <View
+      onContextMenu={canEdit ? createContextMenuHandler(task.id) : undefined}
+      style={[styles.row, surfaceStyle, style]}>
+      {isSelecting && canEdit ? (
         <SelectionBox task={task} isSelected={isSelected} onPress={() => onPress(task)} />
       ) : (
         <TaskCheckbox task={task} onToggle={onToggle} disabled={!canEdit || !onToggle} />
