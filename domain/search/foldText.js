@@ -20,6 +20,9 @@ const REPLACEMENTS = {
 };
 const REPLACEABLE = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 
+const WORD_SEPARATOR = /[\s,;!?¡¿"„«»()、。「」]+/;
+const OUTER_PUNCTUATION = /^'|[.:']+$/g;
+
 /** Returns `text` without case and accents, for matching. */
 export function foldText(text) {
   if (!NON_ASCII.test(text)) return text.toLowerCase();
@@ -30,7 +33,12 @@ export function foldText(text) {
     .replace(REPLACEABLE, (character) => REPLACEMENTS[character]);
 }
 
-/** Returns the distinct folded words of a search. */
+/** Returns the distinct folded words of a search. Punctuation is a term only if there is no word. */
 export function splitSearchTerms(text) {
-  return [...new Set(foldText(text).match(/\S+/g))];
+  const foldedText = foldText(text);
+  const words = foldedText
+    .split(WORD_SEPARATOR)
+    .map((word) => word.replace(OUTER_PUNCTUATION, ''))
+    .filter(Boolean);
+  return [...new Set(words.length > 0 ? words : foldedText.match(/\S+/g))];
 }

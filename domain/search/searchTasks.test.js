@@ -45,6 +45,18 @@ test('words match in any order', () => {
   expect(findTitles('release press', [createTask('Press release')])).toEqual(['Press release']);
 });
 
+test.each(['"press release"', '“press release”', 'release, press', 'press release?', 'release.'])(
+  'the punctuation in %s is ignored',
+  (search) => {
+    expect(findTitles(search, [createTask('Press release')])).toEqual(['Press release']);
+  }
+);
+
+test.each(['c++', '.net', '???'])('the symbols in "%s" must match', (search) => {
+  const tasks = [createTask(`Ask ${search}`), createTask('Check the network')];
+  expect(findTitles(search, tasks)).toEqual([`Ask ${search}`]);
+});
+
 test('every word must match', () => {
   expect(findTitles('press kit', [createTask('Press release')])).toEqual([]);
 });

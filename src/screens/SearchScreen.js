@@ -51,6 +51,7 @@ export function SearchScreen() {
     searchText,
     filter,
     sort: query.sort,
+    projectIds: query.projectIds,
   });
   const { addRecentSearch } = useRecentSearches();
   const isSelecting = useIsSelecting(SEARCH_SCOPE);
@@ -75,7 +76,9 @@ export function SearchScreen() {
       header={
         <ScreenHeader
           title={t('tabs.search')}
-          actions={<FilterButton variant="outlined" query={query} onChange={setQuery} />}
+          actions={
+            <FilterButton includesArchived variant="outlined" query={query} onChange={setQuery} />
+          }
         />
       }
       footer={<SelectionBar scope={SEARCH_SCOPE} getTaskIds={() => tasks.map(({ id }) => id)} />}>

@@ -9,9 +9,9 @@ function toggleValue(values, value) {
   return values.includes(value) ? values.filter((entry) => entry !== value) : [...values, value];
 }
 
-export function FilterPanel({ query, onChange, project, hasStatus = true }) {
+export function FilterPanel({ query, onChange, project, includesArchived = false }) {
   const { t } = useTranslation('search');
-  const groups = useFilterGroups(query, { project, hasStatus });
+  const groups = useFilterGroups(query, { project, includesArchived });
   const updateQuery = (fields) => onChange({ ...query, ...fields });
 
   function toggleDeadlineRange(range) {

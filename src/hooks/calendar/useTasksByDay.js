@@ -15,6 +15,7 @@ export function useTasksByDay(weeks, filter, projectId) {
     return (task) => isDueInRange(task) && (!filter || filter(task));
   }, [days, filter, timezone]);
   const groupByDay = useMemo(() => createDayGrouper(days, timezone), [days, timezone]);
-  const tasks = useFilteredTasks(isShown, compareByDeadline, projectId);
+  const projectIds = useMemo(() => (projectId ? [projectId] : []), [projectId]);
+  const tasks = useFilteredTasks(isShown, compareByDeadline, projectIds);
   return useMemo(() => groupByDay(tasks), [groupByDay, tasks]);
 }

@@ -8,7 +8,7 @@ import { useRows } from '../data/useRows';
 import { useFilteredTasks } from '../filters/useFilteredTasks';
 import { useProjectMembers } from '../filters/useProjectMembers';
 
-export function useSearchResults({ searchText, filter, sort }) {
+export function useSearchResults({ searchText, filter, sort, projectIds }) {
   const members = useProjectMembers();
   const compare = useMemo(
     () =>
@@ -19,7 +19,7 @@ export function useSearchResults({ searchText, filter, sort }) {
     [sort, members]
   );
   // Filtered and sorted ahead of the text, so that a keystroke costs one scan.
-  const candidates = useFilteredTasks(filter, compare);
+  const candidates = useFilteredTasks(filter, compare, projectIds);
   const comments = useRows('comment', isLive);
   const terms = useMemo(() => splitSearchTerms(searchText), [searchText]);
   const commentsByTask = useMemo(() => groupCommentsByTask(comments), [comments]);
