@@ -1,6 +1,8 @@
 import { logger } from 'firebase-functions/logger';
 
+import { getBurstAlert } from '../../domain/notifications/bursts.js';
 import { db, readRows } from '../core/database.js';
+import { claimBurstIndex } from './claimBurstIndex.js';
 
 /**
  * The server half of the Push interface.
@@ -23,8 +25,10 @@ export async function pushNotification(push, notification) {
   if (registrations.length === 0) return;
 
   try {
+    const alert = getBurstAlert(notification, await claimBurstIndex(notification));
+    if (!alert) return;
     const tokens = registrations.map(({ token }) => token);
-    const { invalidTokens } = await push.send(tokens, toPushMessage(notification));
+    const { invalidTokens } = await push.send(tokens, toPushMessage(alert));
     await Promise.all(
       registrations
         .filter(({ token }) => invalidTokens.includes(token))

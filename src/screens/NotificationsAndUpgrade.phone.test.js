@@ -51,19 +51,29 @@ describe('Notifications', () => {
 });
 
 describe('PushHost', () => {
-  test.each([
-    ['shows a push for the current account', USER.id, 1],
-    ['ignores a push for another account', 'previous', 0],
-  ])('%s', async (_name, userId, expectedCount) => {
+  async function receivePush(dataFields, { wasTapped }) {
     const push = {
       requestPermission: async () => 'granted',
       getToken: async () => null,
       onReceive: jest.fn(),
     };
-    await renderScreen(PushHost, { services: { push } });
+    const { onNavigate } = await renderScreen(PushHost, { services: { push } });
     const [[handler]] = push.onReceive.mock.calls;
-    const data = { ...NOTIFICATION, notificationId: NOTIFICATION.id, userId };
-    act(() => handler({ ...NOTIFICATION, data, wasTapped: false }));
+    const data = { ...NOTIFICATION, notificationId: NOTIFICATION.id, ...dataFields };
+    act(() => handler({ ...NOTIFICATION, data, wasTapped }));
+    return { onNavigate };
+  }
+
+  test('opens the list from a summary push', async () => {
+    const { onNavigate } = await receivePush({ type: 'summary' }, { wasTapped: true });
+    expect(onNavigate).toHaveBeenCalledWith('Notifications', undefined);
+  });
+
+  test.each([
+    ['shows a push for the current account', USER.id, 1],
+    ['ignores a push for another account', 'previous', 0],
+  ])('%s', async (_name, userId, expectedCount) => {
+    await receivePush({ userId }, { wasTapped: false });
     expect(screen.queryAllByText(NOTIFICATION.title)).toHaveLength(expectedCount);
   });
 

@@ -196,6 +196,17 @@ describe('delivery', () => {
     expect(push.send.mock.calls).toMatchObject([[[token], { title: 'Title', body: 'Body' }]]);
   });
 
+  test('concurrent assignments are all stored, and pushed as three and a summary', async () => {
+    const now = Date.now();
+    const sendAssignment = () =>
+      sendNotification(push, { ...notification, id: randomUUID(), type: 'assigned' }, now);
+    await Promise.all(Array.from({ length: 12 }, sendAssignment));
+
+    const pushedTypes = push.send.mock.calls.map(([, message]) => message.data.type);
+    expect(pushedTypes.sort()).toEqual(['assigned', 'assigned', 'assigned', 'summary']);
+    expect(await readTypes(user)).toHaveLength(12);
+  });
+
   test('a token that the service rejects is removed', async () => {
     push.send.mockResolvedValue({ invalidTokens: [token] });
     await sendNotification(push, notification, Date.now());

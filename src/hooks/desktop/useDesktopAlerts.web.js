@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { compareByCreation } from '../../../domain/compareByCreation';
+import { getBurstAlert, getBurstKey } from '../../../domain/notifications/bursts';
 import {
   setIconBadge,
   showSystemNotification,
@@ -15,11 +16,17 @@ export function useDesktopAlerts() {
   const openNotification = useOpenNotification();
   const [startTime] = useState(Date.now);
   const raisedIds = useRef(new Set());
+  const burstCounts = useRef(new Map());
 
   const raiseNotification = useEffectEvent((notification) => {
     if (notification.createdAt < startTime || raisedIds.current.has(notification.id)) return;
     raisedIds.current.add(notification.id);
-    showSystemNotification(notification, () => openNotification(notification));
+
+    const burstKey = getBurstKey(notification);
+    const burstIndex = burstCounts.current.get(burstKey) ?? 0;
+    if (burstKey) burstCounts.current.set(burstKey, burstIndex + 1);
+    const alert = getBurstAlert(notification, burstIndex);
+    if (alert) showSystemNotification(alert, () => openNotification(alert));
   });
 
   useEffect(() => {

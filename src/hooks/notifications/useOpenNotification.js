@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import { SUMMARY_TYPE } from '../../../domain/notifications/bursts';
 import { useEngine } from '../data/useEngine';
 import { useOpenTask } from '../useOpenTask';
 
@@ -11,7 +12,11 @@ export function useOpenNotification() {
   const openTask = useOpenTask();
 
   return useCallback(
-    ({ id, readAt, taskId, projectId }) => {
+    ({ id, type, readAt, taskId, projectId }) => {
+      if (type === SUMMARY_TYPE) {
+        navigation.navigate('Notifications');
+        return;
+      }
       if (!readAt) engine.update('notification', id, { readAt: Date.now() });
 
       if (taskId) openTask(taskId);
