@@ -98,6 +98,8 @@ test.each([
   'Write the weekly report',
   'Switch billing to monthly',
   'Make every day count',
+  'Buy everyday shoes',
+  'Total the sales for each month',
   "Check every month's invoices",
   'Meet every 2nd tuesday',
   'Stretch every day until friday',
@@ -114,6 +116,13 @@ test.each([
     quadrant: null,
     tags: [],
     tokens: [],
+  });
+});
+
+test.each(['each day', 'everyday', 'every morning'])('reads "%s" as a daily repeat', (phrase) => {
+  expect(parseText(`Take pills ${phrase}`)).toMatchObject({
+    title: 'Take pills',
+    repeat: { unit: 'day', interval: 1 },
   });
 });
 

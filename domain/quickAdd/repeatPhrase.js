@@ -5,7 +5,8 @@ const WEEKDAY_PREFIXES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const WEEKEND_DAYS = [0, 6];
 const INTERVAL_WORDS = { other: 2, two: 2, three: 3, four: 4, five: 5, six: 6 };
 const PERIODS = [
-  { names: ['day', 'daily'], unit: 'day', length: 1 },
+  { names: ['day', 'daily', 'everyday'], unit: 'day', length: 1 },
+  { names: ['morning'], unit: 'day', length: 1 },
   { names: ['week', 'weekly'], unit: 'week', length: 1 },
   { names: ['fortnight', 'fortnightly'], unit: 'week', length: 2 },
   { names: ['month', 'monthly'], unit: 'month', length: 1 },
@@ -17,6 +18,7 @@ const NON_SCHEDULE_PREDECESSORS = new Set('a an the my our to from of for or vs 
 const WEEKDAY =
   '(?:(?:sun|mon|tues|wednes|thurs|fri|satur)days?|sun|mon|tues?|wed|thu(?:rs?)?|fri|sat)';
 const WEEKDAY_LIST = `(?:(?:weekday|workday|weekend)s?|${WEEKDAY}(?:(?:,? and |, ?| ?[/&] ?| )${WEEKDAY})*)`;
+const EVERY = '(?:every!?|each)';
 const INTERVAL = `(?:(?<interval>\\d+|${Object.keys(INTERVAL_WORDS).join('|')}) )?`;
 const ORDINAL = '(?<dayOfMonth>3[01]|[12]\\d|[1-9])(?:st|nd|rd|th)';
 const ON_DAYS = `(?: (?:on )?(?<weekdays>${WEEKDAY_LIST})| on the ${ORDINAL})?`;
@@ -24,9 +26,9 @@ const NOUNS = PERIODS.map(({ names }) => names[0]).join('|');
 const ADVERBS = PERIODS.flatMap(({ names }) => names.slice(1)).join('|');
 
 const PHRASE_PATTERNS = [
-  `every!? ${INTERVAL}(?<period>${NOUNS})s?${ON_DAYS}`,
-  `every!? ${INTERVAL}(?<weekdays>${WEEKDAY_LIST})`,
-  `every!? ${ORDINAL}(?: of the month)?`,
+  `${EVERY} ${INTERVAL}(?<period>${NOUNS})s?${ON_DAYS}`,
+  `${EVERY} ${INTERVAL}(?<weekdays>${WEEKDAY_LIST})`,
+  `${EVERY} ${ORDINAL}(?: of the month)?`,
   `on the ${ORDINAL} of (?:every|each) month`,
   `(?<period>${ADVERBS})${ON_DAYS}`,
   `on (?=\\w+days\\b)(?<weekdays>${WEEKDAY_LIST})`,

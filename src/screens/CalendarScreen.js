@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CalendarBody } from '../components/Calendar/CalendarBody';
 import { PeriodButtons, TodayButton, UnitSwitch } from '../components/Calendar/CalendarControls';
 import { FilterButton } from '../components/Filters/FilterButton';
+import { QuickAddButton } from '../components/QuickAdd/QuickAddButton';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { useCalendar } from '../hooks/calendar/useCalendar';
@@ -40,6 +41,7 @@ export function CalendarScreen() {
   return (
     <Screen
       maxWidth={null}
+      overlay={<QuickAddButton defaults={{ dueDay: calendar.selectedDay }} />}
       header={
         <View onLayout={onHeaderLayout}>
           <ScreenHeader

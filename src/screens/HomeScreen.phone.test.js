@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { toDay } from '../../domain/days';
-import { buildTestTask, renderScreen } from '../../test/support/phone/renderScreen';
+import { buildTestTask, PROJECT, renderScreen, USER } from '../../test/support/phone/renderScreen';
+import { useQuickAddStore } from '../store/quickAddStore';
 import { CalendarScreen } from './CalendarScreen';
 import { HomeScreen } from './HomeScreen';
 import { NotFoundScreen } from './NotFoundScreen';
@@ -67,6 +68,23 @@ describe('Search', () => {
     expect(screen.getByText('Ask for matte vinyl')).toBeOnTheScreen();
   });
 
+  test('includes an archived project only once it is chosen', async () => {
+    const project = [{ ...PROJECT, archived: true }];
+    await renderScreen(SearchScreen, { rows: { ...rows, project } });
+    expect(screen.queryByText('Order stickers')).toBeNull();
+    await pressButton('Filters');
+    await pressButton('Launch (archived)');
+    await pressButton('Show tasks');
+    expect(screen.getByText('Order stickers')).toBeOnTheScreen();
+  });
+
+  test('has no selection box for a task that the user cannot edit', async () => {
+    const members = { [USER.id]: { ...PROJECT.members[USER.id], role: 'viewer' } };
+    await renderScreen(SearchScreen, { rows: { ...rows, project: [{ ...PROJECT, members }] } });
+    await pressButton('Select tasks');
+    expect(screen.getByRole('checkbox', { name: 'Complete Order stickers' })).toBeDisabled();
+  });
+
   test('applies a filter from the panel', async () => {
     await renderScreen(SearchScreen, { rows });
     await pressButton('Filters');
@@ -86,6 +104,12 @@ test.each([
     fireEvent(screen.getByTestId('calendar-body'), 'layout', { nativeEvent: { layout } })
   );
   expect(screen.getByTestId('task-list-row')).toHaveTextContent(/Sign off press release/);
+});
+
+test('Calendar opens quick add on the selected day', async () => {
+  await renderScreen(CalendarScreen, { params: { day: '2027-03-10' } });
+  await pressButton('Quick add');
+  expect(useQuickAddStore.getState().defaults).toEqual({ dueDay: '2027-03-10' });
 });
 
 test('Unsent edits shows the text and reason of a refused change', async () => {

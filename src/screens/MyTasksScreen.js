@@ -19,9 +19,10 @@ export function MyTasksScreen() {
   const { myTasksScope: scope, setMyTasksScope } = useMatrixStore();
   const { filter, emptyReason, filterProps } = useMyTasksFilter(scope);
   const startSelection = useSelectionStore((state) => state.start);
+  const ownerId = scope === 'delegated' ? null : userId;
   const addTask = useCallback(
-    (quadrant) => openQuickAdd({ quadrant, ownerId: userId }, { staysOpen: true }),
-    [userId]
+    (quadrant) => openQuickAdd({ quadrant, ownerId }, { staysOpen: true }),
+    [ownerId]
   );
 
   const options = TASK_SCOPES.map((value) => ({ value, label: t(`scopes.${value}`) }));
@@ -45,7 +46,7 @@ export function MyTasksScreen() {
       <Matrix
         filter={filter}
         emptyReason={emptyReason}
-        onAddTask={scope === 'delegated' ? undefined : addTask}
+        onAddTask={addTask}
         selectionScope={SELECTION_SCOPE}
       />
     </Screen>

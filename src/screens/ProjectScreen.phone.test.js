@@ -102,7 +102,35 @@ describe('the matrix', () => {
   });
 });
 
+describe('a task that is becoming urgent', () => {
+  const tasks = buildTasks([{ title: 'Plan', quadrant: 2, dueDay: TODAY }]);
+
+  test('moves in one tap', async () => {
+    const { engine } = await renderProject(tasks);
+    await press('button', /Move to Do first/);
+    expect(engine.getRow('task', 'Plan').quadrant).toBe(1);
+  });
+
+  test('loses its mark in one tap', async () => {
+    await renderProject(tasks);
+    await press('button', /^Dismiss/);
+    expect(screen.queryByText('Becoming urgent')).toBeNull();
+  });
+
+  test('has a mark without actions in a read-only project', async () => {
+    await renderProject(tasks, { project: { ...PROJECT, archived: true } });
+    expect(screen.getByText('Becoming urgent')).toBeOnTheScreen();
+    expect(screen.queryByText('Move to Do first')).toBeNull();
+  });
+});
+
 describe('My tasks', () => {
+  test('each cell of Delegated by me offers quick add', async () => {
+    await renderScreen(MyTasksScreen);
+    await press('tab', 'Delegated by me');
+    expect(screen.getAllByRole('button', { name: /^Add task/ })).toHaveLength(4);
+  });
+
   test('the switch chooses whose tasks show', async () => {
     const task = buildTasks([{ title: 'Mine' }, { title: 'Theirs', ownerId: 'kim' }]);
     await renderScreen(MyTasksScreen, { rows: { task } });
