@@ -68,8 +68,9 @@ describe('Reports', () => {
     expect(screen.getByText(/You’re offline\. Last updated: Today/)).toBeOnTheScreen();
   });
 
-  test('on Pro, the trend has 12 bars', async () => {
+  test('on Pro, a press on the trend lists its 12 periods', async () => {
     await renderReports(PRO_PROJECT);
+    fireEvent.press(await screen.findByRole('button', { name: 'List the trend’s periods' }));
     expect(await screen.findAllByRole('button', { name: /, 7$/ })).toHaveLength(12);
   });
 

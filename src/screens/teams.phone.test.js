@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { assignOwner, upsertMember } from '../../domain/teams/membership';
 import { PROJECT, renderScreen, TEAM, USER } from '../../test/support/phone/renderScreen';
@@ -55,6 +56,24 @@ describe('Project settings', () => {
     });
   });
 
+  test('names an address whose mail failed', async () => {
+    const sendInvitations = ({ emails }) => ({ sentEmails: [], failedEmails: emails });
+    await renderProjectSettings({ operations: { 'invitations.send': sendInvitations } });
+    await pressControl(/Invite people/);
+    fireEvent.changeText(screen.getByLabelText('Email addresses'), 'cy@example.test');
+    await pressControl('Send invitations');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('We couldn’t email cy@example.test.')
+    );
+  });
+
+  test('opens a member’s page', async () => {
+    const project = assignOwner(upsertMember(SHARED_PROJECT, USER.id, { role: 'viewer' }), 'bo');
+    const { onNavigate } = await renderProjectSettings({ rows: { project: [project] } });
+    await pressControl(/Bo Chen/);
+    expect(onNavigate).toHaveBeenCalledWith('Person', { userId: 'bo' });
+  });
+
   test('names an entry that is not an address', async () => {
     await renderProjectSettings();
     await pressControl(/Invite people/);
@@ -79,6 +98,19 @@ test('Team counts open invitations as seats', async () => {
     operations,
   });
   expect(await screen.findByText('3 of 5')).toBeOnTheScreen();
+});
+
+test.each([
+  ['offers the page of a member in a shared project', SHARED_PROJECT, 1],
+  ['offers no page for a member in no shared project', PROJECT, 0],
+])('Team %s', async (_name, project, expectedCount) => {
+  await renderScreen(TeamScreen, {
+    params: { teamId: TEAM.id },
+    rows: { team: [TEAM_OF_TWO], project: [project] },
+    operations: { 'teams.countSeats': () => ({ invitedCount: 0 }) },
+  });
+  await pressControl(/Bo Chen/);
+  expect(screen.queryAllByText('See their work')).toHaveLength(expectedCount);
 });
 
 test('Invitations accepts an invitation by its project', async () => {

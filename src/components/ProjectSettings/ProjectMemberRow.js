@@ -6,7 +6,6 @@ import { useNow } from '../../hooks/data/useNow';
 import { useOperation } from '../../hooks/data/useOperation';
 import { OperationSheet } from '../Settings/OperationSheet';
 import { MemberRow } from '../Team/MemberRow';
-import { ActionMenu } from '../ui/ActionMenu';
 
 const ROLE_ICONS = { editor: 'edit-3', viewer: 'eye' };
 
@@ -46,13 +45,7 @@ export function ProjectMemberRow({ project, member, canManage }) {
       <MemberRow
         member={member}
         isOverLimit={!canBeAssigned(project, member.id, now)}
-        onPress={canManage ? () => setVisibleSheet('menu') : undefined}
-      />
-      <ActionMenu
-        isVisible={visibleSheet === 'menu'}
-        onClose={closeSheet}
-        title={member.displayName}
-        actions={actions}
+        actions={canManage ? actions : []}
       />
       <OperationSheet
         isVisible={visibleSheet === 'transfer'}

@@ -2,32 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useReportQuery } from '../../hooks/reports/useReportQuery';
-import { useLayout } from '../../hooks/useLayout';
-import { useTheme } from '../../theme/ThemeContext';
-import { BarChart } from '../Charts/BarChart';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Notice } from '../ui/Notice';
 import { Skeleton } from '../ui/Skeleton';
-import { formatPeriod, formatPeriodTick } from './formatPeriod';
 import { ReportCard } from './ReportCard';
+import { TrendChart } from './TrendChart';
 
 const TREND_METRICS = ['completed', 'created'];
-
-function TrendChart({ points, metric, onOpenPeriod }) {
-  const { t } = useTranslation('reports');
-  const { colors } = useTheme();
-  const { isWide } = useLayout();
-  const bars = points.map(({ period, [metric]: value }, index) => ({
-    key: period.firstDay,
-    period,
-    value,
-    color: colors.primary,
-    accessibilityLabel: t('labelWithValue', { label: formatPeriod(period), value }),
-    ...formatPeriodTick(period, points[index - 1]?.period, isWide),
-  }));
-  return <BarChart bars={bars} height={96} onPressBar={({ period }) => onOpenPeriod(period)} />;
-}
 
 export function TrendCard({ selection, onOpenFigure }) {
   const { t } = useTranslation('reports');

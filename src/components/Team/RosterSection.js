@@ -5,21 +5,24 @@ import { getProjectPlanFields, isPro } from '../../../domain/plans';
 import { listMembersByRole } from '../../../domain/teams/membership';
 import { useNow } from '../../hooks/data/useNow';
 import { OperationSheet } from '../Settings/OperationSheet';
-import { IconButton } from '../ui/IconButton';
 import { SettingsGroup } from '../ui/SettingsGroup';
 import { MemberRow } from './MemberRow';
 
-function RemoveMemberButton({ teamId, member }) {
+function RosterRow({ teamId, member, isOverLimit, canRemove }) {
   const { t } = useTranslation('teams');
   const [isConfirming, setIsConfirming] = useState(false);
-  const textValues = { name: member.displayName };
+  const removeAction = {
+    label: t('team.remove.label'),
+    icon: 'user-x',
+    isDestructive: true,
+    onPress: () => setIsConfirming(true),
+  };
   return (
     <>
-      <IconButton
-        icon="user-x"
-        color="muted"
-        label={t('removeNamed', textValues)}
-        onPress={() => setIsConfirming(true)}
+      <MemberRow
+        member={member}
+        isOverLimit={isOverLimit}
+        actions={canRemove ? [removeAction] : []}
       />
       <OperationSheet
         isVisible={isConfirming}
@@ -27,7 +30,7 @@ function RemoveMemberButton({ teamId, member }) {
         operation="teams.removeMember"
         input={{ teamId, memberId: member.id }}
         textKey="teams:team.remove"
-        textValues={textValues}
+        textValues={{ name: member.displayName }}
       />
     </>
   );
@@ -39,14 +42,12 @@ export function RosterSection({ team, isOwner }) {
   return (
     <SettingsGroup title={t('members.title')} footer={t('team.rosterHint')}>
       {listMembersByRole(team).map((member) => (
-        <MemberRow
+        <RosterRow
           key={member.id}
+          teamId={team.id}
           member={member}
           isOverLimit={overLimitIds.includes(member.id)}
-          trailing={
-            isOwner &&
-            member.id !== team.ownerId && <RemoveMemberButton teamId={team.id} member={member} />
-          }
+          canRemove={isOwner && member.id !== team.ownerId}
         />
       ))}
     </SettingsGroup>
