@@ -30,10 +30,24 @@ export function getReviewStep(task, now) {
   return REVIEW_STEPS.find((step) => STEP_RULES[step](task, now));
 }
 
-/** Returns `{ taskId, step }` in review order: by step, then the longest in its quadrant first. */
-export function listReviewItems(tasks, now) {
-  const items = [...tasks]
-    .sort((a, b) => a.quadrantChangedAt - b.quadrantChangedAt)
-    .map((task) => ({ taskId: task.id, step: getReviewStep(task, now) }));
+/**
+ * Returns `{ taskId, step }` in review order: by step, then the longest in its quadrant first.
+ * In a resumed review, the tasks of the earlier `decisions` lead the steps that they were in.
+ */
+export function listReviewItems(tasks, now, decisions = []) {
+  const decidedIds = new Set(decisions.map(({ taskId }) => taskId));
+  const items = [
+    ...decisions.map(({ taskId, step }) => ({ taskId, step })),
+    ...tasks
+      .filter(({ id }) => !decidedIds.has(id))
+      .sort((a, b) => a.quadrantChangedAt - b.quadrantChangedAt)
+      .map((task) => ({ taskId: task.id, step: getReviewStep(task, now) })),
+  ];
   return REVIEW_STEPS.flatMap((step) => items.filter((item) => item.step === step));
+}
+
+export function isDecided(item, decisions) {
+  return decisions.some(
+    ({ taskId, step, skipsStep }) => taskId === item.taskId || (skipsStep && step === item.step)
+  );
 }

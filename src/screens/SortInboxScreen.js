@@ -10,6 +10,7 @@ import { Skeleton } from '../components/ui/Skeleton';
 import { useInboxSorting } from '../hooks/capture/useInboxSorting';
 import { useSyncStatus } from '../hooks/data/useSyncStatus';
 import { useTaskActions } from '../hooks/data/useTaskActions';
+import { isConnecting } from '../hooks/sync/useIsLoadingAccount';
 import { useGoBack } from '../hooks/useGoBack';
 import { useLayout } from '../hooks/useLayout';
 import { spacing } from '../theme/tokens';
@@ -20,7 +21,7 @@ export function SortInboxScreen() {
   const { isWide } = useLayout();
   const { toggleDone, deleteTask } = useTaskActions();
   const { task, projects, remainingCount, skippedCount, moveTask, skipTask } = useInboxSorting();
-  const isSyncing = useSyncStatus((status) => status.isOnline && !status.isCurrent);
+  const isSyncing = useSyncStatus(isConnecting);
 
   const buttonProps = { size: 'small', variant: 'soft', style: styles.button };
   const header = (

@@ -4,6 +4,7 @@ import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { DAY_MS, HOUR_MS } from '../../domain/days';
 import { buildTestTask, renderScreen, TEAM } from '../../test/support/phone/renderScreen';
 import { UrgencyNotice } from '../components/Coaching/UrgencyNotice';
+import { navigationRef } from '../services/navigationRef';
 import { CoachingScreen } from './CoachingScreen';
 import { WeeklyReviewScreen } from './WeeklyReviewScreen';
 
@@ -57,6 +58,35 @@ test('the review passes over a task that is completed elsewhere', async () => {
   const { engine } = await renderScreen(WeeklyReviewScreen, { rows: PRO_ROWS });
   await act(async () => engine.update('task', UNDATED_TASK.id, { status: 'done' }));
   expect(screen.getByText('Review complete')).toBeOnTheScreen();
+});
+
+describe('a review that is opened again', () => {
+  const OTHER_TASK = buildTestTask({ id: 'other', title: 'Plan the budget' });
+  const rows = { ...PRO_ROWS, task: [UNDATED_TASK, OTHER_TASK] };
+  const remountScreen = () =>
+    act(async () => navigationRef.reset({ routes: [{ name: 'ScreenUnderTest' }] }));
+
+  test('resumes after the last decision', async () => {
+    await renderScreen(WeeklyReviewScreen, { rows });
+    await pressButton('Keep as it is');
+    await remountScreen();
+    expect(screen.getByText('Task 2 of 2')).toBeOnTheScreen();
+  });
+
+  test('can undo an earlier decision', async () => {
+    const { engine } = await renderScreen(WeeklyReviewScreen, { rows });
+    await pressButton('Move to Later');
+    await remountScreen();
+    await pressButton('Undo');
+    expect(engine.getRows('task').map(({ quadrant }) => quadrant)).toEqual([2, 2]);
+  });
+
+  test('restarts once it was finished', async () => {
+    await renderScreen(WeeklyReviewScreen, { rows });
+    await pressButton(/^Skip/);
+    await remountScreen();
+    expect(screen.getByText('Task 1 of 2')).toBeOnTheScreen();
+  });
 });
 
 test('an insight appears only once it has enough data', async () => {

@@ -10,10 +10,10 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { ReviewQuestion } from './ReviewQuestion';
 import { ReviewSummary } from './ReviewSummary';
 
-export function ReviewSession() {
+export function ReviewSession({ decisions, saveDecisions }) {
   const { t } = useTranslation('coaching');
   const goBack = useGoBack();
-  const review = useWeeklyReview();
+  const review = useWeeklyReview({ decisions, saveDecisions });
   const { task, index, itemCount } = review;
 
   const header = (

@@ -7,8 +7,10 @@ import { SettingsGroup } from '../ui/SettingsGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 import { REVIEW_ACTION_ICONS } from './reviewIcons';
 
-function ChangeRow({ task, action }) {
-  const describeAction = useReviewActionText(useRow('project', task.projectId));
+function ChangeRow({ taskId, action }) {
+  const task = useRow('task', taskId);
+  const describeAction = useReviewActionText(useRow('project', task?.projectId));
+  if (!task) return null;
   return (
     <SettingsRow
       icon={REVIEW_ACTION_ICONS[action.type]}
@@ -31,8 +33,8 @@ export function ReviewSummary({ changes }) {
       />
       {hasChanges && (
         <SettingsGroup title={t('review.whatChanged')}>
-          {changes.map(({ task, action }) => (
-            <ChangeRow key={task.id} task={task} action={action} />
+          {changes.map(({ taskId, action }) => (
+            <ChangeRow key={taskId} taskId={taskId} action={action} />
           ))}
         </SettingsGroup>
       )}

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { listReviewItems } from '../../../domain/coaching/review';
+import { isDecided, listReviewItems } from '../../../domain/coaching/review';
 import { invertChange } from '../../../domain/tasks/invertChange';
 import { useEngine } from '../data/useEngine';
 import { useNow } from '../data/useNow';
@@ -9,51 +9,56 @@ import { useTaskActions } from '../data/useTaskActions';
 import { useReviewFilter } from './useReviewCounts';
 
 /**
- * One pass over the tasks that needed attention when the review began. Each decision is
- * `{ nextIndex, task?, action?, inverse? }`; keeping a task and skipping a step have no action.
+ * One pass over the tasks that matched a step when the screen opened. Each of `decisions` is
+ * `{ taskId, step }`, with `action` and `inverse` for an edit, or `skipsStep` for a skipped step.
  */
-export function useWeeklyReview() {
+export function useWeeklyReview({ decisions, saveDecisions }) {
   const engine = useEngine();
   const isReviewed = useReviewFilter();
   const now = useNow();
   const { updateTask } = useTaskActions();
-  const [items] = useState(() => listReviewItems(engine.getRows('task').filter(isReviewed), now));
-  const [decisions, setDecisions] = useState([]);
+  const [items] = useState(() =>
+    listReviewItems(engine.getRows('task').filter(isReviewed), now, decisions)
+  );
 
-  // A teammate can complete, take or delete a task during the review.
-  function isPending({ taskId }) {
-    const task = engine.getRow('task', taskId);
-    return Boolean(task) && isReviewed(task);
+  // A teammate can complete, reassign or delete a task during the review.
+  function isPending(item) {
+    const task = engine.getRow('task', item.taskId);
+    return Boolean(task) && isReviewed(task) && !isDecided(item, decisions);
   }
-  const lastDecision = decisions[decisions.length - 1];
-  let index = lastDecision?.nextIndex ?? 0;
-  while (index < items.length && !isPending(items[index])) index += 1;
 
-  const step = items[index]?.step;
-  const task = useRow('task', items[index]?.taskId);
-  const addDecision = (decision) => setDecisions([...decisions, decision]);
+  const index = items.findIndex(isPending);
+  const item = items[index];
+  const task = useRow('task', item?.taskId);
+  const hasTask = ({ taskId }) => Boolean(engine.getRow('task', taskId));
+  const addDecision = (fields) => saveDecisions([...decisions, { ...item, ...fields }]);
+
+  const clearFinishedReview = useEffectEvent(() => {
+    if (!item) saveDecisions([]);
+  });
+  useEffect(() => () => clearFinishedReview(), []);
 
   function applyAction(action) {
-    addDecision({ nextIndex: index + 1, task, action, inverse: invertChange(task, action.fields) });
+    addDecision({ action, inverse: invertChange(task, action.fields) });
     updateTask(task.id, action.fields);
   }
 
   function undoDecision() {
-    if (lastDecision.inverse) updateTask(lastDecision.task.id, lastDecision.inverse);
-    setDecisions(decisions.slice(0, -1));
+    const decision = decisions.at(-1);
+    if (decision.inverse && hasTask(decision)) updateTask(decision.taskId, decision.inverse);
+    saveDecisions(decisions.slice(0, -1));
   }
 
   return {
-    step,
+    step: item?.step,
     task,
     index,
     itemCount: items.length,
-    changes: decisions.filter((decision) => decision.action),
+    changes: decisions.filter((decision) => decision.action && hasTask(decision)),
     canUndo: decisions.length > 0,
     applyAction,
     undoDecision,
-    keepTask: () => addDecision({ nextIndex: index + 1 }),
-    skipStep: () =>
-      addDecision({ nextIndex: items.findLastIndex((item) => item.step === step) + 1 }),
+    keepTask: () => addDecision({}),
+    skipStep: () => addDecision({ skipsStep: true }),
   };
 }

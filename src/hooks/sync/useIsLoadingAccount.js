@@ -5,8 +5,13 @@ export function isFetchingProjects({ isOnline, loadingProjects }) {
   return isOnline && Object.keys(loadingProjects).length > 0;
 }
 
+/** A sync status selector: true while the device is online and its copy is not yet current. */
+export function isConnecting({ isOnline, isCurrent }) {
+  return isOnline && !isCurrent;
+}
+
 function isLoading(status) {
-  return (status.isOnline && !status.isCurrent) || isFetchingProjects(status);
+  return isConnecting(status) || isFetchingProjects(status);
 }
 
 /** True while rows may still arrive, when an empty list does not yet mean that there are none. */
