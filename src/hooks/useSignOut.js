@@ -7,15 +7,25 @@ import { useQueuedUploads } from './attachments/useQueuedUploads';
 import { useSession } from './data/useSession';
 import { useSyncStatus } from './data/useSyncStatus';
 
+function describeUnsentWork({ changeCount, uploadCount }, t) {
+  const sentences = [
+    changeCount > 0 && t('signOut.edits', { count: changeCount }),
+    uploadCount > 0 && t('signOut.files', { count: uploadCount }),
+    t('signOut.message', { count: changeCount + uploadCount }),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
 /**
- * `requestSignOut` signs out at once, or asks first when edits would be lost. The caller renders
- * `<ConfirmSheet {...confirmSheetProps} />`.
+ * `requestSignOut` signs out at once, or asks first when edits or uploads would be lost. The caller
+ * renders `<ConfirmSheet {...confirmSheetProps} />`.
  */
 export function useSignOut() {
   const { t } = useTranslation('sync');
   const session = useSession();
   const changeCount = useSyncStatus((status) => status.pendingCount + status.refused.length);
-  const unsentCount = changeCount + useQueuedUploads().length;
+  const uploadCount = useQueuedUploads().length;
+  const unsentCount = changeCount + uploadCount;
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function signOut() {
@@ -34,7 +44,7 @@ export function useSignOut() {
     confirmSheetProps: {
       isVisible: isConfirming,
       title: t('signOut.title'),
-      message: t('signOut.message', { count: unsentCount }),
+      message: describeUnsentWork({ changeCount, uploadCount }, t),
       confirmLabel: t('signOut.confirm', { count: unsentCount }),
       onConfirm: signOut,
       onClose: () => setIsConfirming(false),

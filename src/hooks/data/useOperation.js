@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useCallback, useRef } from 'react';
 
 import { describeError } from '../../locales/describeError';
 import { i18n } from '../../locales/i18n';
@@ -29,6 +30,8 @@ function getToastAction({ reason }, retry) {
  */
 export function useOperation(name, { inlineReasons = [], ...options } = {}) {
   const callOperation = useCallOperation();
+  // Retry repeats the last call together with its own callbacks.
+  const lastCallbacks = useRef(undefined);
 
   const mutation = useMutation({
     ...options,
@@ -36,10 +39,19 @@ export function useOperation(name, { inlineReasons = [], ...options } = {}) {
     onError(error, input) {
       options.onError?.(error, input);
       if (inlineReasons.includes(error.reason)) return;
-      const action = getToastAction(error, () => mutation.mutate(input));
+      const action = getToastAction(error, () => mutation.mutate(input, lastCallbacks.current));
       showToast({ message: describeError(error), tone: 'danger', ...action });
       if (error.reason === 'no_access') navigationRef.navigate('Home');
     },
   });
-  return mutation;
+
+  const { mutate: startMutation } = mutation;
+  const mutate = useCallback(
+    (input, callbacks) => {
+      lastCallbacks.current = callbacks;
+      startMutation(input, callbacks);
+    },
+    [startMutation]
+  );
+  return { ...mutation, mutate };
 }
