@@ -15,6 +15,9 @@ export const MAX_CHECKLIST_ITEM_COUNT = 200;
 
 export const MAX_BATCH_CHANGE_COUNT = 100;
 
+/** The lead times that a user can select, in ascending order. */
+export const REMINDER_LEAD_HOURS = [1, 24, 48];
+
 export const MAX_FILE_BYTES = 100 * MEGABYTE;
 
 export const PLAN_LIMITS = {

@@ -1,9 +1,10 @@
 import { HOUR_MS } from '../days.js';
+import { REMINDER_LEAD_HOURS } from '../limits.js';
 import { isOverdue } from '../tasks/deadlines.js';
 import { isOpen } from '../tasks/states.js';
 
 // A task is checked at every selectable lead time, so a change of that setting needs no rescheduling.
-const CHECKPOINT_HOURS = [48, 24, 1];
+const CHECKPOINT_HOURS = [...REMINDER_LEAD_HOURS].reverse();
 
 function hasOpenDeadline(task) {
   return Boolean(task) && isOpen(task) && task.deadline !== null;

@@ -1,3 +1,4 @@
+import { compareByName } from '../compareByName.js';
 import { formatCsv } from '../csv.js';
 import { QUADRANTS } from '../tasks/quadrants.js';
 import { getCompletionRate, UNASSIGNED_ID } from './metrics.js';
@@ -40,7 +41,7 @@ export function formatReportCsv(tasks, { projects, period, now }) {
     const { byMember } = summarizeTasks(projectTasks, { projects: [project], period, now });
     return Object.entries(byMember)
       .map(([memberId, counts]) => ({ name: getMemberName(project, memberId), counts }))
-      .sort((a, b) => a.name.localeCompare(b.name))
+      .sort(compareByName)
       .map(({ name, counts }) => [
         period.firstDay,
         period.lastDay,

@@ -1,12 +1,13 @@
 import { getDayEnd } from '../../domain/days.js';
 import { isOpen } from '../../domain/tasks/states.js';
 import { db } from '../core/database.js';
+import { queryByMember } from '../teams/teamRecords.js';
 import { copyIntoMatches } from './copyIntoMatches.js';
 
 const COPIED_FIELDS = { projects: ['displayName', 'timezone'], teams: ['displayName', 'email'] };
 
 function updateMemberMaps(userId, collectionName) {
-  const groups = db.collection(collectionName).where('memberIds', 'array-contains', userId);
+  const groups = queryByMember(collectionName, userId);
   return copyIntoMatches(`users/${userId}`, groups, (user, { members }) => {
     if (!members[userId]) return {};
     const fields = Object.fromEntries(

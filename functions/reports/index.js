@@ -1,12 +1,14 @@
 import * as z from 'zod/mini';
 
+import { compareByName } from '../../domain/compareByName.js';
 import { Refusal } from '../../domain/errors.js';
 import { isPro } from '../../domain/plans.js';
 import { getPeriod, listTrendPeriods, PERIOD_UNITS } from '../../domain/reports/periods.js';
 import { summarizeTasks } from '../../domain/reports/summarize.js';
 import { daySchema, idSchema } from '../../domain/schemas.js';
 import { requireProject } from '../core/access.js';
-import { db, readRows } from '../core/database.js';
+import { readRows } from '../core/database.js';
+import { queryByMember } from '../teams/teamRecords.js';
 import { countPeriodTasks, readPeriodTasks } from './taskQueries.js';
 
 // `day` is any day of the period. A null `projectId` selects every project that the caller can read.
@@ -22,7 +24,7 @@ function getAnchor({ unit, day }, { user }) {
 
 async function readProjects({ projectId }, caller) {
   if (projectId) return [await requireProject(projectId, caller)];
-  return readRows(db.collection('projects').where('memberIds', 'array-contains', caller.userId));
+  return readRows(queryByMember('projects', caller.userId));
 }
 
 // Pro follows each project's team, so a Pro report omits the projects of free teams.
@@ -32,7 +34,7 @@ async function readProProjects(input, caller) {
   if (proProjects.length === 0) {
     throw new Refusal('failed-precondition', 'pro_required', { feature: 'reports' });
   }
-  return proProjects.sort((a, b) => a.name.localeCompare(b.name));
+  return proProjects.sort(compareByName);
 }
 
 async function getSummary(input, caller) {

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { REMINDER_LEAD_HOURS } from '../../../domain/limits';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useUpdateProfile } from '../../hooks/settings/useUpdateProfile';
 import { PushNotice } from '../Notifications/PushNotice';
 import { SettingsGroup } from '../ui/SettingsGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 import { OptionRow } from './OptionRow';
-
-const LEAD_HOURS = [1, 24, 48];
 
 const ICONS_BY_PREFERENCE = {
   notifyDueSoon: 'bell',
@@ -30,7 +29,7 @@ export function NotificationsSection() {
           icon="clock"
           label={t('notifications.leadTime')}
           description={t('notifications.leadTimeHint')}
-          options={LEAD_HOURS.map((count) => ({
+          options={REMINDER_LEAD_HOURS.map((count) => ({
             value: count,
             label: t('notifications.hours', { count }),
           }))}

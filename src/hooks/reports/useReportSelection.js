@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { compareByName } from '../../../domain/compareByName';
 import { isPro } from '../../../domain/plans';
 import { getPeriod } from '../../../domain/reports/periods';
 import { isLive } from '../../../domain/tasks/states';
@@ -9,8 +10,7 @@ import { useProfile } from '../data/useProfile';
 import { useRows } from '../data/useRows';
 import { useToday } from '../useToday';
 
-const compareProjects = (a, b) =>
-  Number(a.archived) - Number(b.archived) || a.name.localeCompare(b.name);
+const compareProjects = (a, b) => Number(a.archived) - Number(b.archived) || compareByName(a, b);
 
 /** The period and the projects on display. `offset` counts periods from the current one. */
 export function useReportSelection() {
