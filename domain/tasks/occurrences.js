@@ -1,6 +1,7 @@
 import { canBeAssigned } from '../access.js';
 import { getNextOccurrenceFields } from '../repeats/nextOccurrence.js';
 import { buildTask } from './buildTask.js';
+import { getContentFields } from './copyTask.js';
 
 // Occurrence ids are '<id of the first task>~<number>', so every writer derives the same one.
 const SEPARATOR = '~';
@@ -17,19 +18,10 @@ export function getNextOccurrenceId(taskId) {
 function buildNextOccurrence(task, { project, actorId, now }) {
   const ownerId = project && canBeAssigned(project, task.ownerId, now) ? task.ownerId : null;
   const timeZone = project?.members[ownerId ?? actorId]?.timezone ?? 'UTC';
-  const openItems = Object.entries(task.checklist).map(([id, item]) => [
-    id,
-    { ...item, done: false },
-  ]);
   const fields = {
+    ...getContentFields(task),
     projectId: task.projectId,
-    title: task.title,
-    notes: task.notes,
-    quadrant: task.quadrant,
-    position: task.position,
     ownerId,
-    tags: Object.fromEntries(task.tags.map((tag) => [tag, true])),
-    checklist: Object.fromEntries(openItems),
     ...getNextOccurrenceFields(task, { completedAt: task.completedAt, timeZone }),
   };
   return {

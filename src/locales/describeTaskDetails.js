@@ -1,11 +1,11 @@
 import { getDueDay } from '../../domain/tasks/deadlines';
-import { formatDay, formatTime } from './format';
+import { formatAbsoluteDay, formatTime } from './format';
 import { i18n } from './i18n';
 
 function formatAbsoluteDeadline(task, { timeZone, today }) {
   const dueDay = getDueDay(task, timeZone);
   if (!dueDay) return null;
-  const day = formatDay(dueDay, dueDay.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear');
+  const day = formatAbsoluteDay(dueDay, today);
   if (task.dueDay) return day;
   return i18n.t('dayAndTime', { day, time: formatTime(task.deadline, timeZone) });
 }

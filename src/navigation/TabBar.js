@@ -2,11 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncIndicator } from '../components/Sync/SyncIndicator';
-import { Icon } from '../components/ui/Icon';
-import { Text } from '../components/ui/Text';
-import { Touchable } from '../components/ui/Touchable';
+import { BarButton } from '../components/ui/BarButton';
 import { useTheme } from '../theme/ThemeContext';
-import { radius, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
 import { HOME, listRoutes } from './routeTree';
 
 const TABS = [HOME, ...listRoutes('tab')];
@@ -30,26 +28,16 @@ export function TabBar({ state, navigation, insets }) {
         style={[styles.bar, { borderTopColor: colors.border }]}>
         {state.routes.map((route, index) => {
           const isFocused = index === state.index;
-          const ink = isFocused ? 'link' : 'muted';
-          const label = t(TABS[index].labelKey);
           return (
-            <Touchable
+            <BarButton
               key={route.key}
               role="tab"
-              label={label}
+              label={t(TABS[index].labelKey)}
+              icon={TABS[index].icon}
+              color={isFocused ? 'link' : 'muted'}
               aria-selected={isFocused}
               onPress={() => selectTab(route, isFocused)}
-              style={styles.tab}>
-              <Icon name={TABS[index].icon} size={22} color={ink} />
-              <Text
-                weight="semibold"
-                color={ink}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={styles.label}>
-                {label}
-              </Text>
-            </Touchable>
+            />
           );
         })}
       </View>
@@ -59,13 +47,4 @@ export function TabBar({ state, navigation, insets }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', padding: spacing.xs, borderTopWidth: 1 },
-  tab: {
-    flex: 1,
-    minHeight: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    borderRadius: radius.control,
-  },
-  label: { fontSize: 11, lineHeight: 15 },
 });

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toDay } from '../../../domain/days';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useToday } from '../../hooks/useToday';
-import { formatDay, formatTime } from '../../locales/format';
-import { UrgencyChip } from '../Coaching/UrgencyChip';
+import { formatAbsoluteDay, formatTime } from '../../locales/format';
 import { BlockedChip } from '../Gantt/BlockedChip';
 import { DeadlineChip } from '../Task/DeadlineChip';
 import { Chip } from '../ui/Chip';
@@ -14,8 +13,7 @@ function CompletedChip({ completedAt }) {
   const { timezone } = useProfile();
   const today = useToday();
   const day = toDay(completedAt, timezone);
-  const dayStyle = day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear';
-  const when = day === today ? formatTime(completedAt, timezone) : formatDay(day, dayStyle);
+  const when = day === today ? formatTime(completedAt, timezone) : formatAbsoluteDay(day, today);
   return <Chip size="small" tone="success" label={t('doneAt', { when })} />;
 }
 
@@ -24,7 +22,6 @@ export function MatrixRowChips({ task }) {
   return (
     <>
       {task.deadline !== null && <DeadlineChip task={task} />}
-      {task.deadline !== null && <UrgencyChip task={task} />}
       {task.blockedBy.length > 0 && <BlockedChip task={task} />}
     </>
   );

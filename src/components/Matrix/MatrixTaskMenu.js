@@ -4,7 +4,7 @@ import { useRow } from '../../hooks/data/useRow';
 import { useMatrixContext } from './MatrixContext';
 import { TaskMenu } from './TaskMenu';
 
-/** The task menu, with the actions that need the task's place in a cell. */
+/** The task menu, with the actions that need the task's index in its cell. */
 export function MatrixTaskMenu({ taskId, isVisible, onClose }) {
   const { t } = useTranslation('matrix');
   const { actions, registry } = useMatrixContext();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useTaskActions } from '../../hooks/data/useTaskActions';
 import { useDuplicateTask } from '../../hooks/matrix/useDuplicateTask';
-import { usePlaceTask } from '../../hooks/matrix/usePlaceTask';
+import { useRepositionTask } from '../../hooks/matrix/useRepositionTask';
 import { QuadrantPicker } from '../Pickers/QuadrantPicker';
 import { ActionMenu } from '../ui/ActionMenu';
 import { MoveToProjectSheet } from './MoveToProjectSheet';
@@ -14,7 +14,7 @@ export function TaskMenu({ task, isVisible, onClose, extraActions = [], onDelete
   const { t } = useTranslation('matrix');
   const { project, canEdit } = useProjectAccess(task.projectId);
   const { toggleDone, deleteTask } = useTaskActions();
-  const { moveToQuadrant } = usePlaceTask(project);
+  const { moveToQuadrant } = useRepositionTask(project);
   const duplicateTask = useDuplicateTask();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);

@@ -5,7 +5,7 @@ import { useProfile } from '../../hooks/data/useProfile';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { useToday } from '../../hooks/useToday';
 import { describeRepeat } from '../../locales/describeRepeat';
-import { formatDay, formatTime } from '../../locales/format';
+import { formatAbsoluteDay, formatTime } from '../../locales/format';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 
@@ -15,11 +15,7 @@ function useDeadlineText({ dueDay, deadline }) {
   const today = useToday();
   if (!dueDay && !deadline) return null;
 
-  const localDay = dueDay ?? toDay(deadline, timezone);
-  const day = formatDay(
-    localDay,
-    localDay.slice(0, 4) === today.slice(0, 4) ? 'medium' : 'withYear'
-  );
+  const day = formatAbsoluteDay(dueDay ?? toDay(deadline, timezone), today, 'medium');
   return dueDay ? day : t('dayAndTime', { day, time: formatTime(deadline, timezone) });
 }
 

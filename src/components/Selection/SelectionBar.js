@@ -12,10 +12,10 @@ import { radius, spacing } from '../../theme/tokens';
 import { DeadlinePicker } from '../Pickers/DeadlinePicker';
 import { OwnerPicker } from '../Pickers/OwnerPicker';
 import { QuadrantPicker } from '../Pickers/QuadrantPicker';
+import { BarButton } from '../ui/BarButton';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { SelectionAction } from './SelectionAction';
 
 /** The bulk actions of the list named `scope`. `getTaskIds()` lists what Select all selects. */
 export function SelectionBar({ scope, getTaskIds }) {
@@ -77,7 +77,7 @@ function ActiveSelectionBar({ getTaskIds }) {
         </View>
         <View style={styles.actions}>
           {actions.map(({ name, ...actionProps }) => (
-            <SelectionAction
+            <BarButton
               key={name}
               label={t(`selection.${name}`)}
               disabled={tasks.length === 0}

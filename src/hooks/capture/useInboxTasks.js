@@ -1,10 +1,9 @@
 import { useCallback } from 'react';
 
+import { compareByCreation } from '../../../domain/compareByCreation';
 import { isOpen } from '../../../domain/tasks/states';
 import { useRows } from '../data/useRows';
 import { useInbox } from './useInbox';
-
-const compareByCreation = (a, b) => a.createdAt - b.createdAt;
 
 /** The Inbox's open tasks, oldest first. */
 export function useInboxTasks() {

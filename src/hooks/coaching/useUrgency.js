@@ -7,6 +7,7 @@ import { useNow } from '../data/useNow';
 import { useProfile } from '../data/useProfile';
 import { useProjectAccess } from '../data/useProjectAccess';
 import { useTaskActions } from '../data/useTaskActions';
+import { useRepositionTask } from '../matrix/useRepositionTask';
 import { useQuadrantName } from '../useQuadrantName';
 import { useToday } from '../useToday';
 
@@ -16,6 +17,7 @@ export function useUrgency(task) {
   const { project, canEdit } = useProjectAccess(task.projectId);
   const { timezone } = useProfile();
   const { updateTasksWithUndo } = useTaskActions();
+  const { moveToQuadrant } = useRepositionTask(project);
   const getQuadrantName = useQuadrantName(project);
   const today = useToday();
   const now = useNow();
@@ -26,8 +28,11 @@ export function useUrgency(task) {
     target: getQuadrantName(targetQuadrant),
   };
   const dayCount = Math.max(0, countDaysBetween(today, getDueDay(task, timezone)));
-  const updateFields = (fields, messageKey) =>
-    updateTasksWithUndo([{ id: task.id, fields }], t(messageKey, names));
+
+  function dismissMark() {
+    const fields = { urgencyDismissedFor: task.deadline };
+    updateTasksWithUndo([{ id: task.id, fields }], t('urgency.kept', names));
+  }
 
   return {
     canEdit,
@@ -35,7 +40,7 @@ export function useUrgency(task) {
       ? t('urgency.overdue', names)
       : t('urgency.dueIn', { ...names, count: dayCount }),
     moveLabel: t('urgency.move', names),
-    moveTask: () => updateFields({ quadrant: targetQuadrant }, 'urgency.moved'),
-    dismissMark: () => updateFields({ urgencyDismissedFor: task.deadline }, 'urgency.kept'),
+    moveTask: () => moveToQuadrant(task, targetQuadrant),
+    dismissMark,
   };
 }

@@ -12,12 +12,12 @@ function includeTask(sortedTasks, task) {
 }
 
 /**
- * The tasks of one cell, in order. A task completed through `toggleDone` stays for a moment, so
- * that its tick is seen and a double tap does not complete the task below it.
+ * The tasks of one cell, in order. A task completed through `toggleDone` stays for `motion.slow`, so
+ * that its checked state renders and a double tap does not complete the task below it.
  */
 export function useCellTasks(quadrant, filter) {
   const actions = useTaskActions();
-  const [tickedTask, setTickedTask] = useState(null);
+  const [completedTask, setCompletedTask] = useState(null);
   const isInCell = useCallback(
     (task) => task.quadrant === quadrant && filter(task),
     [filter, quadrant]
@@ -25,19 +25,19 @@ export function useCellTasks(quadrant, filter) {
   const matchingTasks = useRows('task', isInCell, compareByPosition);
 
   useEffect(() => {
-    if (!tickedTask) return undefined;
-    const timeout = setTimeout(() => setTickedTask(null), motion.slow);
+    if (!completedTask) return undefined;
+    const timeout = setTimeout(() => setCompletedTask(null), motion.slow);
     return () => clearTimeout(timeout);
-  }, [tickedTask]);
+  }, [completedTask]);
 
   const tasks = useMemo(() => {
-    const isHidden = tickedTask && !matchingTasks.some(({ id }) => id === tickedTask.id);
-    return isHidden ? includeTask(matchingTasks, tickedTask) : matchingTasks;
-  }, [matchingTasks, tickedTask]);
+    const isHidden = completedTask && !matchingTasks.some(({ id }) => id === completedTask.id);
+    return isHidden ? includeTask(matchingTasks, completedTask) : matchingTasks;
+  }, [matchingTasks, completedTask]);
 
   const toggleDone = useCallback(
     (task) => {
-      setTickedTask(task.status === 'done' ? null : { ...task, status: 'done' });
+      setCompletedTask(task.status === 'done' ? null : { ...task, status: 'done' });
       actions.toggleDone(task);
     },
     [actions]

@@ -4,6 +4,7 @@ import { isInScope } from '../../../domain/matrix/scopes';
 import { useAccount } from '../data/useAccount';
 import { useProjects } from '../data/useProjects';
 import { useSyncStatus } from '../data/useSyncStatus';
+import { isFetchingProjects } from '../sync/useIsLoadingAccount';
 import { useViewFilter } from './useViewFilter';
 
 /** The filter for the tasks in `scope` across the user's unarchived projects. */
@@ -14,8 +15,6 @@ export function useMyTasksFilter(scope) {
     const projectIds = new Set(projects.map(({ id }) => id));
     return (task) => projectIds.has(task.projectId) && isInScope(task, scope, userId);
   }, [projects, scope, userId]);
-  const isLoading = useSyncStatus(
-    ({ isOnline, loadingProjects }) => isOnline && Object.keys(loadingProjects).length > 0
-  );
+  const isLoading = useSyncStatus(isFetchingProjects);
   return useViewFilter(isInView, isLoading);
 }

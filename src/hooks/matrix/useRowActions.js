@@ -4,18 +4,18 @@ import { findPredecessorId } from '../../../domain/matrix/insertion';
 import { useSelectionStore } from '../../store/selectionStore';
 import { useTaskActions } from '../data/useTaskActions';
 import { useOpenTask } from '../useOpenTask';
-import { usePlaceTask } from './usePlaceTask';
+import { useRepositionTask } from './useRepositionTask';
 
 /** What can be done to a row of a matrix. The result is stable, so rows stay memoized. */
 export function useRowActions({ project, registry, selectionScope, openMenu }) {
   const openTask = useOpenTask();
   const { toggleDone, deleteTask } = useTaskActions();
-  const { placeTask, moveToQuadrant } = usePlaceTask(project);
+  const { repositionTask, moveToQuadrant } = useRepositionTask(project);
 
   return useMemo(() => {
     function insertTask(task, quadrant, index) {
       const afterId = findPredecessorId(registry.getTasks(quadrant), task.id, index);
-      if (afterId !== undefined) placeTask(task, quadrant, afterId);
+      if (afterId !== undefined) repositionTask(task, quadrant, afterId);
     }
 
     function toggleSelected(task) {
@@ -40,7 +40,7 @@ export function useRowActions({ project, registry, selectionScope, openMenu }) {
     moveToQuadrant,
     openMenu,
     openTask,
-    placeTask,
+    repositionTask,
     registry,
     selectionScope,
     toggleDone,

@@ -10,7 +10,7 @@ import { useNow } from '../data/useNow';
 import { useRows } from '../data/useRows';
 import { useTaskActions } from '../data/useTaskActions';
 
-/** A stand-in for several projects in the pickers: the people who can own tasks in all of them. */
+/** The pickers' `project` prop for several `projects`: the members assignable in all of them. */
 function intersectProjects(projects, now) {
   const members = Object.entries(projects[0]?.members ?? {}).filter(([userId]) =>
     projects.every((project) => canBeAssigned(project, userId, now))

@@ -11,9 +11,9 @@ import { useQuadrantName } from '../useQuadrantName';
 
 /**
  * Returns the two ways to reposition a task. The order is that of `project`, or of all projects
- * together when it is undefined. Hidden tasks keep their place in it.
+ * together when it is undefined. Hidden tasks keep their positions.
  */
-export function usePlaceTask(project) {
+export function useRepositionTask(project) {
   const { t } = useTranslation('matrix');
   const engine = useEngine();
   const { userId } = useAccount();
@@ -40,7 +40,7 @@ export function usePlaceTask(project) {
     [engine, projectId, userId]
   );
 
-  const placeTask = useCallback(
+  const repositionTask = useCallback(
     (task, quadrant, afterId) => engine.updateMany('task', planUpdates(task, quadrant, afterId)),
     [engine, planUpdates]
   );
@@ -54,5 +54,5 @@ export function usePlaceTask(project) {
     [getQuadrantName, planUpdates, t, updateTasksWithUndo]
   );
 
-  return { placeTask, moveToQuadrant };
+  return { repositionTask, moveToQuadrant };
 }

@@ -1,18 +1,19 @@
 import { StyleSheet } from 'react-native';
 
 import { radius } from '../../theme/tokens';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-export function SelectionAction({ label, icon, color = 'text', disabled, onPress }) {
+/** An icon above its label, with an equal share of a tab bar's or toolbar's width. */
+export function BarButton({ label, icon, color = 'text', disabled, ...touchableProps }) {
   return (
     <Touchable
       label={label}
       disabled={disabled}
-      onPress={onPress}
-      style={[styles.action, disabled && styles.disabled]}>
-      <Icon name={icon} color={color} />
+      style={[styles.button, disabled && styles.disabled]}
+      {...touchableProps}>
+      <Icon name={icon} size={22} color={color} />
       <Text
         weight="semibold"
         color={color}
@@ -26,13 +27,13 @@ export function SelectionAction({ label, icon, color = 'text', disabled, onPress
 }
 
 const styles = StyleSheet.create({
-  action: {
+  button: {
     flex: 1,
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 3,
-    borderRadius: radius.task,
+    gap: 2,
+    borderRadius: radius.control,
   },
   label: { fontSize: 11, lineHeight: 15 },
   disabled: { opacity: 0.4 },
