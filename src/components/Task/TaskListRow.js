@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useDeadlineLabel } from '../../hooks/useDeadlineLabel';
+import { useLayout } from '../../hooks/useLayout';
 import { formatTime } from '../../locales/format';
 import { createContextMenuHandler } from '../../store/taskMenuStore';
 import { useTheme } from '../../theme/ThemeContext';
@@ -56,6 +57,14 @@ export const TaskListRow = memo(function TaskListRow({
   const { project, canEdit } = useProjectAccess(task.projectId);
   const ownerName = project?.members[task.ownerId]?.displayName;
   const isDone = task.status === 'done';
+  const { isNarrow } = useLayout();
+  const quadrantChip = (
+    <QuadrantChip
+      quadrant={task.quadrant}
+      project={project}
+      style={isNarrow ? styles.stackedQuadrant : styles.quadrant}
+    />
+  );
   const surfaceStyle =
     isSelected && canEdit
       ? { backgroundColor: colors.soft, borderColor: colors.link }
@@ -85,8 +94,9 @@ export const TaskListRow = memo(function TaskListRow({
           </Text>
           {passage}
           <TaskCaption task={task} project={project} isTimeOnly={isTimeOnly} />
+          {isNarrow && quadrantChip}
         </View>
-        <QuadrantChip quadrant={task.quadrant} project={project} style={styles.quadrant} />
+        {!isNarrow && quadrantChip}
         {Boolean(ownerName) && <Avatar name={ownerName} />}
       </Touchable>
     </View>
@@ -115,4 +125,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   done: { textDecorationLine: 'line-through' },
   quadrant: { maxWidth: '30%' },
+  stackedQuadrant: { alignSelf: 'flex-start', marginTop: 2 },
 });
