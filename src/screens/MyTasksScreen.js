@@ -7,6 +7,7 @@ import { ViewHeader } from '../components/Project/ViewHeader';
 import { Screen } from '../components/ui/Screen';
 import { useAccount } from '../hooks/data/useAccount';
 import { useMyTasksFilter } from '../hooks/matrix/useMyTasksFilter';
+import { useLayout } from '../hooks/useLayout';
 import { useMatrixStore } from '../store/matrixStore';
 import { openQuickAdd } from '../store/quickAddStore';
 import { useSelectionStore } from '../store/selectionStore';
@@ -25,7 +26,8 @@ export function MyTasksScreen() {
     [ownerId]
   );
 
-  const options = TASK_SCOPES.map((value) => ({ value, label: t(`scopes.${value}`) }));
+  const context = useLayout().isNarrow ? 'narrow' : undefined;
+  const options = TASK_SCOPES.map((value) => ({ value, label: t(`scopes.${value}`, { context }) }));
   const selectAction = {
     label: t('selectTasks'),
     icon: 'check-square',
