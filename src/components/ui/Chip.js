@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
@@ -42,7 +43,7 @@ export function Chip({
       </Text>
       {count !== undefined && (
         <Text color={ink} style={textStyle}>
-          {count}
+          {formatNumber(count)}
         </Text>
       )}
     </View>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
 import { Icon } from './Icon';
@@ -34,8 +35,8 @@ export function SegmentedControl({ label, options, value, onChange, isCompact = 
                 {option.label}
               </Text>
               {option.count > 0 && (
-                <Text variant="meta" color={ink}>
-                  {option.count}
+                <Text variant="meta" color={ink} maxFontSizeMultiplier={1.5}>
+                  {formatNumber(option.count)}
                 </Text>
               )}
             </View>
