@@ -3,10 +3,18 @@ import { Lexer } from 'marked';
 // The lexer's time grows with the square of this count.
 const MAX_MARKER_COUNT = 1000;
 const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)/i;
+const UNC_PATH_PREFIX = '\\\\';
 const FORMATS = { strong: 'isBold', em: 'isItalic', del: 'isStruck' };
 
+/** True for plain text that Markdown would read as markup: 20*30*40, 5~7, or a UNC path. */
+function isAccidentalMarkup({ raw }, precedingText = '') {
+  if (raw === UNC_PATH_PREFIX) return precedingText.slice(-1).trim() === '';
+  return /^([*~])(?!\1)/.test(raw) && /[\p{L}\p{N}]/u.test(precedingText.slice(-1));
+}
+
 function buildSpans(tokens, style = {}) {
-  return tokens.flatMap((token) => {
+  return tokens.flatMap((token, index) => {
+    if (isAccidentalMarkup(token, tokens[index - 1]?.raw)) return { ...style, text: token.raw };
     if (token.type in FORMATS) {
       return buildSpans(token.tokens, { ...style, [FORMATS[token.type]]: true });
     }

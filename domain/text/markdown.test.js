@@ -32,6 +32,9 @@ describe('parseMarkdown', () => {
   test.each([
     ['HTML', 'R&D <b>now</b> &amp; 1 < 2'],
     ['a single line break', 'one\ntwo'],
+    ['multiplication signs', 'A crate of 20*30*40 cm'],
+    ['ranges', '5~7 days, or 10~14'],
+    ['a UNC path', String.raw`Saved in \\server\share`],
     ['an image', '![chart](https://example.org/chart.png)'],
     ['a table', '|a|b|\n|-|-|\n|1|2|'],
     ['a link definition', '[owner]: Kim'],
