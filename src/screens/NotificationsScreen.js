@@ -8,18 +8,30 @@ import { NotificationRow } from '../components/Notifications/NotificationRow';
 import { PushNotice } from '../components/Notifications/PushNotice';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
+import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { Skeleton } from '../components/ui/Skeleton';
 import { useNotificationList } from '../hooks/notifications/useNotificationList';
 import { useOpenNotification } from '../hooks/notifications/useOpenNotification';
+import { useLayout } from '../hooks/useLayout';
 import { spacing } from '../theme/tokens';
 
 // Scroll anchoring would insert a new notification above the viewport.
 const SCROLL_ANCHORING = { disabled: true };
 
 const getKey = ({ id }) => id;
+
+function MarkAllReadButton({ onPress }) {
+  const { t } = useTranslation('notifications');
+  const { isNarrow } = useLayout();
+  if (isNarrow)
+    return (
+      <IconButton icon="check" variant="outlined" label={t('markAllRead')} onPress={onPress} />
+    );
+  return <Button variant="link" label={t('markAllRead')} onPress={onPress} />;
+}
 
 export function NotificationsScreen() {
   const { t } = useTranslation('notifications');
@@ -32,9 +44,7 @@ export function NotificationsScreen() {
     [openNotification]
   );
 
-  const markAllButton = unreadCount > 0 && (
-    <Button variant="link" label={t('markAllRead')} onPress={markAllRead} />
-  );
+  const markAllButton = unreadCount > 0 && <MarkAllReadButton onPress={markAllRead} />;
   const emptyState = (
     <EmptyState
       icon={filter === 'all' ? 'bell' : 'check'}

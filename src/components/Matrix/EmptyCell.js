@@ -11,7 +11,12 @@ export function EmptyCell({ quadrant, reason }) {
     return <Skeleton count={2} height={TOUCH_TARGET} style={styles.skeleton} />;
   }
   return (
-    <Text variant="meta" color="muted" align="center" style={styles.hint}>
+    <Text
+      variant="meta"
+      color="muted"
+      align="center"
+      maxFontSizeMultiplier={1.4}
+      style={styles.hint}>
       {reason === 'filtered' ? t('noMatches') : t(`emptyCell.${quadrant}`)}
     </Text>
   );

@@ -27,10 +27,12 @@ export const NotificationRow = memo(function NotificationRow({ notification, onP
           <Text variant="label" color={readAt ? 'muted' : ink} style={styles.type}>
             {t(`types.${type}`, '')}
           </Text>
-          <Text variant="meta" color="muted">
-            {time}
-          </Text>
-          {!readAt && <View style={[styles.unreadDot, { backgroundColor: colors.link }]} />}
+          <View style={styles.caption}>
+            <Text variant="meta" color="muted">
+              {time}
+            </Text>
+            {!readAt && <View style={[styles.unreadDot, { backgroundColor: colors.link }]} />}
+          </View>
         </View>
         <Text weight={readAt ? 'regular' : 'bold'} numberOfLines={3}>
           {title}

@@ -20,12 +20,12 @@ export function QuadrantTile({ quadrant, name, isSelected, onPress, style }) {
       onPress={onPress}
       style={[styles.tile, { backgroundColor: tint, borderColor: isSelected ? ink : tint }, style]}>
       <View style={styles.heading}>
-        <Text variant="card" color={ink} style={styles.name}>
+        <Text variant="card" color={ink} maxFontSizeMultiplier={1.4} style={styles.name}>
           {name}
         </Text>
         {isSelected && <Icon name="check" color={ink} />}
       </View>
-      <Text variant="meta" color={ink}>
+      <Text variant="meta" color={ink} maxFontSizeMultiplier={1.4}>
         {t(`quadrants.${quadrant}.description`)}
       </Text>
     </Touchable>

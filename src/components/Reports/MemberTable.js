@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MEMBER_METRICS } from '../../../domain/reports/metrics';
-import { useIsNarrow } from '../../hooks/reports/useIsNarrow';
 import { useMemberLookup } from '../../hooks/reports/useMemberLookup';
 import { useLayout } from '../../hooks/useLayout';
 import { formatNumber } from '../../locales/format';
@@ -22,8 +21,7 @@ function compareRows(a, b) {
 
 // In the narrow layout a name takes a whole line, and its figures wrap below it.
 function useColumnStyles() {
-  const isNarrow = useIsNarrow();
-  const { isWide } = useLayout();
+  const { isNarrow, isWide } = useLayout();
   const divider = { borderTopWidth: 1, borderTopColor: useTheme().colors.border };
   if (isNarrow) return { row: divider, name: styles.fullLine, figure: styles.thirdColumn };
   return { name: styles.name, figure: isWide ? styles.wideColumn : styles.regularColumn };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PERIOD_UNITS } from '../../../domain/reports/periods';
-import { useIsNarrow } from '../../hooks/reports/useIsNarrow';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -46,7 +46,7 @@ function ProjectSelector({ selection }) {
 export function ReportControls({ selection }) {
   const { t } = useTranslation('reports');
   const { input, offset, selectUnit, selectOffset } = selection;
-  const isNarrow = useIsNarrow();
+  const { isNarrow } = useLayout();
   return (
     <View style={styles.controls}>
       <SegmentedControl

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getCompletionRate, MEMBER_METRICS } from '../../../domain/reports/metrics';
-import { useIsNarrow } from '../../hooks/reports/useIsNarrow';
+import { useLayout } from '../../hooks/useLayout';
 import { formatNumber, formatPercent } from '../../locales/format';
 import { spacing } from '../../theme/tokens';
 import { FieldBox } from '../ui/FieldBox';
@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 
 export function TotalsRow({ totals, onOpenFigure }) {
   const { t } = useTranslation('reports');
-  const flexBasis = useIsNarrow() ? '45%' : '20%';
+  const flexBasis = useLayout().isNarrow ? '45%' : '20%';
   const rate = getCompletionRate(totals);
   const tiles = [
     ...MEMBER_METRICS.map((metric) => ({

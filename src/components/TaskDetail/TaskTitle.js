@@ -14,6 +14,8 @@ import { GrowingInput } from '../ui/GrowingInput';
 import { Text } from '../ui/Text';
 
 const CHECKBOX_SIZE = 26;
+// At full size, a longer title pushes the task's fields off a small screen.
+const MAX_FULL_SIZE_LENGTH = 80;
 
 export function TaskTitle({ task, project, canEdit }) {
   const { t } = useTranslation('task');
@@ -35,7 +37,7 @@ export function TaskTitle({ task, project, canEdit }) {
       <View style={styles.column}>
         <GrowingInput
           isSingleParagraph
-          variant="title"
+          variant={title.text.length > MAX_FULL_SIZE_LENGTH ? 'card' : 'title'}
           aria-label={t('fields.title')}
           aria-disabled={!canEdit}
           readOnly={!canEdit}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDocumentTitle } from '../../hooks/useDocumentTitle';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -31,9 +32,10 @@ export function ScreenHeader({
   isCompact,
   style,
 }) {
+  const { isWide } = useLayout();
   useDocumentTitle(documentTitle);
   return (
-    <View style={[styles.header, style]}>
+    <View style={[styles.header, isWide && styles.wideHeader, style]}>
       {hasBack && <BackButton onPress={onBack} />}
       <View style={styles.titles}>
         {Boolean(eyebrow) && (
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
   },
+  wideHeader: { minHeight: 80, paddingTop: spacing.xl, paddingBottom: spacing.lg },
   back: { marginLeft: -10 },
   titles: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

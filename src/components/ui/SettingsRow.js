@@ -1,5 +1,6 @@
 import { Platform, StyleSheet, Switch, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
@@ -36,9 +37,18 @@ export function SettingsRow({
   style,
 }) {
   const { tones } = useTheme();
+  const { isNarrow } = useLayout();
   const { ink, tint } = isDestructive ? tones.danger : tones.primary;
   const rowStyle = [styles.row, disabled && styles.disabled, style];
 
+  const value = Boolean(valueText) && (
+    <Text
+      color={isNarrow ? 'text' : 'muted'}
+      numberOfLines={2}
+      style={!isNarrow && styles.trailingValue}>
+      {valueText}
+    </Text>
+  );
   const content = (
     <>
       {leading}
@@ -51,17 +61,14 @@ export function SettingsRow({
         <Text variant="row" weight="bold" color={isDestructive ? 'danger' : 'text'}>
           {label}
         </Text>
+        {isNarrow && value}
         {Boolean(description) && (
           <Text variant="meta" color="muted">
             {description}
           </Text>
         )}
       </View>
-      {Boolean(valueText) && (
-        <Text color="muted" numberOfLines={2} style={styles.value}>
-          {valueText}
-        </Text>
-      )}
+      {!isNarrow && value}
       {trailing}
     </>
   );
@@ -101,7 +108,7 @@ const styles = StyleSheet.create({
   },
   tile: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
   text: { flex: 1, gap: 2 },
-  value: { maxWidth: '40%', textAlign: 'right' },
+  trailingValue: { maxWidth: '40%', textAlign: 'right' },
   indicator: { pointerEvents: 'none' },
   disabled: { opacity: 0.5 },
 });

@@ -7,7 +7,7 @@ const ACTIVATION_KEYS = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link
 
 /** The base of every control. The focus ring is the platform's, in the theme's link colour. */
 export function Touchable({ label, role = 'button', disabled, onPress, style, ...pressableProps }) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
 
   function handleKeyDown(event) {
     if (event.key !== ACTIVATION_KEYS[role] || event.target !== event.currentTarget) return;
@@ -15,9 +15,10 @@ export function Touchable({ label, role = 'button', disabled, onPress, style, ..
     onPress?.(event);
   }
 
-  function getHighlightStyle() {
+  function getHighlightStyle(isHovered) {
     const hasFill = Boolean(StyleSheet.flatten(style)?.backgroundColor);
-    return hasFill ? styles.hovered : { backgroundColor: colors.hover };
+    if (!hasFill) return { backgroundColor: colors.hover };
+    return isHovered && (isDark ? styles.darkHovered : styles.hovered);
   }
 
   return (
@@ -29,7 +30,7 @@ export function Touchable({ label, role = 'button', disabled, onPress, style, ..
       onKeyDown={Platform.OS === 'web' && !disabled ? handleKeyDown : undefined}
       style={({ pressed, hovered, focused }) => [
         style,
-        (hovered || pressed) && !disabled && getHighlightStyle(),
+        (hovered || pressed) && !disabled && getHighlightStyle(hovered),
         pressed && styles.pressed,
         focused && { outlineColor: colors.link, outlineOffset: -1 },
       ]}
@@ -39,6 +40,8 @@ export function Touchable({ label, role = 'button', disabled, onPress, style, ..
 }
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.88 },
+  // Unlike opacity, brightness keeps the contrast between a label and its fill.
+  hovered: { filter: 'brightness(0.96)' },
+  darkHovered: { filter: 'brightness(0.88)' },
   pressed: { opacity: 0.65 },
 });
