@@ -5,6 +5,7 @@ import { AppLock } from '../components/AppLock/AppLock';
 import { PurchaseRecovery } from '../components/Billing/PurchaseRecovery';
 import { DesktopHost } from '../components/Desktop/DesktopHost';
 import { PushHost } from '../components/Notifications/PushHost';
+import { TaskMenuHost } from '../components/Task/TaskMenuHost';
 import { useCurrentRoute } from '../hooks/useCurrentRoute';
 import { useLayout } from '../hooks/useLayout';
 import { OpenTaskContext } from '../hooks/useOpenTask';
@@ -32,6 +33,7 @@ export function AppFrame({ isSignedIn, children }) {
         <DesktopHost showsAccount={showsAccount} />
         <PurchaseRecovery />
         {showsAccount && <QuickAddHost />}
+        {showsAccount && <TaskMenuHost />}
       </View>
     </OpenTaskContext>
   );

@@ -2,3 +2,7 @@
 export function captureFocus() {
   return () => {};
 }
+
+export function hasKeyboardFocus() {
+  return false;
+}

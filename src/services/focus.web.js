@@ -5,3 +5,8 @@ export function captureFocus() {
     if (document.activeElement === document.body) element?.focus({ preventScroll: true });
   };
 }
+
+/** True when the focused element was reached by keyboard, not by pointer. */
+export function hasKeyboardFocus() {
+  return document.activeElement.matches(':focus-visible');
+}

@@ -1,14 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useRow } from '../../hooks/data/useRow';
+import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { useDueSoonTasks } from '../../hooks/home/useHomeTasks';
 import { isFetchingProjects } from '../../hooks/sync/useIsLoadingAccount';
 import { useDeadlineLabel } from '../../hooks/useDeadlineLabel';
 import { useLayout } from '../../hooks/useLayout';
 import { useOpenTask } from '../../hooks/useOpenTask';
+import { createContextMenuHandler } from '../../store/taskMenuStore';
 import { radius, spacing } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
@@ -16,19 +17,21 @@ import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
 
 const CARD_WIDTH = 150;
-const CARD_PITCH = CARD_WIDTH + spacing.md;
 
-const getItemLayout = (_tasks, index) => ({
-  length: CARD_PITCH,
-  offset: spacing.gutter + CARD_PITCH * index,
-  index,
-});
+function getCardLayout(cardWidth, index) {
+  const length = cardWidth + spacing.md;
+  return { length, offset: spacing.gutter + length * index, index };
+}
 
-const DueSoonCard = memo(function DueSoonCard({ task, onOpen }) {
-  const project = useRow('project', task.projectId);
+const DueSoonCard = memo(function DueSoonCard({ task, width, onOpen }) {
+  const { project, canEdit } = useProjectAccess(task.projectId);
   const { label, tone } = useDeadlineLabel(task);
   return (
-    <Card testID="due-soon-card" onPress={() => onOpen(task.id)} style={styles.card}>
+    <Card
+      testID="due-soon-card"
+      onPress={() => onOpen(task.id)}
+      onContextMenu={canEdit ? createContextMenuHandler(task.id) : undefined}
+      style={[styles.card, { width }]}>
       <Chip
         size="small"
         label={label}
@@ -48,6 +51,7 @@ const DueSoonCard = memo(function DueSoonCard({ task, onOpen }) {
 export function DueSoonStrip() {
   const { t } = useTranslation('home');
   const { isWide } = useLayout();
+  const cardWidth = CARD_WIDTH * useWindowDimensions().fontScale;
   const tasks = useDueSoonTasks();
   const isFetching = useSyncStatus(isFetchingProjects);
   const openTask = useOpenTask();
@@ -60,8 +64,8 @@ export function DueSoonStrip() {
         <FlatList
           horizontal
           data={tasks}
-          renderItem={({ item }) => <DueSoonCard task={item} onOpen={openTask} />}
-          getItemLayout={getItemLayout}
+          renderItem={({ item }) => <DueSoonCard task={item} width={cardWidth} onOpen={openTask} />}
+          getItemLayout={(_tasks, index) => getCardLayout(cardWidth, index)}
           initialNumToRender={6}
           windowSize={3}
           showsHorizontalScrollIndicator={isWide}
@@ -78,7 +82,6 @@ const styles = StyleSheet.create({
   edgeToEdge: { marginHorizontal: -spacing.gutter },
   stripContent: { paddingLeft: spacing.gutter, paddingRight: spacing.md },
   card: {
-    width: CARD_WIDTH,
     flexGrow: 1,
     gap: spacing.xs,
     marginRight: spacing.md,

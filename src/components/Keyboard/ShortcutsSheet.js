@@ -19,6 +19,7 @@ const KEYS_BY_GROUP = {
   matrix: {
     focus: ['↑', '↓', '←', '→'],
     open: ['Enter'],
+    close: ['Esc'],
     quadrant: ['1', '2', '3', '4'],
     reorder: ['Alt', '↑ / ↓'],
     complete: ['C'],
