@@ -9,6 +9,7 @@ import { deleteInvitations } from '../teams/invitationRecords.js';
 
 // Each document of these collections belongs to the user in its `userId` field.
 const PERSONAL_COLLECTIONS = [
+  'authLinks',
   'coachRequests',
   'notifications',
   'pushTokens',
@@ -28,8 +29,11 @@ function eraseComments(userId, now) {
 
 export async function erasePersonalData({ userId, verifiedEmail }, context) {
   await revokeIssuedSecrets(userId, context.now);
-  // Invitations to an unverified address may be meant for another person.
-  if (verifiedEmail) await deleteInvitations('email', verifiedEmail);
+  // Invitations and sign-in links for an unverified address may be meant for another person.
+  if (verifiedEmail) {
+    await deleteInvitations('email', verifiedEmail);
+    await deleteMatches(db.collection('authLinks').where('email', '==', verifiedEmail));
+  }
   await eraseComments(userId, context.now);
   await removeAttachments(db.collection('attachments').where('uploadedBy', '==', userId), context);
   await Promise.all(

@@ -3,6 +3,7 @@ import { assignOwner, omitMembers, upsertMember } from '../../domain/teams/membe
 import { requireProject } from '../core/access.js';
 import { db } from '../core/database.js';
 import { requireOwnedProject, writeProject } from './ownedProject.js';
+import { revokeIssuedAccess } from './revokeIssuedAccess.js';
 import { taskUnassignment } from './taskUnassignment.js';
 
 /** `group` is a project or a team. */
@@ -34,9 +35,18 @@ export function transferOwnership(input, context) {
 /** The owner can remove any other member; everyone else can remove only themselves. */
 export async function removeMember({ projectId, memberId }, context) {
   const role = memberId === context.userId ? 'viewer' : 'owner';
-  const job = await db.runTransaction(async (transaction) => {
+  async function requireRemovableMember(transaction) {
     const project = await requireProject(projectId, context, { role, transaction });
     assertNonOwnerMember(project, memberId);
+    return project;
+  }
+
+  await requireRemovableMember();
+  // Revoked first, so that an interruption cannot leave a former member with a working link.
+  await revokeIssuedAccess({ projectId, userId: memberId }, context.now);
+
+  const job = await db.runTransaction(async (transaction) => {
+    const project = await requireRemovableMember(transaction);
     writeProject(transaction, omitMembers(project, [memberId]));
     const fields = { projectId, userIds: [memberId], actorId: context.userId };
     return taskUnassignment.enqueue(transaction, fields, context.now);

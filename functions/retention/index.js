@@ -1,6 +1,7 @@
 import { RETENTION_MS } from '../../domain/limits.js';
 import { removeAttachments } from '../attachments/removeAttachments.js';
 import { db, deleteAndRetire } from '../core/database.js';
+import { deleteMatches } from '../core/deleteMatches.js';
 
 // The sweep runs each minute, so a backlog larger than this drains over several runs.
 const PURGE_BATCH_SIZE = 300;
@@ -16,11 +17,10 @@ async function deleteExpired(query, field, cutoff) {
 }
 
 export async function purgeTask(reference, context) {
-  await removeAttachments(
-    db.collection('attachments').where('taskId', '==', reference.id),
-    context
-  );
-  // The task goes last, so that an interrupted purge finds it again.
+  const queryByTask = (name) => db.collection(name).where('taskId', '==', reference.id);
+  await removeAttachments(queryByTask('attachments'), context);
+  await deleteMatches(queryByTask('reminderChecks'));
+  // The task is deleted last, so that an interrupted purge finds it again.
   for (const collection of await reference.listCollections()) await db.recursiveDelete(collection);
   await deleteAndRetire(reference);
 }

@@ -5,6 +5,7 @@ import { createResumableJob } from '../core/resumableJob.js';
 import { assertNonOwnerMember } from '../projects/members.js';
 import { writeProject } from '../projects/ownedProject.js';
 import { reconcileAttachments } from '../projects/projectAttachments.js';
+import { revokeIssuedAccess } from '../projects/revokeIssuedAccess.js';
 import { unassignOpenTasks } from '../projects/taskUnassignment.js';
 import { revokeExternalAccess } from '../projects/visibility.js';
 import { queryByMember, requireTeam, writeTeam } from './teamRecords.js';
@@ -16,6 +17,7 @@ async function completeDeparture({ memberId, actorId, projectIds, ownedProjectId
     await reconcileAttachments(projectId, now);
   }
   for (const projectId of projectIds) {
+    await revokeIssuedAccess({ projectId, userId: memberId }, now);
     await unassignOpenTasks({ projectId, userIds: [memberId], actorId });
   }
 }

@@ -50,6 +50,7 @@ describe('after account deletion', () => {
     privateTask = await createTask(await createProject(user), {});
     await createComment(sharedTask, user, { body: 'My comment' });
     await db.doc(`savedFilters/${user.id}`).set({ userId: user.id });
+    await callOperation(null, 'auth.sendSignInLink', { email: user.email });
     session = { idToken: await getIdToken(user) };
     await callOperation(session, 'account.delete', { successorIds });
   });
@@ -59,6 +60,11 @@ describe('after account deletion', () => {
     expect(await findAuthUser({ uid: id })).toBeUndefined();
     expect(await readRow(`users/${id}`)).toBeUndefined();
     expect(await readRow(`savedFilters/${id}`)).toBeUndefined();
+  });
+
+  test('no sign-in link holds the address', async () => {
+    const links = db.collection('authLinks').where('email', '==', scenario.user.email);
+    expect(await readRows(links)).toEqual([]);
   });
 
   test('private projects are gone with their tasks', async () => {

@@ -1,3 +1,8 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
+import { LOOPBACK_HOST } from '../../dev/addresses.js';
+import { createTeamsFeature } from '../../functions/teams/index.js';
 import { getInvitationId, queryInvitations } from '../../functions/teams/invitationRecords.js';
 import {
   addTeamMembers,
@@ -166,5 +171,22 @@ describe('member limit', () => {
     await sendInvitations(owner, project, [invitee.email]);
     await makePro(owner, { proExpiresAt: Date.now() - 1 });
     expect((await acceptInvitation(invitee)).reason).toBe('team_full');
+  });
+});
+
+describe('with a mail server that refuses', () => {
+  const mailServer = createServer((socket) => socket.end('554 No service\r\n'));
+  beforeAll(() => once(mailServer.listen(0, LOOPBACK_HOST), 'listening'));
+  afterAll(() => once(mailServer.close(), 'close'));
+
+  test('the invitation is kept and its address is reported', async () => {
+    const config = { smtpUrl: `smtp://${LOOPBACK_HOST}:${mailServer.address().port}` };
+    const { run } = createTeamsFeature({ config }).operations['invitations.send'];
+    const input = { projectId: project.id, emails: [invitee.email], role: 'editor' };
+
+    const result = await run(input, { userId: owner.id, now: Date.now() });
+
+    expect(result).toEqual({ sentEmails: [], failedEmails: [invitee.email] });
+    expect(await listInvitations()).toMatchObject([{ email: invitee.email }]);
   });
 });

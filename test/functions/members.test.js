@@ -10,6 +10,7 @@ import {
   makePro,
   readRow,
   readRows,
+  waitForRows,
 } from '../support/fixtures.js';
 import {
   createClientLink,
@@ -100,7 +101,51 @@ test('going private removes members, invitations, client links and webhooks', as
   expect(await listByProject('clientLinks')).toMatchObject([{ revokedAt: expect.any(Number) }]);
 });
 
+describe('invitations, client links and webhooks', () => {
+  const countIssuedAccess = async () => {
+    const rows = await Promise.all(['invitations', 'clientLinks', 'webhooks'].map(listByProject));
+    return rows.flat().filter(({ revokedAt }) => !revokedAt).length;
+  };
+
+  beforeEach(async () => {
+    await makePro(owner);
+    await callOnProject(owner, 'transferOwnership', { memberId: editor.id });
+    await createClientLink(editor, project);
+    await sendInvitations(editor, project, [createEmail()]);
+    await db.doc(`webhooks/${project.id}`).set({ projectId: project.id, createdBy: editor.id });
+    await callOnProject(editor, 'transferOwnership', { memberId: owner.id });
+  });
+
+  test('end when their creator is removed from the project', async () => {
+    await callOnProject(owner, 'removeMember', { memberId: editor.id });
+    expect(await countIssuedAccess()).toBe(0);
+  });
+
+  test('end when their creator is removed from the team', async () => {
+    await callOperation(owner, 'teams.removeMember', { teamId: owner.teamId, memberId: editor.id });
+    expect(await countIssuedAccess()).toBe(0);
+  });
+
+  test('remain when another member is removed', async () => {
+    await callOnProject(owner, 'removeMember', { memberId: viewer.id });
+    expect(await countIssuedAccess()).toBe(3);
+  });
+});
+
+test('the owner renames the team', async () => {
+  await callOperation(owner, 'teams.rename', { teamId: owner.teamId, name: 'Studio' });
+  expect((await readTeam(owner)).name).toBe('Studio');
+});
+
 describe('project deletion', () => {
+  test('removes reminder checks', async () => {
+    const datedTask = await createTask(project, { dueDay: '2100-01-01' });
+    const checks = db.collection('reminderChecks').where('taskId', '==', datedTask.id);
+    await waitForRows(checks);
+    await callOnProject(owner, 'delete', { name: project.name });
+    expect(await readRows(checks)).toEqual([]);
+  });
+
   test('requires the current name', async () => {
     expect((await callOnProject(owner, 'delete', { name: 'Lunch' })).reason).toBe(
       'project_name_mismatch'
