@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 
 import { buildTestTask, createTestSession } from '../../test/support/phone/renderScreen';
 import { SessionProvider } from '../hooks/data/SessionProvider';
@@ -58,4 +58,23 @@ test('the tab bar shows the number of unsent edits while offline', async () => {
   const { engine } = await renderShell();
   await act(async () => engine.status.setState({ isOnline: false, pendingCount: 2 }));
   expect(screen.getByText('Offline · 2 unsent edits')).toBeOnTheScreen();
+});
+
+describe('with a sidebar', () => {
+  const phoneWindow = Dimensions.get('window');
+  const goBack = () => act(async () => navigationRef.goBack());
+
+  beforeAll(() => Dimensions.set({ window: { ...phoneWindow, width: 1024 } }));
+  afterAll(() => Dimensions.set({ window: phoneWindow }));
+
+  test('Back from a project returns to the tab before it, then to Home', async () => {
+    await renderShell();
+    await navigateTo('MyTasks');
+    await navigateTo('Project', { projectId: 'launch' });
+
+    await goBack();
+    expect(navigationRef.getCurrentRoute().name).toBe('MyTasks');
+    await goBack();
+    expect(navigationRef.getCurrentRoute().name).toBe('HomeRoot');
+  });
 });

@@ -7,13 +7,18 @@ import { HOME, HOME_ROOT_ROUTE, HOME_TAB_ROUTE, listRoutes } from './routeTree';
 import { STACK_OPTIONS, TAB_BACK_BEHAVIOR } from './Scene';
 import { renderScreenLayout, renderStackScreens } from './screenElements';
 import { TabBar } from './TabBar';
+import { createLinkListeners, extendTabRouter } from './tabHistory';
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 function HomeNavigator() {
+  const { isWide } = useLayout();
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
+    <Stack.Navigator
+      screenOptions={STACK_OPTIONS}
+      screenListeners={isWide ? createLinkListeners : undefined}
+      screenLayout={renderScreenLayout}>
       <Stack.Screen name={HOME_ROOT_ROUTE} getComponent={HOME.getComponent} />
       {renderStackScreens(Stack, listRoutes('home'))}
     </Stack.Navigator>
@@ -25,6 +30,7 @@ export function TabNavigator() {
   return (
     <HasTabBarContext value={!isWide}>
       <Tabs.Navigator
+        UNSTABLE_router={extendTabRouter}
         backBehavior={TAB_BACK_BEHAVIOR}
         screenOptions={{ headerShown: false }}
         screenLayout={renderScreenLayout}
