@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../hooks/data/useProfile';
 import { formatWeekday } from '../../locales/describeRepeat';
 import { useTheme } from '../../theme/ThemeContext';
-import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
+import { radius, TOUCH_TARGET } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -32,10 +32,16 @@ export function WeekdayToggles({ weekdays, onChange }) {
             aria-checked={isChecked}
             label={formatWeekday(weekday, 'weekdayLong')}
             onPress={() => toggleWeekday(weekday)}
-            style={[styles.day, { backgroundColor: isChecked ? colors.primary : colors.neutral }]}>
-            <Text weight="bold" color={isChecked ? 'onPrimary' : 'text'}>
-              {formatWeekday(weekday, 'weekdayNarrow')}
-            </Text>
+            style={styles.target}>
+            <View
+              style={[
+                styles.day,
+                { backgroundColor: isChecked ? colors.primary : colors.neutral },
+              ]}>
+              <Text weight="bold" color={isChecked ? 'onPrimary' : 'text'}>
+                {formatWeekday(weekday, 'weekdayNarrow')}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -44,9 +50,10 @@ export function WeekdayToggles({ weekdays, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
+  // At 320 points, seven targets fit only by extending into the sheet's padding.
+  row: { width: '100%', minWidth: 7 * TOUCH_TARGET, alignSelf: 'center', flexDirection: 'row' },
+  target: { flex: 1, paddingHorizontal: 2, borderRadius: radius.control },
   day: {
-    flex: 1,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
