@@ -1,18 +1,58 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
+import { isValidChange } from '../../domain/changes/changeSchema.js';
+import { getChangePath } from '../../domain/changes/paths.js';
 import { planBatch } from '../../domain/changes/planBatch.js';
 import { Refusal } from '../../domain/errors.js';
 import { db, stamp, toRow } from './database.js';
 
-/** Applies a device's changes in one transaction. Returns `{ results, rows }`. */
-export function commitChanges(changes, { userId, now }) {
+// An attempt fails only when another writer has succeeded, so this many can share one document.
+const MAX_ATTEMPT_COUNT = 25;
+const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS];
+
+// The changes' own documents are read without a lock and written with a precondition: writers that
+// each hold a read lock on one document deadlock. The rows that decide access stay locked.
+function attemptCommit(changes, { userId, now }) {
+  const targetPaths = [...new Set(changes.filter(isValidChange).map(getChangePath))];
+
   return db.runTransaction(async (transaction) => {
-    const loadRows = async (paths) => {
-      const snapshots = await transaction.getAll(...paths.map((path) => db.doc(path)));
-      return snapshots.map(toRow);
-    };
+    const targets = await readSnapshots(db, targetPaths);
+
+    async function loadRows(paths) {
+      const otherPaths = paths.filter((path) => !targets.has(path));
+      const others = await readSnapshots(transaction, otherPaths);
+      return paths.map((path) => toRow(targets.get(path) ?? others.get(path)));
+    }
+
+    function writeRow(row, path) {
+      const target = targets.get(path);
+      if (!target) transaction.set(db.doc(path), stamp(row));
+      else if (!target.exists) transaction.create(target.ref, stamp(row));
+      else transaction.update(target.ref, stamp(row), { lastUpdateTime: target.updateTime });
+    }
+
     const batch = await planBatch(changes, { actorId: userId, now, loadRows });
-    batch.writesByPath.forEach((row, path) => transaction.set(db.doc(path), stamp(row)));
+    batch.writesByPath.forEach(writeRow);
     return { results: batch.results, rows: batch.rows };
   });
+}
+
+/** Snapshots by path. `reader` is the database or a transaction. */
+async function readSnapshots(reader, paths) {
+  if (paths.length === 0) return new Map();
+  const snapshots = await reader.getAll(...paths.map((path) => db.doc(path)));
+  return new Map(snapshots.map((snapshot) => [snapshot.ref.path, snapshot]));
+}
+
+/** Applies a device's changes in one transaction. Returns `{ results, rows }`. */
+export async function commitChanges(changes, caller) {
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      return await attemptCommit(changes, caller);
+    } catch (error) {
+      if (!CONFLICT_CODES.includes(error.code) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+    }
+  }
 }
 
 /**

@@ -17,17 +17,18 @@ const createOutageError = () =>
 // The SDK logs each denial and each lost race.
 setLogLevel('silent');
 
+async function callOverHttp(user, operation, input) {
+  const reply = await callOperation(user, operation, input);
+  if (reply.code) throw createServiceError(reply);
+  return reply.result;
+}
+
 /** The app's listeners and both of its write routes, on the emulators as `user`. */
-export function openEmulatorClient(user) {
+export function openEmulatorClient(user, { callServer = callOverHttp } = {}) {
   const app = initializeApp({ projectId: PROJECT_ID }, randomUUID());
   const db = getFirestore(app);
   connectFirestoreEmulator(db, LOOPBACK_HOST, PORTS.firestore, { mockUserToken: { sub: user.id } });
-
-  async function callAsUser(operation, input) {
-    const reply = await callOperation(user, operation, input);
-    if (reply.code) throw createServiceError(reply);
-    return reply.result;
-  }
+  const callAsUser = (operation, input) => callServer(user, operation, input);
 
   return {
     openAccount: () => callAsUser('account.open', {}),
