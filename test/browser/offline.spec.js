@@ -8,7 +8,7 @@ test.use(DESKTOP);
 const FIREBASE_PORTS = [PORTS.auth, PORTS.firestore, PORTS.functions];
 const isFirebaseUrl = (url) => FIREBASE_PORTS.includes(Number(url.port));
 
-let user, projectPath;
+let user, project, projectPath;
 
 const waitForTasks = (count) =>
   waitForRows(
@@ -52,7 +52,7 @@ async function addTasks(page, titles) {
 
 test.beforeEach(async ({ page }) => {
   user = await createUser();
-  const project = await createProject(user);
+  project = await createProject(user);
   await createTask(project, { title: 'Stored task' });
   projectPath = `/projects/${project.id}`;
   await signIn(page, user, projectPath);
@@ -116,6 +116,29 @@ test('closing the page before the reply to a replay repeats no edit', async ({ p
   await expect(getRow(nextPage, 'Order desks')).toBeVisible();
   await expect.poll(() => readDeviceText(nextPage)).not.toContain('"payload"');
   expect((await waitForTasks(3)).map(({ version }) => version)).toEqual([1, 1, 1]);
+});
+
+test('after the server is away for a minute, edits flow both ways with no user action', async ({
+  page,
+  context,
+}) => {
+  await context.clock.install();
+  await page.reload();
+  await addTasks(page, ['Order chairs']);
+  await waitForTasks(2);
+
+  await context.route(isFirebaseUrl, (route) => route.abort());
+  await addTasks(page, ['Order desks']);
+  await createTask(project, { title: 'From a teammate' });
+  await expect(page.getByText(/Offline · \d unsent edit/)).toBeVisible();
+  for (let step = 0; step < 12; step++) await context.clock.fastForward('00:05');
+  await createTask(project, { title: 'From another teammate' });
+  await context.unroute(isFirebaseUrl);
+  await context.clock.fastForward('00:15');
+
+  await expect(getRow(page, 'From another teammate')).toBeVisible();
+  await expect(page.getByText('unsent edit')).toBeHidden();
+  expect((await waitForTasks(5)).map(({ version }) => version)).toEqual([1, 1, 1, 1, 1]);
 });
 
 test('a damaged stored copy is fetched again', async ({ page }) => {

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 
 /** Checks `property` on seeded inputs. FUZZ_SEED and FUZZ_FACTOR select other and more inputs. */
 export function assertProperty(property, runCount) {
-  const { FUZZ_SEED = 1, FUZZ_FACTOR = 1 } = process.env;
-  return fc.assert(property, { seed: Number(FUZZ_SEED), numRuns: runCount * Number(FUZZ_FACTOR) });
+  const seed = Number(process.env.FUZZ_SEED ?? 1);
+  const numRuns = runCount * Number(process.env.FUZZ_FACTOR ?? 1);
+  return fc.assert(property, { seed, numRuns });
 }
 
 const splitFragments = (text) => text.trim().split(/\s*¦\s*|\n\s*/);
