@@ -4,6 +4,8 @@ import { Lexer } from 'marked';
 const MAX_MARKER_COUNT = 1000;
 const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)/i;
 const UNC_PATH_PREFIX = '\\\\';
+// Markdown reads the line above a mail signature as a heading's underline.
+const SIGNATURE_SEPARATOR = /^-- ?$/m;
 const FORMATS = { strong: 'isBold', em: 'isItalic', del: 'isStruck' };
 
 /** True for plain text that Markdown would read as markup: 20*30*40, 5~7, or a UNC path. */
@@ -19,7 +21,10 @@ function buildSpans(tokens, style = {}) {
       return buildSpans(token.tokens, { ...style, [FORMATS[token.type]]: true });
     }
     if (token.type === 'link' && SAFE_LINK.test(token.href)) {
-      return buildSpans(token.tokens, { ...style, href: token.href });
+      const spans = buildSpans(token.tokens, { ...style, href: token.href });
+      // Outlook writes a link as "label<url>", so only the brackets separate the two.
+      const hasBrackets = token.raw.startsWith('<');
+      return hasBrackets ? [{ ...style, text: '<' }, ...spans, { ...style, text: '>' }] : spans;
     }
     if (token.type === 'codespan') return { ...style, text: token.text, isCode: true };
     if (token.type === 'escape') return { ...style, text: token.text };
@@ -48,6 +53,9 @@ function buildBlocks(tokens, context) {
       case 'blockquote':
         return buildBlocks(token.tokens, { ...context, isQuote: true });
       case 'heading':
+        if (SIGNATURE_SEPARATOR.test(token.raw)) {
+          return { ...context, spans: [...buildSpans(token.tokens), { text: '\n--' }] };
+        }
         return { ...context, spans: buildSpans(token.tokens, { isBold: true }) };
       case 'paragraph':
       case 'text':

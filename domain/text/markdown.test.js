@@ -35,6 +35,8 @@ describe('parseMarkdown', () => {
     ['multiplication signs', 'A crate of 20*30*40 cm'],
     ['ranges', '5~7 days, or 10~14'],
     ['a UNC path', String.raw`Saved in \\server\share`],
+    ['a link in angle brackets', 'Plan<https://example.org>'],
+    ['a mail signature', 'Thanks\n--'],
     ['an image', '![chart](https://example.org/chart.png)'],
     ['a table', '|a|b|\n|-|-|\n|1|2|'],
     ['a link definition', '[owner]: Kim'],
