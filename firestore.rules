@@ -52,9 +52,16 @@ service cloud.firestore {
         && readClientLink().revokedAt == null && isPro(readDocument('projects', projectId));
     }
 
-    function canReadDiscussion(projectId) {
-      return isMember(readDocument('projects', projectId))
-        || (isClient(projectId) && readClientLink().includesDiscussion);
+    function isLiveTaskIn(task, projectId) {
+      return task.projectId == projectId && task.deletedAt == null;
+    }
+
+    // `row` is a comment or an attachment.
+    function canReadDiscussion(row) {
+      return isMember(readDocument('projects', row.projectId))
+        || (isClient(row.projectId)
+          && readClientLink().includesDiscussion
+          && isLiveTaskIn(readDocument('tasks', row.taskId), row.projectId));
     }
 
     // Values
@@ -315,11 +322,11 @@ service cloud.firestore {
 
     // Devices sync comments by project, with a collection group query.
     match /{taskPath=**}/comments/{commentId} {
-      allow read: if canReadDiscussion(resource.data.projectId);
+      allow read: if canReadDiscussion(resource.data);
     }
 
     match /attachments/{attachmentId} {
-      allow read: if canReadDiscussion(resource.data.projectId);
+      allow read: if canReadDiscussion(resource.data);
     }
   }
 }

@@ -1,14 +1,15 @@
-import { PROJECT_ENTITIES } from './feeds';
 import { followWholeFeeds } from './followFeed';
 
 // Rules hide trashed tasks from clients, so their queries must exclude them.
-function listClientFeeds({ projectId, includesDiscussion }) {
-  const entities = includesDiscussion ? PROJECT_ENTITIES : ['task'];
+function listClientFeeds({ projectId }) {
   const where = [
     ['projectId', '==', projectId],
     ['deletedAt', '==', null],
   ];
-  return [{ entity: 'project', id: projectId }, ...entities.map((entity) => ({ entity, where }))];
+  return [
+    { entity: 'project', id: projectId },
+    { entity: 'task', where },
+  ];
 }
 
 /** Mirrors a client link's project into a read-only `engine`. Returns a function that stops it. */

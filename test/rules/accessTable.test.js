@@ -12,15 +12,19 @@ const SELF = ['creator'];
 const OWNER = ['owner'];
 
 const SERVER_ONLY_COLLECTIONS = [
+  'accountDeletions',
   'authLinks',
   'chatBots',
   'chatLinkCodes',
+  'projectDeletions',
   'pushTokens',
   'rateLimits',
   'reminderChecks',
   'retiredIds',
   'subscriptions',
   'taskMoves',
+  'taskUnassignments',
+  'teamDepartures',
   'webhookEvents',
   'webhookSecrets',
   'webinarRegistrations',
@@ -52,11 +56,12 @@ const TABLE = [
     name: 'comments',
     listBy: ['projectId'],
     get: READERS,
+    list: MEMBERS,
     create: EDITORS,
     update: SELF,
     fields: { body: 'New' },
   },
-  { name: 'attachments', listBy: ['projectId'], get: READERS },
+  { name: 'attachments', listBy: ['projectId'], get: READERS, list: MEMBERS },
   { name: 'revisions', get: MEMBERS },
   { name: 'replacedNotes', get: MEMBERS },
   { name: 'invitations', listBy: ['projectId'], get: OWNER },
@@ -100,8 +105,11 @@ beforeAll(async () => {
     replacedNotes: await addDocument(`tasks/${task.id}/replacedNotes`, { notes: 'Old' }),
     savedFilters: await addDocument('savedFilters', savedFilter),
   });
+  // A concurrent sweep deletes webhook events, unless their webhook exists and is deferred.
+  await db.doc(`webhooks/${project.id}`).set({ createdBy: users.owner.id });
+  await db.doc(`webhookSecrets/${project.id}`).set({ nextAttemptAt: Number.MAX_SAFE_INTEGER });
   for (const { name } of TABLE)
-    paths[name] ??= await addDocument(name, { userId, projectId: project.id });
+    paths[name] ??= await addDocument(name, { userId, projectId: project.id, taskId: task.id });
 });
 
 function stampAs(userId, data, previous = {}) {

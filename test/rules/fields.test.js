@@ -5,6 +5,7 @@ import {
   createProject,
   createTask,
   createUser,
+  db,
   makePro,
   readRow,
 } from '../support/fixtures.js';
@@ -94,6 +95,21 @@ describe('a client', () => {
     const { id } = await createTask(project, { deletedAt: Date.now() });
 
     expect(await canRead(await createClientClaims(project), `tasks/${id}`)).toBe(false);
+  });
+
+  test('cannot read the comments of a trashed task', async () => {
+    const trashedTask = await createTask(project, { deletedAt: Date.now() });
+    const comment = await createComment(trashedTask, users.editor);
+    const claims = await createClientClaims(project);
+
+    expect(await canRead(claims, `tasks/${trashedTask.id}/comments/${comment.id}`)).toBe(false);
+  });
+
+  test('cannot read the attachments of a trashed task', async () => {
+    const { id: taskId } = await createTask(project, { deletedAt: Date.now() });
+    const { path } = await db.collection('attachments').add({ projectId: project.id, taskId });
+
+    expect(await canRead(await createClientClaims(project), path)).toBe(false);
   });
 
   test('cannot read comments unless the link includes them', async () => {

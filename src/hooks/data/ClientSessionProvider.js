@@ -26,19 +26,23 @@ export function ClientSessionProvider({
   const appSession = use(SessionContext);
   const [remote, setRemote] = useState(null);
   const session = useMemo(
-    () => ({ ...appSession, callOperation: remote?.callOperation }),
+    () => ({
+      ...appSession,
+      callOperation: remote?.callOperation,
+      loadBackend: async () => remote,
+    }),
     [appSession, remote]
   );
 
   useEffect(() => {
-    const link = { token, projectId, includesDiscussion };
+    const link = { token, projectId };
     return followClientLink(link, {
       config,
       engine: data.engine,
       onConnected: setRemote,
       onClosed: (error) => reportClosed(error),
     });
-  }, [config, data, token, projectId, includesDiscussion]);
+  }, [config, data, token, projectId]);
 
   return (
     <SessionContext value={session}>

@@ -99,6 +99,7 @@ export async function createClientBackend(config, token) {
   const callApi = httpsCallable(functions, 'api');
   return {
     listen: (query, handlers) => listen(db, query, handlers),
+    watchRows: (query, handlers) => watchRows(db, query, handlers),
     callOperation: (operation, input) =>
       callApi({ operation, input }).then(({ data }) => data, throwServiceError),
     close: () => deleteApp(app),
