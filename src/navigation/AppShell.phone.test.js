@@ -60,21 +60,25 @@ test('the tab bar shows the number of unsent edits while offline', async () => {
   expect(screen.getByText('Offline · 2 unsent edits')).toBeOnTheScreen();
 });
 
-describe('with a sidebar', () => {
+describe('with a sidebar, Back from a project opened from another tab', () => {
   const phoneWindow = Dimensions.get('window');
-  const goBack = () => act(async () => navigationRef.goBack());
 
   beforeAll(() => Dimensions.set({ window: { ...phoneWindow, width: 1024 } }));
   afterAll(() => Dimensions.set({ window: phoneWindow }));
 
-  test('Back from a project returns to the tab before it, then to Home', async () => {
+  beforeEach(async () => {
     await renderShell();
     await navigateTo('MyTasks');
     await navigateTo('Project', { projectId: 'launch' });
+    await act(async () => navigationRef.goBack());
+  });
 
-    await goBack();
+  test('returns to that tab', () => {
     expect(navigationRef.getCurrentRoute().name).toBe('MyTasks');
-    await goBack();
+  });
+
+  test("removes the project from Home's stack", async () => {
+    await navigateTo('HomeTab');
     expect(navigationRef.getCurrentRoute().name).toBe('HomeRoot');
   });
 });
