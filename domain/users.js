@@ -1,10 +1,11 @@
-export function buildUser({ id, email, displayName, timezone, weekStart }, now) {
+export function buildUser({ id, email, displayName, timezone, weekStart, region = null }, now) {
   return {
     id,
     email,
     displayName,
     timezone,
     weekStart,
+    region,
     reminderLeadHours: 24,
     notifyAssigned: true,
     notifyComment: true,

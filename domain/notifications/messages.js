@@ -1,6 +1,5 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
-
+const DEFAULT_REGION = 'GB';
+const DAY_FORMAT = { weekday: 'short', day: 'numeric', month: 'short' };
 const EXCERPT_LENGTH = 140;
 const ROLE_PHRASES = { editor: 'an editor', viewer: 'a viewer' };
 
@@ -14,14 +13,19 @@ const TITLE_FORMATTERS = {
 };
 
 // The text is stored, so it uses absolute dates: "tomorrow" would be wrong a day later.
-function formatDeadline(task, timeZone) {
-  if (task.dueDay) return format(`${task.dueDay}T00:00Z`, 'EEE d MMM', { in: tz('UTC') });
-  return format(task.deadline, 'EEE d MMM, HH:mm', { in: tz(timeZone) });
+function formatDeadline(task, timeZone, region) {
+  const formatInstant = (instant, options) =>
+    new Date(instant).toLocaleString(`en-${region ?? DEFAULT_REGION}`, options);
+  if (task.dueDay) return formatInstant(task.dueDay, { ...DAY_FORMAT, timeZone: 'UTC' });
+
+  const day = formatInstant(task.deadline, { ...DAY_FORMAT, timeZone });
+  const time = formatInstant(task.deadline, { timeStyle: 'short', timeZone });
+  return `${day}, ${time}`;
 }
 
-export function formatContext(task, project, timeZone) {
+export function formatContext(task, project, timeZone, region) {
   if (task.deadline === null) return project.name;
-  return `${project.name} · Due ${formatDeadline(task, timeZone)}`;
+  return `${project.name} · Due ${formatDeadline(task, timeZone, region)}`;
 }
 
 function formatExcerpt(text) {
@@ -30,11 +34,11 @@ function formatExcerpt(text) {
   return codePoints.slice(0, EXCERPT_LENGTH).join('') + suffix;
 }
 
-/** Returns the `title` and `body` for `event`, with times in the recipient's `timeZone`. */
-export function describeTaskEvent(event, { task, project, timeZone }) {
+/** Returns the `title` and `body` of `event`, for the recipient's `timeZone` and `region`. */
+export function describeTaskEvent(event, { task, project, timeZone, region }) {
   const actorName = project.members[event.actorId]?.displayName ?? 'Someone';
   const formatTitle = TITLE_FORMATTERS[event.isMention ? 'mention' : event.type];
-  const context = formatContext(task, project, timeZone);
+  const context = formatContext(task, project, timeZone, region);
   return {
     title: formatTitle(actorName, task.title),
     body: event.comment ? `${formatExcerpt(event.comment.body)}\n${context}` : context,

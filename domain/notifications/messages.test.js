@@ -17,6 +17,11 @@ test('shows a day deadline as the same day in every zone', () => {
   expect(body).toBe('Launch · Due Wed 10 Mar');
 });
 
+test('formats the deadline for the recipient’s region', () => {
+  const context = { task: TASK, project, timeZone: 'America/New_York', region: 'US' };
+  expect(describeTaskEvent(ASSIGNED, context).body).toMatch(/^Launch · Due Tue, May 4, 2:00\sPM$/);
+});
+
 test('truncates a long comment between code points', () => {
   const event = { type: 'comment', actorId: 'ana', comment: { body: '😀'.repeat(200) } };
   const task = { ...TASK, deadline: null };

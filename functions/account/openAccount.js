@@ -31,6 +31,7 @@ export const openAccount = {
     displayName: z.catch(z.nullish(nameSchema), null),
     timezone: z.catch(timeZoneSchema, 'UTC'),
     weekStart: z.catch(z.int().check(z.gte(0), z.lte(6)), 1),
+    region: z.catch(z.nullable(z.string().check(z.regex(/^[A-Z]{2}$/))), null),
   }),
 
   async run(profile, caller) {

@@ -7,8 +7,9 @@ import { hashSecret } from '../core/secrets.js';
 import { retractNotifications } from './retractNotifications.js';
 import { sendNotification } from './sendNotification.js';
 
-function buildNotification(event, task, project) {
+async function buildNotification(event, task, project) {
   const timeZone = project.members[event.userId].timezone;
+  const recipient = await readRow(`users/${event.userId}`);
   return {
     // Hashing bounds the length of an id that concatenates several other ids.
     id: hashSecret(event.id),
@@ -17,7 +18,7 @@ function buildNotification(event, task, project) {
     taskId: task.id,
     projectId: project.id,
     commentId: event.comment?.id ?? null,
-    ...describeTaskEvent(event, { task, project, timeZone }),
+    ...describeTaskEvent(event, { task, project, timeZone, region: recipient?.region }),
   };
 }
 
@@ -30,7 +31,9 @@ export async function sendTaskEvents(push, events, task, now) {
   await Promise.all(
     events
       .filter((event) => getRole(project, event.userId))
-      .map((event) => sendNotification(push, buildNotification(event, task, project), now))
+      .map(async (event) =>
+        sendNotification(push, await buildNotification(event, task, project), now)
+      )
   );
 }
 

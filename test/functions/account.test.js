@@ -19,7 +19,12 @@ async function createLogin() {
 }
 
 describe('opening an account', () => {
-  const profile = { displayName: 'Ana Diaz', timezone: 'Europe/Madrid', weekStart: 1 };
+  const profile = {
+    displayName: 'Ana Diaz',
+    timezone: 'Europe/Madrid',
+    region: 'ES',
+    weekStart: 1,
+  };
 
   test('creates a free profile and a team at the first call', async () => {
     const login = await createLogin();
