@@ -13,6 +13,7 @@ export function createLocalBilling({ storeUrl, storage }) {
       return await postJson(storeUrl + path, { ...body, customerId: await loadCustomerId() });
     } catch (error) {
       if (error.status === GATEWAY_TIMEOUT_STATUS) error.code = BILLING_TIMEOUT_CODE;
+      if (error.status === undefined) error.reason = 'network';
       throw error;
     }
   }

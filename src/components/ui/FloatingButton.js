@@ -5,13 +5,13 @@ import { spacing } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 
 export function FloatingButton({ icon = 'plus', style, ...buttonProps }) {
-  const { shadows } = useTheme();
+  const { colors, shadows } = useTheme();
   return (
     <IconButton
       variant="gradient"
       icon={icon}
       iconSize={26}
-      style={[styles.button, shadows.raised, style]}
+      style={[styles.button, shadows.raised, { borderColor: colors.background }, style]}
       {...buttonProps}
     />
   );
@@ -22,7 +22,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.gutter,
     bottom: spacing.gutter,
-    width: 58,
-    height: 58,
+    width: 62,
+    height: 62,
+    // Separates the button from a gradient banner that scrolls under it.
+    borderWidth: 2,
   },
 });
