@@ -3,7 +3,7 @@ import { assertRowCount, createFileRefusal } from './limits.js';
 import { backupSchema, readBackup } from './readers/backup.js';
 import { readICalendar } from './readers/iCalendar.js';
 import { readSpreadsheet } from './readers/spreadsheet.js';
-import { isTickTickTable, readTickTick } from './readers/tickTick.js';
+import { isTickTickPreamble, isTickTickTable, readTickTick } from './readers/tickTick.js';
 import { isTodoistTable, readTodoist } from './readers/todoist.js';
 import { readTrello, trelloBoardSchema } from './readers/trello.js';
 import { buildTable, parseDelimitedText } from './tables.js';
@@ -51,20 +51,33 @@ function readTables(tables, options) {
 const hasTitleColumn = (table) =>
   table.columnNames.some((name) => findColumnField(name) === 'title');
 
+/** A warning for each row above the header of `table`, except a lone title. */
+function listPreambleWarnings(table) {
+  const rows = table.rowsAboveHeader
+    .filter((row) => !(isTickTickTable(table) && isTickTickPreamble(row)))
+    .map(({ line, cells }) => ({ line, cells: cells.filter(Boolean) }));
+  const isLoneTitle = rows.length === 1 && rows[0].cells.length === 1;
+  if (isLoneTitle) return [];
+  return rows.map(({ line, cells }) => ({ line, reason: 'above_header', value: cells.join(', ') }));
+}
+
 /** Reads `sheets` (`{ name, rows }`) in the format that their columns indicate. */
 export function readSheets(sheets, options) {
-  const tables = sheets
+  const allTables = sheets
     .filter((sheet) => sheet.rows.length > 0)
-    .map((sheet) => buildTable(sheet, options))
-    .filter((table) => table.rows.length > 0);
+    .map((sheet) => buildTable(sheet, options));
+  const tables = allTables.filter((table) => table.rows.length > 0);
   if (tables.length === 0) throw createFileRefusal('no_tasks');
 
   // Beside a sheet of tasks, one without a title column is a cover page or a legend.
   const taskTables = tables.some(hasTitleColumn) ? tables.filter(hasTitleColumn) : tables;
   const source = readTables(taskTables, options);
-  const tableWarnings = tables.flatMap((table) =>
-    taskTables.includes(table) ? table.warnings : [{ reason: 'sheet_omitted', value: table.name }]
-  );
+  const tableWarnings = allTables.flatMap((table) => {
+    const isOmitted = table.rows.length > 0 && !taskTables.includes(table);
+    return isOmitted
+      ? [{ reason: 'sheet_omitted', value: table.name }]
+      : [...listPreambleWarnings(table), ...table.warnings];
+  });
   return { ...source, warnings: [...tableWarnings, ...(source.warnings ?? [])] };
 }
 

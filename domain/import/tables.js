@@ -132,6 +132,7 @@ export function buildTable({ name, rows }, options) {
   return {
     name,
     columnNames: listColumnNames(hasHeader ? rows[index].cells : [], dataRows),
+    rowsAboveHeader: hasHeader ? rows.slice(0, index) : [],
     rows: totalsRow ? dataRows.slice(0, -1) : dataRows,
     warnings: totalsRow ? [{ line: totalsRow.line, reason: 'totals_row' }] : [],
     hasHeader,

@@ -76,3 +76,28 @@ test('a sub-task listed before its ancestors goes into their project', async () 
   );
   expect(projects.map(({ name, tasks }) => [name, tasks.length])).toEqual([['Hiring', 3]]);
 });
+
+describe('Trello actions with text', () => {
+  const planAction = (action) =>
+    planFile(JSON.stringify({ cards: [{ id: 'c1', name: 'Plan' }], actions: [action] }));
+
+  test.each(['copyCommentCard', 'unknownType'])('%s becomes a comment', async (type) => {
+    const { tasks } = await planAction({ type, data: { text: 'Agreed', card: { id: 'c1' } } });
+    expect(tasks[0].comments).toMatchObject([{ body: 'Agreed' }]);
+  });
+
+  test('a comment on a card that is not in the file is reported', async () => {
+    const data = { text: 'Agreed', card: { id: 'c2' } };
+    const { warnings } = await planAction({ type: 'commentCard', data });
+    expect(warnings).toMatchObject([{ reason: 'comment_omitted', value: 'Agreed' }]);
+  });
+});
+
+test.each([
+  ['Read [the brief](https://a.test/b) @work', 'Read the brief', '- Link: https://a.test/b'],
+  ['[[Draft] Plan](https://a.test/P_(1))', '[Draft] Plan', '- Link: https://a.test/P_(1)'],
+  ['[A](https://a.test) or [B](b.test)', 'A or B', '- Link: https://a.test\n- Link: b.test'],
+  ['Fix handlers[0](event)', 'Fix handlers[0](event)', ''],
+])('the Todoist content %j has the title %j and the notes %j', async (content, title, notes) => {
+  expect(await planFirstTask(`TYPE,CONTENT\ntask,${content}`)).toMatchObject({ title, notes });
+});

@@ -55,6 +55,29 @@ test('a workbook’s cover sheet is reported, not imported', async () => {
   });
 });
 
+describe('rows above the header', () => {
+  const TABLE = 'Task,Due,Notes\nPlan,2027-03-25,Soon';
+
+  test.each([
+    ['Call Kim\nBuy milk', ['Call Kim', 'Buy milk']],
+    ['Owner,Kim', ['Owner, Kim']],
+  ])('%j is reported', async (preamble, expectedValues) => {
+    const { warnings } = await planFile(`${preamble}\n${TABLE}`);
+    expect(warnings).toMatchObject(
+      expectedValues.map((value, index) => ({ reason: 'above_header', line: index + 1, value }))
+    );
+  });
+
+  test('a lone title is not reported', async () => {
+    expect((await planFile(`Launch plan\n${TABLE}`)).warnings).toEqual([]);
+  });
+
+  test('TickTick’s preamble is not reported', async () => {
+    const { warnings } = await planFile(readFixture('ticktick.csv'));
+    expect(warnings.map(({ reason }) => reason)).not.toContain('above_header');
+  });
+});
+
 describe('dates', () => {
   test.each([
     '25/03/2027',

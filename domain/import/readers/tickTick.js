@@ -41,6 +41,9 @@ const CHECKLIST_LINE_PATTERN = /^([▫▪])\uFE0F?(.*)\n?/gm;
 
 export const isTickTickTable = (table) => hasColumns(table, ['List Name', 'Title', 'Is All Day']);
 
+/** A backup starts with its date, its version and a legend of statuses. */
+export const isTickTickPreamble = ({ cells }) => /^(Date|Version|Status):/.test(cells[0]);
+
 /** An all-day date is a local midnight written in UTC, in a zone that the row may not name. */
 function findAllDayDate(instant, rowZone, userZone) {
   const isMidnightIn = (zone) => zone && toTime(instant, zone) === '00:00';

@@ -28,6 +28,9 @@ const COLUMNS = {
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
 const YEARLY_PATTERN = new RegExp(`^every (?=\\d\\d?(?:st|nd|rd|th)? ${MONTH}|${MONTH} \\d)`, 'i');
 const LABEL_PATTERN = /(?:^|\s)@([\p{L}\p{N}_/-]+)(?=\s|$)/gu;
+// `[text](url)`, whose text can contain brackets and whose URL can contain parentheses.
+const LINK_PATTERN =
+  /\[((?:[^[\]]|\[[^[\]]*\])*)\]\(([a-z][\w+-]*[:.](?:[^()\s]|\([^()\s]*\))+)\)/gi;
 
 export const isTodoistTable = (table) =>
   hasColumns(table, ['TYPE', 'CONTENT']) || hasColumns(table, ['CONTENT', 'INDENT']);
@@ -65,18 +68,26 @@ function readSchedule(item, values, context) {
   if (deadline && date?.instant) addExtra(item, 'Date', values.date);
 }
 
+function getTitle(content) {
+  const title = content
+    .replace(LABEL_PATTERN, '')
+    .replace(LINK_PATTERN, (_, text, url) => text || url);
+  // A leading asterisk marks a task that has no checkbox.
+  return title.replace(/^\* /, '');
+}
+
 function readTask({ line, values }, context) {
   const priority = Number(values.priority);
   const item = createItem({
     line,
     key: String(line),
-    // A leading asterisk marks a task that has no checkbox.
-    title: values.content.replace(LABEL_PATTERN, '').replace(/^\* /, ''),
+    title: getTitle(values.content),
     notes: values.description,
     tags: [...values.content.matchAll(LABEL_PATTERN)].map(([, label]) => label),
     assignee: createAssignee(removeUserId(values.responsible)),
     ...([1, 2, 3].includes(priority) && { priority: `Priority ${priority}`, quadrant: priority }),
   });
+  for (const [, , url] of values.content.matchAll(LINK_PATTERN)) addExtra(item, 'Link', url);
   if (![0, 1, 2, 3, 4].includes(priority)) {
     keepUnreadValue(item, 'unknown_value', 'Priority', values.priority);
   }

@@ -63,8 +63,10 @@ export const trelloBoardSchema = z.object({
 const compareByPos = (a, b) => (a?.pos ?? 0) - (b?.pos ?? 0);
 const indexById = (entries) => new Map(entries.map((entry) => [entry.id, entry]));
 
+// Several action types carry a comment, such as commentCard and copyCommentCard.
+const listComments = (board) => board.actions.filter((action) => action.data?.text);
+
 function indexBoard(board) {
-  const comments = board.actions.filter((action) => action.type === 'commentCard');
   return {
     lists: indexById(board.lists),
     labels: indexById(board.labels),
@@ -72,7 +74,7 @@ function indexBoard(board) {
     customFields: indexById(board.customFields),
     checklistsByCard: groupBy(board.checklists.sort(compareByPos), ({ idCard }) => idCard),
     // Trello lists the newest action first.
-    commentsByCard: groupBy(comments.reverse(), ({ data }) => data?.card?.id),
+    commentsByCard: groupBy(listComments(board).reverse(), ({ data }) => data.card?.id),
   };
 }
 
@@ -135,6 +137,13 @@ function readCard(card, index, context) {
   return item;
 }
 
+function listOmittedCommentWarnings(board) {
+  const cards = indexById(board.cards);
+  return listComments(board)
+    .filter(({ data }) => !cards.has(data.card?.id))
+    .map(({ data }) => ({ reason: 'comment_omitted', value: data.text }));
+}
+
 /** `board` is the output of `trelloBoardSchema`. */
 export function readTrello(board, context) {
   const index = indexBoard(board);
@@ -147,5 +156,5 @@ export function readTrello(board, context) {
     addExtra(items[0], 'Board description', board.desc);
     addWarning(items[0], 'board_description');
   }
-  return { format: 'trello', items };
+  return { format: 'trello', items, warnings: listOmittedCommentWarnings(board) };
 }
