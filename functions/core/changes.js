@@ -1,7 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { isValidChange } from '../../domain/changes/changeSchema.js';
-import { getChangePath } from '../../domain/changes/paths.js';
+import { getChangePath, getDocumentPath } from '../../domain/changes/paths.js';
 import { planBatch } from '../../domain/changes/planBatch.js';
 import { Refusal } from '../../domain/errors.js';
 import { db, stamp, toRow } from './database.js';
@@ -10,10 +10,17 @@ import { db, stamp, toRow } from './database.js';
 const MAX_ATTEMPT_COUNT = 25;
 const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS];
 
+/** A comment's task decides access, so it is left out even when another change targets it. */
+function listTargetPaths(changes) {
+  const paths = new Set(changes.map(getChangePath));
+  changes.forEach(({ taskId }) => paths.delete(getDocumentPath('task', { id: taskId })));
+  return [...paths];
+}
+
 // The changes' own documents are read without a lock and written with a precondition: writers that
 // each hold a read lock on one document deadlock. The rows that decide access stay locked.
 function attemptCommit(changes, { userId, now }) {
-  const targetPaths = [...new Set(changes.filter(isValidChange).map(getChangePath))];
+  const targetPaths = listTargetPaths(changes.filter(isValidChange));
 
   return db.runTransaction(async (transaction) => {
     const targets = await readSnapshots(db, targetPaths);

@@ -50,6 +50,7 @@ export function createChangeQueue({ storage, tabs, createId, freeSpace, onUpdate
       // A device that lost its counter takes a new id, so it cannot reuse a sequence number.
       id: storedDevice?.id ?? createId(),
       lastSequence: Math.max(storedDevice?.lastSequence ?? 0, changes.at(-1)?.sequence ?? 0),
+      lastChangeId: storedDevice?.lastChangeId,
     };
 
     const previous = pending;
@@ -86,9 +87,19 @@ export function createChangeQueue({ storage, tabs, createId, freeSpace, onUpdate
       deviceId: device.id,
       sequence: firstSequence + index,
     }));
-    const nextDevice = { id: device.id, lastSequence: numbering.at(-1).sequence };
+    const nextDevice = {
+      id: device.id,
+      lastSequence: numbering.at(-1).sequence,
+      lastChangeId: changes.at(-1).id,
+    };
     const entries = changes.map((change, index) => toEntry({ ...change, ...numbering[index] }));
-    await writeEntries([[DEVICE_KEY, JSON.stringify(nextDevice)], ...entries]);
+    try {
+      await writeEntries([[DEVICE_KEY, JSON.stringify(nextDevice)], ...entries]);
+    } catch (error) {
+      // iOS can store a later entry after refusing an earlier one, which would reorder the two.
+      await storage.removeMany(entries.map(([key]) => key));
+      throw error;
+    }
 
     // In place, so that the overlay sees the numbers without rendering the rows again.
     changes.forEach((change, index) => Object.assign(change, numbering[index]));
@@ -148,7 +159,12 @@ export function createChangeQueue({ storage, tabs, createId, freeSpace, onUpdate
     reload: () => tabs.runExclusive(readStoredChanges),
     getPending: () => pending,
     getUnsaved: () => unsaved,
-    omitStored: (changes) => subtractChanges(changes, [...pending, ...refused]),
+
+    /** Another tab may already have sent and removed those up to the last one stored. */
+    omitStored(changes) {
+      const lastStoredIndex = changes.findIndex(({ id }) => id === device.lastChangeId);
+      return subtractChanges(changes.slice(lastStoredIndex + 1), [...pending, ...refused]);
+    },
 
     add(changes) {
       unsaved = unsaved.concat(changes);
