@@ -24,7 +24,6 @@ function createPhoneProject(platform) {
   ];
   return {
     displayName: platform,
-    moduleNameMapper: nodeProject.moduleNameMapper,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.phone.test.js'],
     moduleNameMapper,

@@ -10,8 +10,6 @@ const moduleNameMapper = { '^chrono-node/en$': require.resolve('chrono-node/en')
 const nodeProject = {
   rootDir: path.resolve(__dirname, '../..'),
   testEnvironment: 'node',
-  // Jest 29 matches the wrong pattern in chrono-node's exports map.
-  moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
   moduleNameMapper,
   transform: {
     '\\.m?js$': [
