@@ -1,7 +1,7 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { sanitizeFileName } from '../../domain/fileNames';
+import { prepareShareFile } from './fileCache';
 
 export async function measureFile(uri) {
   return new File(uri).size;
@@ -9,11 +9,7 @@ export async function measureFile(uri) {
 
 /** Copies the file at `url` to the cache under its own name and offers it to other apps. */
 export async function openFile({ url, fileName, mimeType }) {
-  const directory = new Directory(Paths.cache, 'opened');
-  if (directory.exists) directory.delete();
-  directory.create();
-
-  const file = new File(directory, sanitizeFileName(fileName));
+  const file = prepareShareFile(fileName);
   if (url.startsWith('file:')) await new File(url).copy(file);
   else await File.downloadFileAsync(url, file);
   await shareAsync(file.uri, { mimeType });

@@ -1,5 +1,6 @@
 import { clock } from '../services/clock';
 import { getDeviceCalendar } from '../services/deviceCalendarSettings';
+import { clearFileCache } from '../services/fileCache';
 import { createServiceError } from '../services/firebase/errors';
 import { createId } from '../services/ids';
 import { keyValueStore } from '../services/keyValueStore';
@@ -58,7 +59,7 @@ export function createAppSession(config, { fileStore } = {}) {
       reloadBackup: createReloadBackup(account.userId),
     });
     const storage = createUploadStorage(account.userId);
-    return withUploads(engine, { storage, fileStore, callOperation });
+    return withUploads(engine, { storage, fileStore, callOperation, clearFileCache });
   }
 
   const session = createSession({ keyValueStore, clock, loadBackend, openAccountEngine });

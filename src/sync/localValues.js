@@ -1,5 +1,8 @@
 import { parseStoredJson } from './accountStorage';
 
+/** The `projectId` of a value that draws on every project, and goes when any of them does. */
+export const ALL_PROJECTS = '_all';
+
 const getPrefix = (projectId) => `local/${projectId ?? '_account'}/`;
 
 /** JSON values that never sync, such as drafts. Those with a `projectId` go when it does. */
@@ -10,6 +13,7 @@ export function createLocalValues(storage) {
     set: (key, value, { projectId } = {}) =>
       storage.setMany([[getPrefix(projectId) + key, JSON.stringify(value)]]),
     remove: (key, { projectId } = {}) => storage.removeMany([getPrefix(projectId) + key]),
-    removeProject: (projectId) => storage.removePrefix(getPrefix(projectId)),
+    removeProject: (projectId) =>
+      Promise.all([projectId, ALL_PROJECTS].map((id) => storage.removePrefix(getPrefix(id)))),
   };
 }

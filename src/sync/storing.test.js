@@ -1,5 +1,6 @@
 import { DAY_MS } from '../../domain/days';
 import { createSimulation } from '../../test/support/sync/createSimulation';
+import { ALL_PROJECTS } from './localValues';
 
 let simulation, server, device, engine;
 
@@ -74,6 +75,7 @@ test('a refused edit keeps none of the notes of a lost project', async () => {
 
 test('losing access removes the project, its tasks and its drafts', async () => {
   engine.local.set('draft', 'Secret draft', { projectId: 'alpha' });
+  engine.local.set('report', 'Counts for alpha', { projectId: ALL_PROJECTS });
   await simulation.settle();
   server.setRole('alpha', 'ben', null);
   await simulation.settle();

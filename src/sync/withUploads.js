@@ -4,7 +4,7 @@ import { createUploadQueue } from './uploadQueue';
 const RETRY_INTERVAL_MS = 15_000;
 
 /** Returns `engine` with an `uploads` queue that follows its connection and its lifetime. */
-export function withUploads(engine, { storage, fileStore, callOperation }) {
+export function withUploads(engine, { storage, fileStore, callOperation, clearFileCache }) {
   function canSend() {
     const { isOnline, isCurrent } = engine.status.getState();
     return Boolean(fileStore) && isOnline && isCurrent;
@@ -16,8 +16,12 @@ export function withUploads(engine, { storage, fileStore, callOperation }) {
     if (entity !== 'attachment' && entity !== 'project') return;
     for (const { before, after } of updates) {
       if (!before || (after && isLive(after))) continue;
-      if (entity === 'attachment') fileStore?.remove(before.storageKey);
-      else uploads.discardProject(before.id);
+      if (entity === 'attachment') {
+        fileStore?.remove(before.storageKey);
+      } else {
+        uploads.discardProject(before.id);
+        clearFileCache();
+      }
     }
   }
 
@@ -47,6 +51,7 @@ export function withUploads(engine, { storage, fileStore, callOperation }) {
       stopUploads();
       const storageKeys = engine.getRows('attachment').map((row) => row.storageKey);
       await engine.erase();
+      clearFileCache();
       await Promise.all([storage.clear(), ...storageKeys.map((key) => fileStore?.remove(key))]);
     },
   };

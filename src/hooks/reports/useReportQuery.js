@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { useEffect } from 'react';
 
+import { ALL_PROJECTS } from '../../sync/localValues';
 import { useCallOperation } from '../data/useCallOperation';
 import { useEngine } from '../data/useEngine';
 import { useSyncStatus } from '../data/useSyncStatus';
@@ -39,7 +40,7 @@ export function useReportQuery(operation, input) {
   const isOnline = useSyncStatus(selectIsOnline);
   const isEnabled = useIsFocused() && isOnline;
   const storageKey = `${operation}/${input.unit}`;
-  const storageScope = { projectId: input.projectId };
+  const storageScope = { projectId: input.projectId ?? ALL_PROJECTS };
 
   const {
     data: fetched,

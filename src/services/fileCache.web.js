@@ -1,0 +1,2 @@
+/** In a browser the app makes no copies of picked, opened or exported files. */
+export function clearFileCache() {}
