@@ -1,4 +1,5 @@
 import { db, readRows } from '../core/database.js';
+import { queryByMember } from '../teams/teamRecords.js';
 
 const MAX_IN_VALUE_COUNT = 30;
 // Notes are left out: they are most of a task's size, and no integration shows them.
@@ -13,7 +14,7 @@ const TASK_FIELDS = [
 ];
 
 export async function readActiveProjects(userId) {
-  const query = db.collection('projects').where('memberIds', 'array-contains', userId);
+  const query = queryByMember('projects', userId);
   return (await readRows(query)).filter((project) => !project.archived);
 }
 

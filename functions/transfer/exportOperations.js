@@ -6,11 +6,12 @@ import { isPro } from '../../domain/plans.js';
 import { compareByPosition } from '../../domain/tasks/positions.js';
 import { requireProject } from '../core/access.js';
 import { db, readRows } from '../core/database.js';
+import { queryByMember } from '../teams/teamRecords.js';
 
 export async function exportAccount(_input, { user, userId, now }) {
   const [projects, teams, savedFilters] = await Promise.all([
-    readRows(db.collection('projects').where('memberIds', 'array-contains', userId)),
-    readRows(db.collection('teams').where('memberIds', 'array-contains', userId)),
+    readRows(queryByMember('projects', userId)),
+    readRows(queryByMember('teams', userId)),
     readRows(db.collection('savedFilters').where('userId', '==', userId)),
   ]);
   return {
