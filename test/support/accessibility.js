@@ -12,12 +12,21 @@ export function navigateInApp(page, path) {
   }, path);
 }
 
+async function createAxeBuilder(page) {
+  // By default every run injects the library again, which takes longer than its checks.
+  const isInjected = await page.evaluate(() => 'axe' in window);
+  const axeSource = isInjected ? '/* already injected */' : undefined;
+  // Legacy mode saves opening a page for each run. It skips only cross-origin frames.
+  return new AxeBuilder({ page, axeSource })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] });
+}
+
 async function listViolations(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   await expect(page.locator('main')).toHaveCSS('color-scheme', colorScheme);
 
-  // Legacy mode saves opening a page for each run. It skips only cross-origin frames.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const axe = await createAxeBuilder(page);
   if (colorScheme === 'dark') axe.withRules(COLOR_RULES);
   const { violations } = await axe.analyze();
   return violations.flatMap(({ id, nodes }) =>
