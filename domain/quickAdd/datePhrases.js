@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../days.js';
+import { countDaysBetween, DAY_MS } from '../days.js';
 import { END_OF_DAY_PATTERN, getComponentsDay, parseDates, parseDuration } from './dateParser.js';
 import { getPreviousWord, isPhraseEnd, MASK_CHARACTER } from './phraseContext.js';
 
@@ -18,6 +18,8 @@ const RELATIVE_DEADLINE_PATTERN =
 const EXPLICIT_TIME_PATTERN =
   /\d ?[ap]\.?m\b|noon|midnight|eod|end of|\bat \d+:\d\d|^\d\d:\d[05]$/i;
 const LIKELY_TIME_PATTERN = /\bat \d|\d:\d[05]\b|clock/i;
+// "2-3pm" and "14:00 - 15:00", but neither "room 4 - 3pm" nor "move 2pm to 3pm".
+const TIME_RANGE_PATTERN = /\d[-–]\d+(?::\d\d)? ?[ap]\.?m|(?:[ap]m|:\d\d) ?[-–] ?\d/i;
 const ORDINARY_WORD_PATTERN = /^(?:sat|sun|weekend|weekday)$/i;
 const NON_DATE_PATTERN = /\bSAT$|^(?:[Nn]ow|NOW|tmp)\b/;
 const ADVERB_PATTERN = /^(?:today|tonight|tomorrow|on |at |in )/i;
@@ -42,9 +44,16 @@ function isAmbiguousNumericDate({ text, start }) {
   return NUMERIC_DATE_PATTERN.test(text) && !(/\d{4}/.test(text) && start.get('day') > 12);
 }
 
+/** Only a range of times, shorter than a day, gives a deadline: its start. */
+function isAmbiguousRange({ text, start, end }) {
+  if (!end) return false;
+  return !TIME_RANGE_PATTERN.test(text) || end.date() - start.date() >= DAY_MS;
+}
+
 function hasDeadlineForm(result, { hasLeadIn, followsToken }) {
   const { text } = result;
-  if (result.end || isAmbiguousNumericDate(result) || NON_DATE_PATTERN.test(text)) return false;
+  if (isAmbiguousRange(result) || isAmbiguousNumericDate(result)) return false;
+  if (NON_DATE_PATTERN.test(text)) return false;
   if (isRelative(result)) return RELATIVE_DEADLINE_PATTERN.test(text);
   if (!hasTime(result)) return hasDay(result) && (hasLeadIn || !ORDINARY_WORD_PATTERN.test(text));
   if (hasLeadIn || EXPLICIT_TIME_PATTERN.test(text)) return true;
@@ -81,10 +90,11 @@ function isInRange({ start }, today) {
   return dayCount >= 0 && dayCount <= MAX_DAYS_AHEAD;
 }
 
-function getTime({ text, start }) {
+function getTime({ text, start, end }) {
   const hour = start.get('hour');
   const isImpliedAfternoon =
     !start.isCertain('meridiem') &&
+    !end?.isCertain('meridiem') &&
     hour >= 1 &&
     hour <= LATEST_IMPLIED_AFTERNOON_HOUR &&
     !/0\d:/.test(text);
