@@ -78,6 +78,14 @@ describe('Search', () => {
     expect(screen.getByText('Order stickers')).toBeOnTheScreen();
   });
 
+  test('offers a member of only an archived project in the Owner filter', async () => {
+    const members = { ...PROJECT.members, zoe: { role: 'editor', displayName: 'Zoe Martin' } };
+    const archivedProject = { ...PROJECT, id: 'hiring', archived: true, members };
+    await renderScreen(SearchScreen, { rows: { ...rows, project: [PROJECT, archivedProject] } });
+    await pressButton('Filters');
+    expect(screen.getByRole('button', { name: 'Zoe Martin' })).toBeOnTheScreen();
+  });
+
   test('has no selection box for a task that the user cannot edit', async () => {
     const members = { [USER.id]: { ...PROJECT.members[USER.id], role: 'viewer' } };
     await renderScreen(SearchScreen, { rows: { ...rows, project: [{ ...PROJECT, members }] } });

@@ -15,7 +15,7 @@ export function useFilterGroups(query, { project, includesArchived }) {
   const { userId } = useAccount();
   const projects = useProjects();
   const archivedProjects = useArchivedProjects();
-  const members = useProjectMembers(project);
+  const members = useProjectMembers({ project, includesArchived });
   const tags = useProjectTags(project?.id);
   const getQuadrantName = useQuadrantName(project);
 

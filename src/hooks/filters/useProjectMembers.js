@@ -1,11 +1,14 @@
 import { useMemo } from 'react';
 
+import { useArchivedProjects } from '../data/useArchivedProjects';
 import { useProjects } from '../data/useProjects';
 
 /** Returns `{ id, displayName }` by name for the members of `project`, or of every project. */
-export function useProjectMembers(project) {
-  const projects = useProjects();
+export function useProjectMembers({ project, includesArchived }) {
+  const activeProjects = useProjects();
+  const archivedProjects = useArchivedProjects();
   return useMemo(() => {
+    const projects = includesArchived ? [...archivedProjects, ...activeProjects] : activeProjects;
     const members = Object.assign(
       {},
       ...(project ? [project] : projects).map((row) => row.members)
@@ -13,5 +16,5 @@ export function useProjectMembers(project) {
     return Object.entries(members)
       .map(([id, { displayName }]) => ({ id, displayName }))
       .sort((first, second) => first.displayName.localeCompare(second.displayName));
-  }, [project, projects]);
+  }, [project, includesArchived, activeProjects, archivedProjects]);
 }

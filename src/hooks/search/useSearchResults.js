@@ -9,7 +9,7 @@ import { useFilteredTasks } from '../filters/useFilteredTasks';
 import { useProjectMembers } from '../filters/useProjectMembers';
 
 export function useSearchResults({ searchText, filter, sort, projectIds }) {
-  const members = useProjectMembers();
+  const members = useProjectMembers({ includesArchived: true });
   const compare = useMemo(
     () =>
       createTaskComparator(
