@@ -6,6 +6,7 @@ import {
   createTasks,
   createUser,
   db,
+  waitForDocument,
   waitForRows,
 } from '../support/fixtures.js';
 import { waitForPushConnection } from '../support/standIns.js';
@@ -71,4 +72,43 @@ test('with permission denied, the list shows a notice and still works', async ({
   await waitForRows(queryByUser('notifications', ben), (rows) =>
     rows.every(({ readAt }) => readAt)
   );
+});
+
+test('a delegator sees the owner’s open Q1 count, and is notified of completion', async ({
+  page,
+  openDevice,
+}) => {
+  const [task] = await createTasks(project, [
+    { title: 'Book the room', quadrant: 3 },
+    { title: 'Open in Q1', quadrant: 1, ownerId: ben.id },
+    { title: 'Done in Q1', quadrant: 1, ownerId: ben.id, status: 'done' },
+    { title: 'Open in Q2', quadrant: 2, ownerId: ben.id },
+  ]);
+  const taskPath = `/tasks/${task.id}`;
+  const [benPage] = await Promise.all([openDevice(ben, taskPath), signIn(page, ana, taskPath)]);
+  await waitForPushRegistration(ana);
+
+  await page.getByRole('button', { name: /^Owner/i }).click();
+  const benOption = page.getByRole('radio', { name: /Ben Brook/ });
+  await expect(benOption).toContainText('1 urgent and important task');
+  await benOption.click();
+  await expect(benPage.getByRole('button', { name: /^Owner/i })).toContainText('You');
+  await benPage.getByRole('checkbox', { name: 'Complete Book the room' }).click();
+
+  await expect(page.getByTestId('push-banner')).toContainText(
+    'Ben Brook completed “Book the room”'
+  );
+});
+
+test('a muted project sends no notification, and another project still does', async ({ page }) => {
+  const otherProject = await createProject(ana, { name: 'Hiring', editors: [ben] });
+  await signIn(page, ben, `/projects/${project.id}/settings`);
+
+  await page.getByRole('switch', { name: 'Mute this project' }).click();
+  await waitForDocument(`users/${ben.id}`, (user) => user.mutedProjects[project.id]);
+  await createTask(project, { title: 'Book the room', ownerId: ben.id });
+  await createTask(otherProject, { title: 'Post the advert', ownerId: ben.id });
+
+  await page.goto('/notifications');
+  await expect(page.getByRole('button', { name: /^Unread\./ })).toHaveText([/Post the advert/]);
 });

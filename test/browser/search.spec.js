@@ -60,6 +60,36 @@ test('search finds a completed task by a comment, and remembers the search', asy
   await expect(page.getByRole('group', { name: 'Recent' })).toContainText('office reunion');
 });
 
+test('a task’s new checklist item and tag are found by search and by filter', async ({ page }) => {
+  const user = await createUser();
+  await createTasks(await createProject(user), [
+    { title: 'Book the room' },
+    { title: 'Order stickers' },
+  ]);
+  const rows = page.getByTestId('task-list-row');
+  await signIn(page, user, '/search');
+  await page.getByText('Book the room').click();
+
+  await page.getByRole('button', { name: 'Checklist' }).click();
+  await page.getByRole('textbox', { name: 'Add an item' }).fill('Test the projector');
+  await page.keyboard.press('Enter');
+  await page.getByRole('checkbox', { name: 'Test the projector' }).click();
+  await expect(page.getByText('Checklist · 1 of 1')).toBeVisible();
+  await page.getByRole('button', { name: 'Tags' }).click();
+  await page.getByRole('textbox', { name: 'Find or add a tag' }).fill('venue');
+  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  for (const searchText of ['projector', 'venue']) {
+    await page.getByRole('textbox', { name: 'Search tasks' }).fill(searchText);
+    await expect(rows).toHaveText([/Book the room/]);
+    await page.getByRole('button', { name: 'Clear search' }).click();
+    await expect(rows).toHaveCount(2);
+  }
+  await applyFilters(page, ['venue']);
+  await expect(rows).toHaveText([/Book the room/]);
+});
+
 test('a saved filter works on another device', async ({ page, openDevice }) => {
   const user = await createUser();
   await createTasks(await createProject(user), [

@@ -123,3 +123,17 @@ test('deleting an account hands over its shared work and clears the device', asy
   expect((await readRow(`projects/${project.id}`)).ownerId).toBe(editor.id);
   expect(await readDeviceStorage(page)).not.toContain(user.id);
 });
+
+test('a renamed quadrant shows on a teammate’s matrix', async ({ page, openDevice }) => {
+  const [owner, editor] = await Promise.all([createUser(), createUser()]);
+  const project = await createProject(owner, { editors: [editor] });
+  await signIn(page, owner, `/projects/${project.id}/settings`);
+
+  await page.getByRole('button', { name: 'Quadrant names' }).click();
+  await page.getByPlaceholder('Do first').fill('Ship today');
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+
+  const editorPage = await openDevice(editor, `/projects/${project.id}`);
+  await expect(editorPage.getByText('Ship today', { exact: true })).toBeVisible();
+  await expect(editorPage.getByText('Schedule', { exact: true })).toBeVisible();
+});
