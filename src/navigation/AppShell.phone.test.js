@@ -24,6 +24,7 @@ async function renderShell({ initialUrl = null, isSignedIn = true } = {}) {
 }
 
 const navigateTo = (name, params) => act(async () => navigationRef.navigate(name, params));
+const goBack = () => act(async () => navigationRef.goBack());
 
 test('navigating to Home from a task leaves no screen to go back to', async () => {
   await renderShell();
@@ -70,11 +71,24 @@ describe('with a sidebar, Back from a project opened from another tab', () => {
     await renderShell();
     await navigateTo('MyTasks');
     await navigateTo('Project', { projectId: 'launch' });
-    await act(async () => navigationRef.goBack());
+    await goBack();
   });
 
   test('returns to that tab', () => {
     expect(navigationRef.getCurrentRoute().name).toBe('MyTasks');
+  });
+
+  test('leads to Home on a second Back', async () => {
+    await goBack();
+    expect(navigationRef.getCurrentRoute().name).toBe('HomeRoot');
+  });
+
+  test('leaves the project if that tab was opened again after it', async () => {
+    await navigateTo('Project', { projectId: 'launch' });
+    await navigateTo('MyTasks');
+    await goBack();
+    await goBack();
+    expect(navigationRef.getCurrentRoute().name).toBe('HomeRoot');
   });
 
   test("removes the project from Home's stack", async () => {

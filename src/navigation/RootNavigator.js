@@ -9,6 +9,7 @@ import { NotFoundScreen } from '../screens/NotFoundScreen';
 import { navigationRef } from '../services/navigationRef';
 import { useTheme } from '../theme/ThemeContext';
 import { AppFrame } from './AppFrame';
+import { extendRootRouter } from './browserHistory';
 import { LINKING_CONFIG } from './linking';
 import { getNestedTarget, listRoutes, TABS_ROUTE } from './routeTree';
 import { STACK_OPTIONS } from './Scene';
@@ -65,6 +66,7 @@ export function RootNavigator({ isSignedIn }) {
         <Stack.Navigator
           // Opens a deep link after the sign-in that it required.
           UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+          UNSTABLE_router={extendRootRouter}
           screenOptions={STACK_OPTIONS}
           screenLayout={renderScreenLayout}>
           {isSignedIn && <Stack.Screen name={TABS_ROUTE} component={TabNavigator} />}

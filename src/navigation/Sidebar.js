@@ -15,6 +15,7 @@ import { useCurrentRoute } from '../hooks/useCurrentRoute';
 import { navigationRef } from '../services/navigationRef';
 import { useTheme } from '../theme/ThemeContext';
 import { radius, spacing, TOUCH_TARGET } from '../theme/tokens';
+import { RECORD_LINK_ACTION } from './browserHistory';
 import { HOME, HOME_ROOT_ROUTE, listRoutes } from './routeTree';
 
 const TABS = [HOME, ...listRoutes('tab')];
@@ -26,14 +27,18 @@ function getLinkId({ name, params }) {
 }
 
 const SidebarLink = memo(function SidebarLink({ name, projectId, isCurrent, ...rowProps }) {
-  const params = projectId && { projectId };
+  function followLink() {
+    if (!isCurrent) navigationRef.dispatch(RECORD_LINK_ACTION);
+    navigationRef.navigate(name, projectId && { projectId }, { pop: true, merge: true });
+  }
+
   return (
     <MenuRow
       role="link"
       aria-current={isCurrent ? 'page' : undefined}
       isSelected={isCurrent}
       numberOfLines={1}
-      onPress={() => navigationRef.navigate(name, params, { pop: true, merge: true })}
+      onPress={followLink}
       style={styles.link}
       {...rowProps}
     />

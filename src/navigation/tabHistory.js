@@ -13,8 +13,11 @@ function recordLink(state, nextState, { name, params }) {
   if (!isLink || nextState.index === state.index) return nextState;
 
   const link = { screen: params.screen, projectId: params.params?.projectId, previousRoute };
-  const history = [...nextState.history.slice(0, -1), { ...nextState.history.at(-1), link }];
-  return { ...nextState, history };
+  const homeEntry = nextState.history.at(-1);
+  const history = [...nextState.history.slice(0, -1), { ...homeEntry, link }];
+  // On phones the router removes Home's earlier entry, at which Back must still end.
+  const isDeduplicated = history.length <= state.history.length;
+  return { ...nextState, history: isDeduplicated ? [homeEntry, ...history] : history };
 }
 
 function revertLink(state, nextState) {

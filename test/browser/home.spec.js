@@ -94,6 +94,22 @@ test('an offline edit that the server refuses stays listed until it is discarded
 test.describe('on a wide screen', () => {
   test.use(DESKTOP);
 
+  test('the browser’s Back retraces sidebar links that closed a screen', async ({ page }) => {
+    const user = await createUser();
+    await createProject(user);
+    const getLink = (name) => page.getByRole('navigation').getByRole('link', { name });
+    await signIn(page, user);
+    for (const name of ['Calendar', 'Settings', 'Launch', 'Home']) {
+      await getLink(name).click();
+      await expect(getLink(name)).toHaveAttribute('aria-current', 'page');
+    }
+
+    for (const name of ['Launch', 'Settings', 'Calendar', 'Home']) {
+      await page.goBack();
+      await expect(getLink(name)).toHaveAttribute('aria-current', 'page');
+    }
+  });
+
   test('the open task survives a reload and a resize to phone width', async ({ page }) => {
     const user = await createUser();
     const task = await createTask(await createProject(user), { title: 'Order stickers' });
