@@ -1,4 +1,5 @@
 import { createAccountStorage } from './accountStorage';
+import { createBackoff } from './backoff';
 import { createChangeQueue } from './changeQueue';
 import { createConnection } from './connection';
 import { createCopyStore } from './copyStore';
@@ -27,6 +28,7 @@ export async function openEngine(
   const copy = createServerCopy();
   const copyStore = createCopyStore(storage, copy);
   const { view, updatePending, hasPending } = createOverlay(copy, userId);
+  const saveBackoff = createBackoff(clock);
   let isLeader = false;
   let isClosed = false;
 
@@ -38,6 +40,8 @@ export async function openEngine(
     onUpdate(update) {
       updatePending(update);
       status.setState(queue.getStatus());
+      if (status.getState().hasStorageError && !isClosed) saveBackoff.schedule(queue.save);
+      else saveBackoff.reset();
       sender.drain();
     },
   });

@@ -39,6 +39,15 @@ test('an edit that storage refuses is not sent', async () => {
   expect(ana.status.getState()).toMatchObject({ unsavedCount: 1, hasStorageError: true });
 });
 
+test('an edit that storage refused is saved and sent once there is space', async () => {
+  anaDevice.disk.capacity = 10;
+  await updateTask(ana, 'brief', { title: 'Write the brief' });
+  anaDevice.disk.capacity = undefined;
+  await simulation.settle();
+
+  expect(server.getRow('task', 'brief').title).toBe('Write the brief');
+});
+
 test('a change holds only the fields that differ', async () => {
   await updateTask(ana, 'brief', { title: 'brief', quadrant: 1 });
 
