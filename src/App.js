@@ -3,6 +3,9 @@ import { useEffect, useState } from 'react';
 import { SessionProvider } from './hooks/data/SessionProvider';
 import { AppShell } from './navigation/AppShell';
 import { watchConnectivity } from './services/connectivity';
+// Hydration is asynchronous. Started on first use, it would render a screen with the defaults first.
+import './store/matrixStore';
+import './store/reportStore';
 import { createAppSession } from './sync/createAppSession';
 
 /** `services` holds any of `billing`, `push` and `fileStore`. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useCellTasks } from '../../hooks/matrix/useCellTasks';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
@@ -36,6 +37,7 @@ export const MatrixCell = memo(function MatrixCell({
   const { canEdit } = useProjectAccess(project?.id);
   const name = useQuadrantName(project)(quadrant);
   const { tasks, taskCount, toggleDone } = useCellTasks(quadrant, filter);
+  const listedTasks = useDeferredRows(tasks);
   const { listRef, viewportRef, resolveTarget } = useListDropTarget();
 
   useLayoutEffect(() => {
@@ -76,7 +78,7 @@ export const MatrixCell = memo(function MatrixCell({
           {tasks.length > 0 ? (
             <FlashList
               ref={listRef}
-              data={tasks}
+              data={listedTasks}
               renderItem={renderItem}
               keyExtractor={getTaskId}
               drawDistance={DRAW_DISTANCE}
