@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getServiceUrl } from './dev/addresses.js';
@@ -8,12 +10,16 @@ const runId = process.env.DEV_SERVER_RUN_ID;
 
 export default defineConfig({
   projects: [
-    { name: 'app', testDir: 'test/browser' },
+    {
+      name: 'app',
+      testDir: 'test/browser',
+      use: { launchOptions: getLaunchOptions({ prefersShell: true }) },
+    },
     { name: 'release-build', testDir: 'test/release', testMatch: '*.setup.js' },
     { name: 'release', testDir: 'test/release', dependencies: ['release-build'], use: DESKTOP },
   ],
   outputDir: runId ? `test/.output/browser-${runId}` : 'test/.output/browser',
-  workers: runId ? 1 : '50%',
+  workers: runId ? 1 : Math.ceil(availableParallelism() / 2),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

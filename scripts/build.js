@@ -33,6 +33,6 @@ runMain(async () => {
   }
 
   console.log('Exporting for web, iOS and Android…');
-  await buildApp({ outputDirectory: path.join(ROOT_DIRECTORY, 'dist'), settings });
+  await buildApp({ platform: 'all', outputDirectory: path.join(ROOT_DIRECTORY, 'dist'), settings });
   console.log('Wrote dist/. It holds no stand-in, test login or emulator address.');
 });

@@ -33,8 +33,12 @@ export function getFirebaseCommand() {
   return ['npx', '--yes', FIREBASE_CLI_PACKAGE];
 }
 
-export function findChromium() {
-  const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_NAMES;
+/** The headless shell opens a browser context in a quarter of the time, but cannot install apps. */
+export function findChromium({ prefersShell = false } = {}) {
+  const defaultNames = prefersShell
+    ? ['chromium-headless-shell', ...CHROMIUM_NAMES]
+    : CHROMIUM_NAMES;
+  const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : defaultNames;
   const executablePath = names.map(findExecutable).find(Boolean);
   if (!executablePath) {
     throw new SetupError('Chromium was not found. Install it, or set CHROMIUM_PATH to its path.');

@@ -4,8 +4,8 @@ import { findDevelopmentCode } from './findDevelopmentCode.js';
 import { writeServiceWorker } from './serviceWorker.js';
 
 /** Exports the production entry. `settings` holds the EXPO_PUBLIC_ variables. */
-export async function buildApp({ outputDirectory, settings }) {
-  await exportApp({ projectDirectory: '.', platform: 'all', outputDirectory, env: settings });
+export async function buildApp({ platform, outputDirectory, settings }) {
+  await exportApp({ projectDirectory: '.', platform, outputDirectory, env: settings });
   await writeServiceWorker(outputDirectory);
 
   const findings = await findDevelopmentCode(outputDirectory, settings);

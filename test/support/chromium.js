@@ -3,9 +3,9 @@ import { findChromium } from '../../dev/launcher/executables.js';
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
 export const DESKTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false };
 
-export function getLaunchOptions() {
+export function getLaunchOptions(chromiumOptions) {
   return {
-    executablePath: findChromium(),
+    executablePath: findChromium(chromiumOptions),
     // After a network error the Firestore SDK requests an image from Google to test the connection.
     args: [
       '--disable-background-networking',

@@ -9,7 +9,6 @@ import { ROOT_DIRECTORY } from '../../dev/paths.js';
 import { ensureApp, ensureBackend } from './stack.js';
 
 const REPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'test/.output/reports');
-const CONCURRENT_STAGE_COUNT = 2;
 
 const totals = { passed: 0, failed: 0 };
 
@@ -55,20 +54,17 @@ function runPlaywright(name, env) {
   });
 }
 
-// The longest come first, so that no stage runs alone for long at the end.
-const pendingStages = [
-  async () => runPlaywright('app', await ensureApp()),
-  () => runPlaywright('release'),
-  () => runJest('unit', ['--maxWorkers=50%', '--workerIdleMemoryLimit=1500MB']),
-  () => runJest('server', ['--config=jest.server.config.js']),
-  () => runStage('lint', ['npm', 'run', 'lint']),
-];
+// The server tests run sweep jobs, which would process the documents of a browser test.
+async function runEmulatorStages(appBuild) {
+  await runJest('server', ['--config=jest.server.config.js']);
+  await runPlaywright('app', await appBuild);
+}
 
-async function runPendingStages() {
-  while (pendingStages.length > 0) {
-    const runNextStage = pendingStages.shift();
-    await runNextStage();
-  }
+async function runOtherStages(appBuild) {
+  await appBuild;
+  await runJest('unit', ['--maxWorkers=50%', '--workerIdleMemoryLimit=1500MB']);
+  await runStage('lint', ['npm', 'run', 'lint']);
+  await runPlaywright('release');
 }
 
 runMain(async () => {
@@ -79,7 +75,8 @@ runMain(async () => {
 
   console.log('Running every check. Each stage reports when it ends.');
   await ensureBackend();
-  await Promise.all(Array.from({ length: CONCURRENT_STAGE_COUNT }, runPendingStages));
+  const appBuild = ensureApp();
+  await Promise.all([runEmulatorStages(appBuild), runOtherStages(appBuild)]);
 
   console.log(`${totals.passed} passed, ${totals.failed} failed`);
   return totals.failed === 0 ? 0 : 1;
