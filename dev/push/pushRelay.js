@@ -64,6 +64,12 @@ export function startPushRelay({ host, port, appUrl }) {
     response.json({});
   });
 
+  app.post('/wait-for-disconnection', async ({ body }, response) => {
+    const waitForClose = (socket) => new Promise((resolve) => socket.on('close', resolve));
+    await Promise.all(listSockets(body.token).map(waitForClose));
+    response.json({});
+  });
+
   app.post('/open', ({ body }, response) => {
     const index = tray.findIndex(({ id, token }) => id === body.id && token === body.token);
     response.json(index === -1 ? null : tray.splice(index, 1)[0].message);

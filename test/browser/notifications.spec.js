@@ -9,13 +9,14 @@ import {
   waitForDocument,
   waitForRows,
 } from '../support/fixtures.js';
-import { waitForPushConnection } from '../support/standIns.js';
+import { waitForPushConnection, waitForPushDisconnection } from '../support/standIns.js';
 
 const queryByUser = (collection, user) => db.collection(collection).where('userId', '==', user.id);
 
 async function waitForPushRegistration(user) {
   const [{ token }] = await waitForRows(queryByUser('pushTokens', user));
   await waitForPushConnection(token);
+  return token;
 }
 
 let ana, ben, project;
@@ -45,9 +46,13 @@ test('acceptance 4: an assignment pushes to the assignee, and a tap opens the ta
 
 test('a push that arrives while the app is closed opens its task on a cold start', async ({
   page,
+  context,
 }) => {
-  await signIn(page, ben);
-  await waitForPushRegistration(ben);
+  const earlierPage = await context.newPage();
+  await signIn(earlierPage, ben);
+  const token = await waitForPushRegistration(ben);
+  await earlierPage.close();
+  await waitForPushDisconnection(token);
   await page.goto(getServiceUrl('pushRelay'));
   const task = await createTask(project, { title: `Cold start ${ben.id}`, ownerId: ben.id });
 

@@ -8,6 +8,10 @@ export function waitForPushConnection(token, relayUrl = getServiceUrl('pushRelay
   return postJson(`${relayUrl}/wait-for-connection`, { token });
 }
 
+export function waitForPushDisconnection(token, relayUrl = getServiceUrl('pushRelay')) {
+  return postJson(`${relayUrl}/wait-for-disconnection`, { token });
+}
+
 /** Buys a subscription at the test store without telling the server. Resolves to its receipt. */
 export async function buySubscription({ id }) {
   const order = { accountId: id, customerId: id, offerId: 'pro_monthly' };
