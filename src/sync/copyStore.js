@@ -1,13 +1,10 @@
 import { parseStoredJson } from './accountStorage';
 import { createCopyPages } from './copyPages';
+import { decodePage, encodePage } from './pageFormat';
 
 const PREFIX = 'copy/';
 const MANIFEST_KEY = `${PREFIX}manifest`;
 const PAGE_PREFIX = `${PREFIX}page/`;
-
-function isValidPage(items) {
-  return Array.isArray(items) && items.every((item) => typeof item?.[1]?.id === 'string');
-}
 
 /** Keeps `copy` and the feeds' cursors on the device. Only one browser tab writes them. */
 export function createCopyStore(storage, copy) {
@@ -27,8 +24,8 @@ export function createCopyStore(storage, copy) {
     let isIntact = Number.isInteger(manifest?.pageCount) && Boolean(manifest.cursors);
 
     for (let index = 0; index < manifest?.pageCount; index++) {
-      const items = parseStoredJson(values.get(PAGE_PREFIX + index));
-      const loadedItems = pages.loadPage(isValidPage(items) ? items : []);
+      const items = decodePage(values.get(PAGE_PREFIX + index));
+      const loadedItems = pages.loadPage(items ?? []);
       if (loadedItems.length !== items?.length) isIntact = false;
       for (const [entity, row] of loadedItems) (rowsByEntity[entity] ??= []).push(row);
     }
@@ -68,7 +65,7 @@ export function createCopyStore(storage, copy) {
     const manifest = { pageCount: pages.getPageCount(), cursors };
     const entries = pages
       .takeDirtyPages()
-      .map(([index, items]) => [PAGE_PREFIX + index, JSON.stringify(items)]);
+      .map(([index, items]) => [PAGE_PREFIX + index, encodePage(items)]);
 
     const storedCursors = Object.entries(storedManifest.cursors);
     const keptCursors = storedCursors.filter(([feedKey]) => feedKey in manifest.cursors);
