@@ -5,6 +5,8 @@ import { RETENTION_MS } from '../../domain/limits';
 const CURSOR_OVERLAP_MS = 30_000;
 // An older cursor may have missed tombstones that the server has purged since.
 const MAX_CURSOR_AGE_MS = RETENTION_MS - DAY_MS;
+// The SDK keeps a listener's whole result in memory, beside the copy.
+const LISTENER_ROW_LIMIT = 500;
 
 /** Mirrors small queries whole, and calls `onCurrent` once all are. Returns a stop function. */
 export function followWholeFeeds(feeds, { remote, copy, onCurrent, onError }) {
@@ -37,49 +39,79 @@ export function followIncrementalFeed(feed, options) {
   const scopeFilter = [scope.field, '==', scope.value];
   let isStopped = false;
   let stopListener;
+  let latestUpdate;
+  let hasBeenFull = false;
+  let gapFetch = Promise.resolve();
 
   function removeFromScope(ids) {
     if (ids.size === 0) return;
     copy.removeWhere(entity, (row) => ids.has(row.id) && row[scope.field] === scope.value);
   }
 
+  /** Resolves to false if the feed was stopped first. */
+  async function fetchPages(query, onPage) {
+    let page;
+    do {
+      page = await remote.fetchPage(
+        { entity, where: [scopeFilter], ...query },
+        page?.nextPageToken
+      );
+      if (isStopped) return false;
+      copy.putRows(entity, page.rows);
+      onPage?.(page.rows);
+    } while (page.nextPageToken);
+    return true;
+  }
+
   async function fetchAllRows() {
     const heldRows = copy.getRows(entity).filter((row) => row[scope.field] === scope.value);
     const missingIds = new Set(heldRows.map((row) => row.id));
-    const query = { entity, where: [scopeFilter], orderBy: feed.pageOrder };
     let rowCount = 0;
-    let page;
-    do {
-      onProgress?.(rowCount);
-      page = await remote.fetchPage(query, page?.nextPageToken);
-      if (isStopped) return;
-      copy.putRows(entity, page.rows);
-      page.rows.forEach((row) => missingIds.delete(row.id));
-      rowCount += page.rows.length;
-    } while (page.nextPageToken);
+    onProgress?.(rowCount);
+    const isComplete = await fetchPages({ orderBy: feed.pageOrder }, (rows) => {
+      rows.forEach((row) => missingIds.delete(row.id));
+      rowCount += rows.length;
+      if (rowCount > 0) onProgress?.(rowCount);
+    });
+    if (!isComplete) return;
     removeFromScope(missingIds);
     copyStore.setCursor(key, startTime);
     onProgress?.(null);
   }
 
-  function handleChange({ rows, removedIds, isFirst }) {
+  // A listener holds only the latest rows. `isFull` says that it has reached that limit, and
+  // `hasGap` that more rows changed at once than it holds, as in an import.
+  async function handleChange({ rows, removedIds, isFirst, isFull, hasGap }) {
     copy.putRows(entity, rows);
-    removeFromScope(new Set(removedIds));
-    const cursor = rows.reduce((latest, row) => Math.max(latest, row.updatedAt), startTime);
+    if (!isFull) removeFromScope(new Set(removedIds));
+    hasBeenFull ||= isFull;
+
+    const gapQuery = { updatedAfter: latestUpdate - 1 };
+    latestUpdate = rows.reduce((latest, row) => Math.max(latest, row.updatedAt), latestUpdate);
+    if (hasGap) gapFetch = gapFetch.then(() => fetchPages(gapQuery));
+    if (hasBeenFull) await gapFetch;
+    if (isStopped) return;
+
+    // A full listener can miss a write that commits late, so the next connection reads this span.
+    const cursor = hasBeenFull ? startTime : Math.max(startTime, latestUpdate);
     if (cursor > copyStore.getCursor(key)) copyStore.setCursor(key, cursor);
     if (isFirst) onCurrent?.();
   }
+
+  const handleError = (error) => isStopped || onError(error);
 
   async function start() {
     const isCursorUsable = startTime - copyStore.getCursor(key) < MAX_CURSOR_AGE_MS;
     if (!isCursorUsable) await fetchAllRows();
     if (isStopped) return;
-    const updatedAfter = copyStore.getCursor(key) - CURSOR_OVERLAP_MS;
-    const query = { entity, where: [scopeFilter], updatedAfter };
-    stopListener = remote.listen(query, { onChange: handleChange, onError });
+    latestUpdate = copyStore.getCursor(key) - CURSOR_OVERLAP_MS;
+    stopListener = remote.listen(
+      { entity, where: [scopeFilter], updatedAfter: latestUpdate, limit: LISTENER_ROW_LIMIT },
+      { onChange: (change) => handleChange(change).catch(handleError), onError }
+    );
   }
 
-  start().catch((error) => isStopped || onError(error));
+  start().catch(handleError);
   return () => {
     isStopped = true;
     stopListener?.();

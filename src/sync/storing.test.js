@@ -39,6 +39,13 @@ test('reopening an unchanged account reads no task', async () => {
   expect(device.network.readCount).toBe(profileTeamAndProjectCount);
 });
 
+test('more changes at once than a listener holds all arrive', async () => {
+  server.addTasks('alpha', createTaskIds(1200));
+  await simulation.settle();
+
+  expect(engine.getRows('task')).toHaveLength(1200);
+});
+
 test('another account on the device sees none of the copy', async () => {
   engine.kill();
   device.network.isOnline = false;

@@ -59,6 +59,14 @@ test('every range, order and collection group in the source is listed', () => {
   expect(unlistedClauses).toEqual([]);
 });
 
+test('the indexes that devices sync by list the latest update first', () => {
+  const fields = indexes
+    .flatMap((index) => index.fields)
+    .filter(({ fieldPath }) => fieldPath === 'updatedAt');
+
+  expect(new Set(fields.map(({ order }) => order))).toEqual(new Set(['DESCENDING']));
+});
+
 test('no equality filter is on a field that is exempt from indexing', () => {
   const code = sourceFiles.map(readCode).join('\n');
   const exemptFields = fieldOverrides

@@ -35,6 +35,7 @@ function buildQuery(db, description) {
   const constraints = (description.where ?? []).map((filter) => where(...filter));
   if (description.updatedAfter) {
     constraints.push(where('updatedAt', '>', Timestamp.fromMillis(description.updatedAfter)));
+    constraints.push(orderBy('updatedAt', 'desc'));
   }
   if (description.orderBy) constraints.push(orderBy(...[description.orderBy].flat()));
   if (description.limit) constraints.push(limit(description.limit));
@@ -74,16 +75,19 @@ function listenToDocument(db, description, { onChange, onError }) {
 function listenToQuery(db, description, { onChange, onError }) {
   let isFirst = true;
   function handleSnapshot(snapshot) {
+    const isFull = snapshot.size === description.limit;
+    const report = (change) =>
+      onChange({ ...change, isFull, hasGap: change.rows.length === description.limit });
     if (isFirst) {
       // Offline, a query succeeds from the empty cache, which must not pass for the server's state.
       if (snapshot.metadata.fromCache) return;
       isFirst = false;
-      onChange({ rows: snapshot.docs.map(readSnapshotRow), removedIds: [], isFirst: true });
+      report({ rows: snapshot.docs.map(readSnapshotRow), removedIds: [], isFirst: true });
       return;
     }
     const changes = snapshot.docChanges();
     if (changes.length === 0) return;
-    onChange({
+    report({
       rows: changes.filter(({ type }) => type !== 'removed').map((c) => readSnapshotRow(c.doc)),
       removedIds: changes.filter(({ type }) => type === 'removed').map((c) => c.doc.id),
       isFirst: false,

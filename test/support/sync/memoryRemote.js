@@ -56,15 +56,24 @@ export function createMemoryRemote({ server, scheduler, tabProcess, network, use
 
     function deliverChanges() {
       isDeliveryScheduled = false;
-      const currentRows = isStopped ? null : readRows();
-      if (!currentRows) return;
+      const matchingRows = isStopped ? null : readRows();
+      if (!matchingRows) return;
+      // A small page size also shrinks the listener's limit, so that a short scenario reaches it.
+      const limit = query.limit && Math.min(query.limit, 2 * network.pageSize);
+      const currentRows = matchingRows.sort((a, b) => b.updatedAt - a.updatedAt).slice(0, limit);
       const isFirst = knownRows === null;
       const rows = currentRows.filter((row) => !knownRows?.includes(row));
       const removedRows = knownRows?.filter(({ id }) => !currentRows.some((row) => row.id === id));
       knownRows = currentRows;
       network.readCount += rows.length;
       if (!isFirst && rows.length + removedRows.length === 0) return;
-      onChange({ rows: clone(rows), removedIds: removedRows?.map(({ id }) => id) ?? [], isFirst });
+      onChange({
+        rows: clone(rows),
+        removedIds: removedRows?.map(({ id }) => id) ?? [],
+        isFirst,
+        isFull: currentRows.length === limit,
+        hasGap: rows.length === limit,
+      });
     }
 
     function scheduleDelivery() {
