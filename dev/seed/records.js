@@ -17,11 +17,16 @@ const BATCH_SIZE = 500;
 
 let lastPosition = 0;
 
+/** A row whose `updatedAt` is a Date keeps it, so that it does not count as a recent change. */
+function toDocument(row) {
+  return row.updatedAt instanceof Date ? { ...stamp(row), updatedAt: row.updatedAt } : stamp(row);
+}
+
 async function writeRows(collectionPath, rows) {
   for (let start = 0; start < rows.length; start += BATCH_SIZE) {
     const batch = db.batch();
     for (const row of rows.slice(start, start + BATCH_SIZE)) {
-      batch.set(db.collection(collectionPath).doc(row.id), stamp(row));
+      batch.set(db.collection(collectionPath).doc(row.id), toDocument(row));
     }
     await batch.commit();
   }
