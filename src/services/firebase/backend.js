@@ -7,6 +7,7 @@ import {
   getFirestore,
 } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+import pLimit from 'p-limit';
 
 import { createAuthService } from './auth';
 import { authPersistence } from './authPersistence';
@@ -17,6 +18,9 @@ import { sendChanges } from './sendChanges';
 const OPERATION_TIMEOUT_MS = 120_000;
 // Sync calls are retried, so waiting long for one only delays noticing an outage.
 const SYNC_TIMEOUT_MS = 30_000;
+
+// Pages of every project at once would hold up live updates, which share their connection.
+const MAX_CONCURRENT_PAGE_COUNT = 6;
 
 let clientAppCount = 0;
 
@@ -39,6 +43,7 @@ export function createBackend(config) {
     persistence: authPersistence,
   });
   const authService = createAuthService(auth);
+  const limitPageFetches = pLimit(MAX_CONCURRENT_PAGE_COUNT);
   let hasConnected = false;
 
   async function callOperation(operation, input, timeout = OPERATION_TIMEOUT_MS) {
@@ -82,7 +87,7 @@ export function createBackend(config) {
     openAccount,
     listen: (query, handlers) => listen(db, query, handlers),
     watchRows: (query, handlers) => watchRows(db, query, handlers),
-    fetchPage: (query, pageToken) => fetchPage(db, query, pageToken),
+    fetchPage: (query, pageToken) => limitPageFetches(() => fetchPage(db, query, pageToken)),
     sendChanges(changes, context) {
       const call = (operation, input) => callAsUser(context.actorId, operation, input);
       return sendChanges({ db, callOperation: call }, changes, context);
