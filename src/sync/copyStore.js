@@ -117,6 +117,8 @@ export function createCopyStore(storage, copy) {
     /** `isTakeover` means that another tab may have written since `load`. */
     startWriting({ isTakeover }) {
       isWriter = true;
+      // The previous writer may have stored pages since this tab evicted the copy.
+      isEvicted = false;
       if (isTakeover) storedManifest = null;
       flush();
     },

@@ -170,6 +170,20 @@ test('full storage evicts the copy and keeps the edit', async () => {
   expect(engine.getRows('task')).toHaveLength(40);
 });
 
+test('a tab that evicted the copy still removes a lost project after it takes over', async () => {
+  const secondTab = await device.openTab();
+  device.disk.capacity = 1000;
+  secondTab.update('task', 'task0', { title: 'Evicts the copy' });
+  await simulation.scheduler.advance(1000, () => secondTab.status.getState().unsavedCount === 0);
+  device.disk.capacity = undefined;
+  await simulation.settle();
+  engine.kill();
+  server.setRole('alpha', 'ben', null);
+  await simulation.settle();
+
+  expect(readDiskText()).not.toContain('task0');
+});
+
 test('a damaged page is fetched again', async () => {
   device.disk.values.set('v1/ben/copy/page/1', '[["task",{"id"');
   await restartDevice();
