@@ -53,5 +53,5 @@ export async function listLinks({ projectId }, context) {
 export async function revokeLink({ projectId, linkId }, context) {
   await requireProject(projectId, context, { role: 'owner' });
   const link = await readRow(`clientLinks/${linkId}`);
-  if (link?.projectId === projectId) await revokeClientLink(linkId, context.now);
+  if (link?.projectId === projectId) await revokeClientLink(link, context.now);
 }

@@ -1,5 +1,5 @@
 import { deleteAuthUser } from '../auth/authUsers.js';
-import { db, readRows, stamp } from '../core/database.js';
+import { db, readRow, readRows, stamp } from '../core/database.js';
 
 /** Every visitor of a link shares one Auth user. */
 export const getClientUserId = (linkId) => `client-${linkId}`;
@@ -8,13 +8,16 @@ export function queryActiveClientLinks(field, value) {
   return db.collection('clientLinks').where(field, '==', value).where('revokedAt', '==', null);
 }
 
-export async function revokeClientLink(linkId, now) {
+export async function revokeClientLink({ id: linkId, projectId }, now) {
   await db.doc(`clientLinks/${linkId}`).update(stamp({ revokedAt: now }));
+  // An open page listens to the project, so this write makes the rules refuse it now.
+  const projectPath = `projects/${projectId}`;
+  if (await readRow(projectPath)) await db.doc(projectPath).update(stamp({}));
   await deleteAuthUser(getClientUserId(linkId));
 }
 
 /** Revokes the active links whose `field` equals `value`. */
 export async function revokeClientLinks(field, value, now) {
   const links = await readRows(queryActiveClientLinks(field, value));
-  for (const { id } of links) await revokeClientLink(id, now);
+  for (const link of links) await revokeClientLink(link, now);
 }

@@ -15,7 +15,7 @@ export async function revokeIssuedAccess({ projectId, userId }, now) {
   ]);
   await Promise.all([
     ...invitations.map(({ id }) => deleteInvitation(id)),
-    ...links.map(({ id }) => revokeClientLink(id, now)),
+    ...links.map((link) => revokeClientLink(link, now)),
   ]);
   if (webhook?.createdBy === userId) await removeProjectIntegrations(projectId);
 }
