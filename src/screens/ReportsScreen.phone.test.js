@@ -12,8 +12,9 @@ const mockFiles = new Map();
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
+  Directory: jest.fn((parent, name) => ({ uri: `${parent}/${name}`, create: jest.fn() })),
   File: jest.fn((directory, name) => {
-    const uri = `${directory}/${name}`;
+    const uri = `${directory.uri}/${name}`;
     return { uri, create: jest.fn(), write: (text) => mockFiles.set(uri, text) };
   }),
 }));
