@@ -1,5 +1,5 @@
+import { escapeMarkdown } from '../text/escapeMarkdown.js';
 import { findDocumentService } from './documentServices.js';
-import { escapeMarkdown } from './escapeMarkdown.js';
 import { MAX_URL_LENGTH } from './limits.js';
 
 // A task's links are stored in its notes, so they sync, search and export with them, and a link

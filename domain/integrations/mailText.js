@@ -1,6 +1,6 @@
 import { MAX_TITLE_LENGTH } from '../limits.js';
 import { toSingleLine, truncateText } from '../tasks/fitTaskText.js';
-import { escapeMarkdown } from './escapeMarkdown.js';
+import { escapeMarkdown } from '../text/escapeMarkdown.js';
 
 const FILE_REFUSAL_TEXTS = {
   storage_full: 'storage is full',

@@ -1,5 +1,5 @@
 import { toSingleLine } from '../tasks/fitTaskText.js';
-import { escapeMarkdown } from './escapeMarkdown.js';
+import { escapeMarkdown } from '../text/escapeMarkdown.js';
 
 const toLiteral = (text) => escapeMarkdown(toSingleLine(text));
 

@@ -1,6 +1,6 @@
-import { listAssignableMembers, parseQuickAdd } from '../quickAdd.js';
 import { DEFAULT_QUADRANT } from '../tasks/quadrants.js';
 import { listNameCompletions } from './names.js';
+import { listAssignableMembers, parseQuickAdd } from './parseQuickAdd.js';
 
 const MAX_COMPLETION_COUNT = 4;
 

@@ -1,6 +1,6 @@
-import { parseQuickAdd } from '../quickAdd.js';
 import { getNextOccurrenceFields } from '../repeats/nextOccurrence.js';
 import { repeatSchema } from '../repeats/repeatSchema.js';
+import { parseQuickAdd } from './parseQuickAdd.js';
 
 // Thursday 7 January 2027, 10:00 in Berlin.
 const CLOCK = { now: Date.parse('2027-01-07T09:00Z'), timeZone: 'Europe/Berlin' };

@@ -1,4 +1,8 @@
-import { listAssignableMembers, parseQuickAdd, toTaskFields } from '../../domain/quickAdd.js';
+import {
+  listAssignableMembers,
+  parseQuickAdd,
+  toTaskFields,
+} from '../../domain/quickAdd/parseQuickAdd.js';
 import { resolveDefaultProject } from './defaultProject.js';
 import { createTask, deriveTaskId } from './taskWrites.js';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getProjectIcon } from '../components/Home/projectIcon';
+import { getProjectIcon } from '../components/Project/projectIcon';
 import { SyncIndicator } from '../components/Sync/SyncIndicator';
 import { CountBadge } from '../components/ui/CountBadge';
 import { Logo } from '../components/ui/Logo';

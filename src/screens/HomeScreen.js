@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ArchivedProjectsButton } from '../components/Home/ArchivedProjectsButton';
 import { DueSoonStrip } from '../components/Home/DueSoonStrip';
 import { HomeHeader } from '../components/Home/HomeHeader';
 import { NewProjectSheet } from '../components/Home/NewProjectSheet';
@@ -9,7 +10,6 @@ import { ProjectList } from '../components/Home/ProjectList';
 import { TodayBanner } from '../components/Home/TodayBanner';
 import { InboxNotice } from '../components/Inbox/InboxNotice';
 import { ReceivedInvitations } from '../components/Invitations/ReceivedInvitations';
-import { ArchivedProjectsButton } from '../components/ProjectSettings/ArchivedProjectsButton';
 import { QuickAddButton } from '../components/QuickAdd/QuickAddButton';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';

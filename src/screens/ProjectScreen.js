@@ -9,9 +9,9 @@ import { Screen } from '../components/ui/Screen';
 import { useOpenUpgrade } from '../hooks/billing/useOpenUpgrade';
 import { useProjectAccess } from '../hooks/data/useProjectAccess';
 import { useSyncStatus } from '../hooks/data/useSyncStatus';
-import { useLeaveLostProject } from '../hooks/matrix/useLeaveLostProject';
 import { useProjectMenuActions } from '../hooks/matrix/useProjectMenuActions';
 import { useViewFilter } from '../hooks/matrix/useViewFilter';
+import { useLeaveLostProject } from '../hooks/teams/useLeaveLostProject';
 import { useLayout } from '../hooks/useLayout';
 
 const VIEW_NAMES = Object.keys(PROJECT_VIEWS);

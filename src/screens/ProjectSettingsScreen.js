@@ -9,7 +9,7 @@ import { MembersSection } from '../components/ProjectSettings/MembersSection';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { useProjectAccess } from '../hooks/data/useProjectAccess';
-import { useLeaveLostProject } from '../hooks/matrix/useLeaveLostProject';
+import { useLeaveLostProject } from '../hooks/teams/useLeaveLostProject';
 
 export function ProjectSettingsScreen({ route }) {
   const { t } = useTranslation('teams');

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { parseCommand } from '../../domain/integrations/chatRules.js';
 import { getMailTaskText } from '../../domain/integrations/mailText.js';
-import { parseQuickAdd, toTaskFields } from '../../domain/quickAdd.js';
+import { parseQuickAdd, toTaskFields } from '../../domain/quickAdd/parseQuickAdd.js';
 import { splitByTokens } from '../../domain/quickAdd/tokenizer.js';
 import { fitTaskText } from '../../domain/tasks/fitTaskText.js';
 import { findLinks, parseMarkdown } from '../../domain/text/markdown.js';

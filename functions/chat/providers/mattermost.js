@@ -1,4 +1,4 @@
-import { escapeMarkdown } from '../../../domain/integrations/escapeMarkdown.js';
+import { escapeMarkdown } from '../../../domain/text/escapeMarkdown.js';
 import { isSameSecret } from '../../core/secrets.js';
 import { parseSlashCommand, readFormField } from './slashCommand.js';
 

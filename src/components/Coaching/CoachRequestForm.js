@@ -5,9 +5,9 @@ import {
   coachRequestSchema,
   MAX_COACH_MESSAGE_LENGTH,
 } from '../../../domain/coaching/coachRequests';
-import { useStoredDraft } from '../../hooks/comments/useStoredDraft';
 import { useAccount } from '../../hooks/data/useAccount';
 import { useOperation } from '../../hooks/data/useOperation';
+import { useStoredDraft } from '../../hooks/useStoredDraft';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';

@@ -16,11 +16,11 @@ import { useRow } from '../../hooks/data/useRow';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme/tokens';
 import { OwnerPicker } from '../Pickers/OwnerPicker';
+import { FocusCard } from '../Task/FocusCard';
 import { QuadrantChip } from '../Task/QuadrantChip';
 import { Card } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
 import { Text } from '../ui/Text';
-import { FocusCard } from './FocusCard';
 import { REVIEW_ACTION_ICONS } from './reviewIcons';
 
 export function ReviewQuestion({ step, task, onAction }) {

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { isLive } from '../../../domain/tasks/states';
 import { findMentionIds } from '../../../domain/text/mentions';
-import { useStoredDraft } from '../../hooks/comments/useStoredDraft';
 import { useEngine } from '../../hooks/data/useEngine';
 import { useRow } from '../../hooks/data/useRow';
+import { useStoredDraft } from '../../hooks/useStoredDraft';
 import { spacing } from '../../theme/tokens';
 import { Notice } from '../ui/Notice';
 import { CommentInput } from './CommentInput';

@@ -7,6 +7,7 @@ import { nameSchema } from '../../../domain/schemas';
 import { useProjectStarter } from '../../hooks/capture/useProjectStarter';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useTeams } from '../../hooks/teams/useTeams';
+import { getProjectIcon } from '../Project/projectIcon';
 import { StartFromField } from '../Templates/StartFromField';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -15,7 +16,6 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { getProjectIcon } from './projectIcon';
 
 const VISIBILITIES = ['private', 'shared'];
 

@@ -7,10 +7,10 @@ import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { formatNumber } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
+import { getProjectIcon } from '../Project/projectIcon';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
-import { getProjectIcon } from './projectIcon';
 
 const MAX_TILE_COUNT = 99;
 

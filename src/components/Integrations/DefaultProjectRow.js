@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEditableProjects } from '../../hooks/capture/useEditableProjects';
 import { useInbox } from '../../hooks/capture/useInbox';
+import { useEditableProjects } from '../../hooks/data/useEditableProjects';
 import { useDefaultProject } from '../../hooks/integrations/useDefaultProject';
 import { OptionSheet } from '../ui/OptionSheet';
 import { SettingsRow } from '../ui/SettingsRow';

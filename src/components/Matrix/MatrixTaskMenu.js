@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRow } from '../../hooks/data/useRow';
+import { TaskMenu } from '../Task/TaskMenu';
 import { useMatrixContext } from './MatrixContext';
-import { TaskMenu } from './TaskMenu';
 
 /** The task menu, with the actions that need the task's index in its cell. */
 export function MatrixTaskMenu({ taskId, isVisible, onClose }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getProjectIcon } from '../Home/projectIcon';
+import { getProjectIcon } from '../Project/projectIcon';
 import { OperationSheet } from '../Settings/OperationSheet';
 import { SettingsRow } from '../ui/SettingsRow';
 

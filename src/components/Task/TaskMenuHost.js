@@ -1,6 +1,6 @@
 import { useRow } from '../../hooks/data/useRow';
 import { closeTaskMenu, useTaskMenuStore } from '../../store/taskMenuStore';
-import { TaskMenu } from '../Matrix/TaskMenu';
+import { TaskMenu } from './TaskMenu';
 
 /** The right-click menu of tasks outside a matrix. It outlives the row, which an action may remove. */
 export function TaskMenuHost() {

@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/data/useServices';
 import { useTaskActions } from '../../hooks/data/useTaskActions';
 import { useSendByEmailAction } from '../../hooks/integrations/useSendByEmailAction';
 import { useCopyText } from '../../hooks/useCopyText';
-import { TaskMenu } from '../Matrix/TaskMenu';
+import { TaskMenu } from '../Task/TaskMenu';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconButton } from '../ui/IconButton';
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../services/toast';
+import { useEditableProjects } from '../data/useEditableProjects';
 import { useOperation } from '../data/useOperation';
-import { useEditableProjects } from './useEditableProjects';
 import { useInbox } from './useInbox';
 import { useInboxTasks } from './useInboxTasks';
 

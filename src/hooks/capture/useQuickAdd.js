@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_TITLE_LENGTH } from '../../../domain/limits';
-import { toTaskFields } from '../../../domain/quickAdd';
 import { resolveDraft } from '../../../domain/quickAdd/draft';
+import { toTaskFields } from '../../../domain/quickAdd/parseQuickAdd';
 import { removeTokens } from '../../../domain/quickAdd/tokenizer';
 import { showToast } from '../../services/toast';
 import { closeQuickAdd } from '../../store/quickAddStore';
 import { useAccount } from '../data/useAccount';
+import { useEditableProjects } from '../data/useEditableProjects';
 import { useNow } from '../data/useNow';
 import { useProfile } from '../data/useProfile';
 import { useTaskActions } from '../data/useTaskActions';
 import { useProjectTags } from '../task/useProjectTags';
 import { useOpenTask } from '../useOpenTask';
-import { useEditableProjects } from './useEditableProjects';
 import { useInbox } from './useInbox';
 
 /** The state of the quick-add form. The caller owns `text`, so that closing the form keeps it. */

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 
 import { getReviewStep, isReviewedBy, REVIEW_STEPS } from '../../../domain/coaching/review';
-import { useEditableProjects } from '../capture/useEditableProjects';
 import { useAccount } from '../data/useAccount';
 import { useCounts } from '../data/useCounts';
+import { useEditableProjects } from '../data/useEditableProjects';
 import { useNow } from '../data/useNow';
 
 /** Returns a predicate for the tasks that the user reviews and is able to change. */

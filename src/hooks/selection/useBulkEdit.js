@@ -5,7 +5,7 @@ import { canBeAssigned } from '../../../domain/access';
 import { compareByPosition } from '../../../domain/tasks/positions';
 import { isLive } from '../../../domain/tasks/states';
 import { useSelectionStore } from '../../store/selectionStore';
-import { useEditableProjects } from '../capture/useEditableProjects';
+import { useEditableProjects } from '../data/useEditableProjects';
 import { useNow } from '../data/useNow';
 import { useRows } from '../data/useRows';
 import { useTaskActions } from '../data/useTaskActions';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useRow } from '../data/useRow';
-import { useLeaveLostProject } from '../matrix/useLeaveLostProject';
+import { useLeaveLostProject } from './useLeaveLostProject';
 
 /** Returns to Home when the user loses access to the project of the `task` on screen. */
 export function useLeaveLostTask(task) {

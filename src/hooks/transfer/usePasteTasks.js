@@ -5,9 +5,9 @@ import { readLines } from '../../../domain/import/readers/lines';
 import { DEFAULT_QUADRANT } from '../../../domain/tasks/quadrants';
 import { createId } from '../../services/ids';
 import { showToast } from '../../services/toast';
-import { useStoredDraft } from '../comments/useStoredDraft';
 import { useEngine } from '../data/useEngine';
 import { useOperation } from '../data/useOperation';
+import { useStoredDraft } from '../useStoredDraft';
 
 export function usePasteTasks(projectId, onAdded) {
   const { t } = useTranslation('transfer');

@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native';
 
 import { useOpenTask } from '../../hooks/useOpenTask';
 import { spacing } from '../../theme/tokens';
-import { DeadlineChip } from '../Task/DeadlineChip';
 import { Card } from '../ui/Card';
 import { ChipRow } from '../ui/ChipRow';
 import { Text } from '../ui/Text';
+import { DeadlineChip } from './DeadlineChip';
 
 /** The one task that the user is deciding on. A tap opens it. */
 export function FocusCard({ task, caption, children }) {

@@ -1,4 +1,4 @@
-import { parseQuickAdd } from './quickAdd.js';
+import { parseQuickAdd } from './parseQuickAdd.js';
 
 // Thursday 7 January 2027, 10:00 in Berlin.
 const NOW = Date.parse('2027-01-07T09:00Z');

@@ -4,7 +4,7 @@ import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../services/toast';
-import { PROJECT_EXIT_MUTATION_KEY } from '../teams/projectExit';
+import { PROJECT_EXIT_MUTATION_KEY } from './projectExit';
 
 /** Returns to Home once a project that the screen has shown is gone from the device. */
 export function useLeaveLostProject(hasProject) {

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
 import { canEditProject } from '../../../domain/access';
-import { useAccount } from '../data/useAccount';
-import { useNow } from '../data/useNow';
-import { useProjects } from '../data/useProjects';
+import { useAccount } from './useAccount';
+import { useNow } from './useNow';
+import { useProjects } from './useProjects';
 
 /** The projects in which the user can change tasks, including the Inbox once it exists. */
 export function useEditableProjects() {

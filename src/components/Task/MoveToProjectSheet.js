@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useEditableProjects } from '../../hooks/capture/useEditableProjects';
+import { useEditableProjects } from '../../hooks/data/useEditableProjects';
 import { useOperation } from '../../hooks/data/useOperation';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { showToast } from '../../services/toast';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
-import { getProjectIcon } from '../Home/projectIcon';
+import { getProjectIcon } from '../Project/projectIcon';
 import { EmptyState } from '../ui/EmptyState';
 import { MenuRow } from '../ui/MenuRow';
 import { Notice } from '../ui/Notice';

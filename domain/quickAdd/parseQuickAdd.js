@@ -1,11 +1,11 @@
-import { canBeAssigned } from './access.js';
-import { toDay } from './days.js';
-import { findDatePhrases } from './quickAdd/datePhrases.js';
-import { findQuadrantPhrases, findTagPhrases } from './quickAdd/markers.js';
-import { findNamePhrases } from './quickAdd/names.js';
-import { findRepeatPhrase } from './quickAdd/repeatPhrase.js';
-import { resolveSchedule } from './quickAdd/schedule.js';
-import { createTokenizer, removeTokens } from './quickAdd/tokenizer.js';
+import { canBeAssigned } from '../access.js';
+import { toDay } from '../days.js';
+import { findDatePhrases } from './datePhrases.js';
+import { findQuadrantPhrases, findTagPhrases } from './markers.js';
+import { findNamePhrases } from './names.js';
+import { findRepeatPhrase } from './repeatPhrase.js';
+import { resolveSchedule } from './schedule.js';
+import { createTokenizer, removeTokens } from './tokenizer.js';
 
 const NO_FIELDS = {
   dueDay: null,

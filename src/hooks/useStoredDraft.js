@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useEngine } from '../data/useEngine';
+import { useEngine } from './data/useEngine';
 
 // With full storage a draft still works, but only while its field is on screen.
 const ignoreStorageError = () => {};
