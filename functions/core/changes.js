@@ -63,17 +63,24 @@ export async function commitChanges(changes, caller) {
 }
 
 /**
- * Makes one change on behalf of `userId`, with the checks that their device's edit would get.
- * A comment's task is `taskId`, beside or inside `payload`. Returns the resulting row.
+ * Makes `changes` in one transaction on behalf of `userId`, with the checks that their device's
+ * edits would get. Returns the first change's row.
  */
-export async function applyServerChange({ payload, ...target }, { userId, now }) {
-  const { taskId = target.taskId, ...fields } = payload;
-  const change = { createdAt: now, ...target, taskId, payload: fields, deviceId: 'server' };
+export async function applyServerChanges(changes, { userId, now }) {
+  // Ascending times keep comments in reading order; none may be later than `now`.
+  const timedChanges = changes.map((change, index) => ({
+    createdAt: now - (changes.length - 1 - index),
+    ...change,
+    deviceId: 'server',
+  }));
   // The round trip drops undefined fields, as a device's stored queue does.
-  const changes = JSON.parse(JSON.stringify([change]));
-
-  const { results, rows } = await commitChanges(changes, { userId, now });
-  const [{ refusal }] = results;
+  const storedChanges = JSON.parse(JSON.stringify(timedChanges));
+  const { results, rows } = await commitChanges(storedChanges, { userId, now });
+  const refusal = results.find((result) => result.refusal)?.refusal;
   if (refusal) throw new Refusal(refusal.code, refusal.reason);
   return rows[0].row;
+}
+
+export function applyServerChange(change, caller) {
+  return applyServerChanges([change], caller);
 }

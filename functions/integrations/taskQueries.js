@@ -1,7 +1,7 @@
-import { db, readRows } from '../core/database.js';
+import { readRows } from '../core/database.js';
+import { queryLiveTasks } from '../core/queryLiveTasks.js';
 import { queryByMember } from '../teams/teamRecords.js';
 
-const MAX_IN_VALUE_COUNT = 30;
 // Notes are left out: they are most of a task's size, and no integration shows them.
 const TASK_FIELDS = [
   'projectId',
@@ -25,17 +25,10 @@ function compareByUrgency(a, b) {
 }
 
 async function readOpenTasks({ projects, ownerId }, refineQuery) {
-  const queries = [];
-  for (let index = 0; index < projects.length; index += MAX_IN_VALUE_COUNT) {
-    const projectIds = projects.slice(index, index + MAX_IN_VALUE_COUNT).map(({ id }) => id);
-    const query = db
-      .collection('tasks')
-      .where('projectId', 'in', projectIds)
-      .where('deletedAt', '==', null)
-      .where('completedAt', '==', null)
-      .select(...TASK_FIELDS);
-    queries.push(refineQuery(ownerId ? query.where('ownerId', '==', ownerId) : query));
-  }
+  const queries = queryLiveTasks(projects).map((liveTasks) => {
+    const query = liveTasks.where('completedAt', '==', null).select(...TASK_FIELDS);
+    return refineQuery(ownerId ? query.where('ownerId', '==', ownerId) : query);
+  });
   const pages = await Promise.all(queries.map((query) => readRows(query)));
   return pages.flat().sort(compareByUrgency);
 }

@@ -1,5 +1,6 @@
 import { moveAttachments } from '../attachments/moveAttachments.js';
 import { db, readRow, stamp } from '../core/database.js';
+import { splitIntoChunks } from '../core/splitIntoChunks.js';
 
 const COMMENT_BATCH_SIZE = 300;
 
@@ -18,8 +19,8 @@ function moveCommentBatch(taskId, references) {
 
 async function moveComments(taskId) {
   const references = await db.collection(`tasks/${taskId}/comments`).listDocuments();
-  for (let index = 0; index < references.length; index += COMMENT_BATCH_SIZE) {
-    await moveCommentBatch(taskId, references.slice(index, index + COMMENT_BATCH_SIZE));
+  for (const batch of splitIntoChunks(references, COMMENT_BATCH_SIZE)) {
+    await moveCommentBatch(taskId, batch);
   }
 }
 

@@ -1,6 +1,7 @@
 import { getDeviceKey } from '../../domain/changes/planWrites.js';
 import { db, readRow, stamp, toRow } from '../core/database.js';
 import { createResumableJob } from '../core/resumableJob.js';
+import { splitIntoChunks } from '../core/splitIntoChunks.js';
 
 const BATCH_SIZE = 200;
 
@@ -40,12 +41,8 @@ function unassignTasks(references, { projectId, userId, actorId }) {
 export async function unassignOpenTasks({ projectId, userIds, actorId }) {
   for (const userId of userIds) {
     const references = await findAssignedTasks(projectId, userId);
-    for (let start = 0; start < references.length; start += BATCH_SIZE) {
-      await unassignTasks(references.slice(start, start + BATCH_SIZE), {
-        projectId,
-        userId,
-        actorId,
-      });
+    for (const batch of splitIntoChunks(references, BATCH_SIZE)) {
+      await unassignTasks(batch, { projectId, userId, actorId });
     }
   }
 }

@@ -4,6 +4,7 @@ import { buildProject, buildProjectMember } from '../../domain/projects.js';
 import { upsertMember } from '../../domain/teams/membership.js';
 import { db, readRow, stamp } from '../core/database.js';
 import { hashSecret } from '../core/secrets.js';
+import { requireTeam } from '../teams/teamRecords.js';
 
 const ID_LENGTH = 32;
 
@@ -28,8 +29,7 @@ export async function locateProject({ importId, projectKey, userId }, transactio
 
 /** Returns the team, if the caller and all of `memberIds` are members within its plan's limit. */
 export async function requireImportTeam({ teamId, memberIds }, { userId, now }, transaction) {
-  const team = await readRow(`teams/${teamId}`, transaction);
-  if (!team?.memberIds.includes(userId)) throw new Refusal('permission-denied', 'no_access');
+  const team = await requireTeam(teamId, { userId }, { transaction });
 
   const availableIds = listAvailableMembers(team, now).map(({ id }) => id);
   if (!availableIds.includes(userId)) throw new Refusal('failed-precondition', 'over_member_limit');
