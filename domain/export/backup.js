@@ -1,16 +1,15 @@
+import { compareByCreation } from '../compareByCreation.js';
 import { groupBy } from '../import/groupBy.js';
+import { listChecklistItems } from '../tasks/checklist.js';
 import { compareByPosition } from '../tasks/positions.js';
 import { isLive, isRestorable } from '../tasks/states.js';
-import { getMemberName, listChecklistItems } from './taskValues.js';
+import { getMemberName } from './memberName.js';
 
 export const BACKUP_FORMAT = 'fourmost';
 export const BACKUP_VERSION = 1;
 
 const groupByTask = (rows) =>
-  groupBy(
-    rows.filter(isLive).sort((a, b) => a.createdAt - b.createdAt),
-    (row) => row.taskId
-  );
+  groupBy(rows.filter(isLive).sort(compareByCreation), (row) => row.taskId);
 
 /** The export without its `projects`, which are fetched one at a time. */
 export function buildAccountBackup({ user, teams, savedFilters }, now) {
@@ -62,7 +61,7 @@ export function buildProjectBackup({ project, tasks, comments, attachments }, no
     createdAt: task.createdAt,
     completedAt: task.completedAt,
     tags: task.tags,
-    checklist: listChecklistItems(task),
+    checklist: listChecklistItems(task).map(({ text, done }) => ({ text, done })),
     blockedBy: task.blockedBy,
     comments: (commentsByTask.get(task.id) ?? []).map(exportComment),
     attachments: (attachmentsByTask.get(task.id) ?? []).map(exportAttachment),

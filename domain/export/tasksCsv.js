@@ -1,6 +1,7 @@
 import { formatCsv } from '../csv.js';
 import { toDay, toTime } from '../days.js';
-import { getMemberName, listChecklistItems } from './taskValues.js';
+import { listChecklistItems } from '../tasks/checklist.js';
+import { getMemberName } from './memberName.js';
 
 // The importer recognises these column names and values.
 const HEADER = [

@@ -1,5 +1,6 @@
 import { compareByName } from '../compareByName.js';
 import { formatCsv } from '../csv.js';
+import { getMemberName } from '../export/memberName.js';
 import { QUADRANTS } from '../tasks/quadrants.js';
 import { getCompletionRate, UNASSIGNED_ID } from './metrics.js';
 import { summarizeTasks } from './summarize.js';
@@ -17,9 +18,8 @@ const HEADER = [
   ...QUADRANTS.map((quadrant) => `Completed in Q${quadrant}`),
 ];
 
-function getMemberName(project, memberId) {
-  if (memberId === UNASSIGNED_ID) return 'No owner';
-  return project.members[memberId]?.displayName ?? 'Former member';
+function getRowName(project, memberId) {
+  return memberId === UNASSIGNED_ID ? 'No owner' : getMemberName(project, memberId);
 }
 
 function formatCounts(counts) {
@@ -40,7 +40,7 @@ export function formatReportCsv(tasks, { projects, period, now }) {
     const projectTasks = tasks.filter((task) => task.projectId === project.id);
     const { byMember } = summarizeTasks(projectTasks, { projects: [project], period, now });
     return Object.entries(byMember)
-      .map(([memberId, counts]) => ({ name: getMemberName(project, memberId), counts }))
+      .map(([memberId, counts]) => ({ name: getRowName(project, memberId), counts }))
       .sort(compareByName)
       .map(({ name, counts }) => [
         period.firstDay,

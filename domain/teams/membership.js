@@ -1,3 +1,5 @@
+import { compareByDisplayName } from '../compareByName.js';
+
 // A `group` is a project or a team: both have `ownerId`, `memberIds` and a `members` map.
 
 const ROLE_ORDER = ['owner', 'editor', 'member', 'viewer'];
@@ -27,8 +29,7 @@ export function listMembersByRole(group) {
     .map(([id, member]) => ({ ...member, id }))
     .sort(
       (a, b) =>
-        ROLE_ORDER.indexOf(a.role) - ROLE_ORDER.indexOf(b.role) ||
-        a.displayName.localeCompare(b.displayName)
+        ROLE_ORDER.indexOf(a.role) - ROLE_ORDER.indexOf(b.role) || compareByDisplayName(a, b)
     );
 }
 

@@ -1,4 +1,4 @@
-import { listChecklistItems } from '../../domain/export/taskValues.js';
+import { listChecklistItems } from '../../domain/tasks/checklist.js';
 import { planFile, planFirstTask, readFixture } from '../support/imports.js';
 
 async function findTask(fileName, title, options) {

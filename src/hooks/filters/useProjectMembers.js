@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { compareByDisplayName } from '../../../domain/compareByName';
 import { useArchivedProjects } from '../data/useArchivedProjects';
 import { useProjects } from '../data/useProjects';
 
@@ -15,6 +16,6 @@ export function useProjectMembers({ project, includesArchived }) {
     );
     return Object.entries(members)
       .map(([id, { displayName }]) => ({ id, displayName }))
-      .sort((first, second) => first.displayName.localeCompare(second.displayName));
+      .sort(compareByDisplayName);
   }, [project, includesArchived, activeProjects, archivedProjects]);
 }

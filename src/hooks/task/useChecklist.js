@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { compareByPosition, planPlacement } from '../../../domain/tasks/positions';
+import { listChecklistItems } from '../../../domain/tasks/checklist';
+import { planPlacement } from '../../../domain/tasks/positions';
 import { createId } from '../../services/ids';
 import { useTaskActions } from '../data/useTaskActions';
 
@@ -8,9 +9,7 @@ import { useTaskActions } from '../data/useTaskActions';
 export function useChecklist(task) {
   const { t } = useTranslation('task');
   const { updateTask, updateTasksWithUndo } = useTaskActions();
-  const items = Object.entries(task.checklist)
-    .map(([id, item]) => ({ ...item, id }))
-    .sort(compareByPosition);
+  const items = listChecklistItems(task);
 
   const updateItem = (id, fields) => updateTask(task.id, { checklist: { [id]: fields } });
 

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { canBeAssigned } from '../../../domain/access';
+import { compareByDisplayName } from '../../../domain/compareByName';
 import { isOpen } from '../../../domain/tasks/states';
 import { useAccount } from '../data/useAccount';
 import { useCounts } from '../data/useCounts';
@@ -29,5 +30,5 @@ export function useOwnerCandidates(project) {
       isAssignable: canBeAssigned(project, id, now),
       urgentCount: urgentCounts[id] ?? 0,
     }))
-    .sort((a, b) => b.isSelf - a.isSelf || a.displayName.localeCompare(b.displayName));
+    .sort((a, b) => b.isSelf - a.isSelf || compareByDisplayName(a, b));
 }

@@ -1,0 +1,3 @@
+export function getMemberName(project, userId) {
+  return project.members[userId]?.displayName ?? 'Former member';
+}
