@@ -7,11 +7,10 @@ import { useShortcuts } from '../hooks/keyboard/useShortcuts';
 import { navigationRef } from '../services/navigationRef';
 import { runToastAction } from '../services/toast';
 import { openQuickAdd } from '../store/quickAddStore';
-import { HOME, listRoutes } from './routeTree';
+import { TABS } from './routeTree';
 
 const DESTINATIONS = [
-  HOME,
-  ...listRoutes('tab'),
+  ...TABS,
   { name: 'Notifications', icon: 'bell', labelKey: 'navigation.notifications' },
   { name: 'Settings', icon: 'settings', labelKey: 'navigation.settings' },
 ];

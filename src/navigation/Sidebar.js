@@ -16,9 +16,7 @@ import { navigationRef } from '../services/navigationRef';
 import { useTheme } from '../theme/ThemeContext';
 import { radius, spacing, TOUCH_TARGET } from '../theme/tokens';
 import { RECORD_LINK_ACTION } from './browserHistory';
-import { HOME, HOME_ROOT_ROUTE, listRoutes } from './routeTree';
-
-const TABS = [HOME, ...listRoutes('tab')];
+import { HOME, HOME_ROOT_ROUTE, TABS } from './routeTree';
 
 function getLinkId({ name, params }) {
   if (name === HOME_ROOT_ROUTE) return HOME.name;

@@ -5,9 +5,7 @@ import { SyncIndicator } from '../components/Sync/SyncIndicator';
 import { BarButton } from '../components/ui/BarButton';
 import { useTheme } from '../theme/ThemeContext';
 import { spacing } from '../theme/tokens';
-import { HOME, listRoutes } from './routeTree';
-
-const TABS = [HOME, ...listRoutes('tab')];
+import { TABS } from './routeTree';
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();

@@ -13,6 +13,8 @@ export function listRoutes(...placements) {
   return ROUTES.filter((route) => route !== HOME && placements.includes(route.placement));
 }
 
+export const TABS = [HOME, ...listRoutes('tab')];
+
 export function getPlacement(routeName) {
   return ROUTES.find(
     (route) => route.name === routeName || route.nested?.screens[routeName] !== undefined

@@ -5,6 +5,7 @@ import { LazyQuickAddForm } from '../components/QuickAdd/LazyQuickAddForm';
 import { LazyTaskDetail } from '../components/TaskDetail/LazyTaskDetail';
 import { useSession } from '../hooks/data/useSession';
 import { useSyncStatus } from '../hooks/data/useSyncStatus';
+import { isConnecting } from '../hooks/sync/useIsLoadingAccount';
 import { waitForPaint } from '../services/waitForPaint';
 import { ROUTES } from './routes';
 
@@ -34,7 +35,7 @@ function usePreload(components, isEnabled) {
 /** Loads the code outside the start bundle, so that each screen opens at once, and offline too. */
 export function usePreloadScreens() {
   const isSignedIn = useSession().status === 'signedIn';
-  const isConnecting = useSyncStatus(({ isOnline, isCurrent }) => isOnline && !isCurrent);
+  const isSyncing = useSyncStatus(isConnecting);
   usePreload(EDITING_COMPONENTS, isSignedIn);
-  usePreload(SCREENS, isSignedIn && !isConnecting);
+  usePreload(SCREENS, isSignedIn && !isSyncing);
 }

@@ -14,8 +14,8 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { SearchField } from '../components/ui/SearchField';
 import { Skeleton } from '../components/ui/Skeleton';
-import { TextField } from '../components/ui/TextField';
 import { useTaskFilter } from '../hooks/filters/useTaskFilter';
 import { useRecentSearches } from '../hooks/search/useRecentSearches';
 import { useSearchResults } from '../hooks/search/useSearchResults';
@@ -82,15 +82,12 @@ export function SearchScreen() {
         />
       }
       footer={<SelectionBar scope={SEARCH_SCOPE} getTaskIds={() => tasks.map(({ id }) => id)} />}>
-      <TextField
-        isLabelHidden
-        icon="search"
+      <SearchField
         label={t('inputLabel')}
         placeholder={t('placeholder')}
         value={text}
         maxLength={MAX_TITLE_LENGTH}
         autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="search"
         onChangeText={setText}
         onSubmitEditing={() => addRecentSearch(text)}

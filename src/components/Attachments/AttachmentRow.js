@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { usePreviewUrl } from '../../hooks/attachments/useAttachmentUrl';
 import { useEngine } from '../../hooks/data/useEngine';
-import { useSyncStatus } from '../../hooks/data/useSyncStatus';
+import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { describeError } from '../../locales/describeError';
 import { formatFileSize } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
@@ -15,8 +15,6 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const MEDIA_ICONS = { image: 'image', video: 'film', audio: 'music' };
-
-const selectIsOnline = (status) => status.isOnline;
 
 function Thumbnail({ attachment }) {
   const { colors } = useTheme();
@@ -35,7 +33,7 @@ function Thumbnail({ attachment }) {
 
 function UploadState({ attachment: { state, reason, progress, sizeBytes, isQueued } }) {
   const { t } = useTranslation('attachments');
-  const isOnline = useSyncStatus(selectIsOnline);
+  const isOnline = useIsOnline();
 
   if (state === 'uploading' && isQueued) {
     return <ProgressBar progress={progress} label={t('uploading')} style={styles.progress} />;

@@ -11,8 +11,8 @@ import { DeadlineChip } from '../Task/DeadlineChip';
 import { EmptyState } from '../ui/EmptyState';
 import { MenuRow } from '../ui/MenuRow';
 import { Notice } from '../ui/Notice';
+import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
-import { TextField } from '../ui/TextField';
 
 const INLINE_REASONS = ['dependency_cycle', 'too_many_blockers', 'blocker_unavailable'];
 const MAX_CANDIDATE_COUNT = 20;
@@ -37,14 +37,7 @@ export function BlockerPicker({ task, onClose }) {
 
   return (
     <Sheet isVisible onClose={onClose} title={t('waitsOn.pickerTitle')}>
-      <TextField
-        isLabelHidden
-        icon="search"
-        label={t('waitsOn.search')}
-        autoCorrect={false}
-        value={text}
-        onChangeText={setText}
-      />
+      <SearchField label={t('waitsOn.search')} value={text} onChangeText={setText} />
       {INLINE_REASONS.includes(link.error?.reason) && (
         <Notice tone="danger" message={describeError(link.error)} />
       )}

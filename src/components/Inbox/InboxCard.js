@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { QUADRANTS } from '../../../domain/tasks/quadrants';
 import { useNow } from '../../hooks/data/useNow';
 import { useProfile } from '../../hooks/data/useProfile';
-import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { useTaskActions } from '../../hooks/data/useTaskActions';
+import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { formatDateTime } from '../../locales/format';
 import { spacing } from '../../theme/tokens';
-import { QuadrantTile } from '../Pickers/QuadrantPicker';
+import { QuadrantTile } from '../Pickers/QuadrantTile';
 import { getProjectIcon } from '../Project/projectIcon';
 import { FocusCard } from '../Task/FocusCard';
 import { Notice } from '../ui/Notice';
@@ -20,7 +20,7 @@ export function InboxCard({ task, projects, onMove }) {
   const { t } = useTranslation('capture');
   const { timezone } = useProfile();
   const { updateTask } = useTaskActions();
-  const isOnline = useSyncStatus((status) => status.isOnline);
+  const isOnline = useIsOnline();
   const now = useNow();
 
   return (

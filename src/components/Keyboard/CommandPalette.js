@@ -6,9 +6,9 @@ import { useCommands } from '../../hooks/keyboard/useCommands';
 import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
 import { MenuRow } from '../ui/MenuRow';
+import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
 
 const INDEX_STEPS = { ArrowUp: -1, ArrowDown: 1 };
 
@@ -39,10 +39,8 @@ export function CommandPalette({ appCommands, onClose }) {
 
   return (
     <Sheet isVisible onClose={onClose} label={t('palette.title')}>
-      <TextField
+      <SearchField
         autoFocus
-        isLabelHidden
-        icon="search"
         label={t('palette.input')}
         role="combobox"
         aria-expanded

@@ -5,6 +5,7 @@ import { isInboxId } from '../../../domain/projects';
 import { useEngine } from '../../hooks/data/useEngine';
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
+import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useLayout } from '../../hooks/useLayout';
 import { formatNumber } from '../../locales/format';
 import { spacing } from '../../theme/tokens';
@@ -18,7 +19,7 @@ export function ProjectNotices({ projectId }) {
   const engine = useEngine();
   const { readOnlyReason, isOwner } = useProjectAccess(projectId);
   const loadedCount = useSyncStatus((status) => status.loadingProjects[projectId]);
-  const isOnline = useSyncStatus((status) => status.isOnline);
+  const isOnline = useIsOnline();
   const isArchived = readOnlyReason === 'project_archived';
 
   return (

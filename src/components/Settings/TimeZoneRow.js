@@ -7,9 +7,9 @@ import { getTimeZoneLabel, useTimeZoneSearch } from '../../hooks/settings/useTim
 import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
 import { MenuRow } from '../ui/MenuRow';
+import { SearchField } from '../ui/SearchField';
 import { SettingsRow } from '../ui/SettingsRow';
 import { Sheet } from '../ui/Sheet';
-import { TextField } from '../ui/TextField';
 
 function TimeZoneList({ value, onSelect }) {
   const { t } = useTranslation('settings');
@@ -28,14 +28,7 @@ function TimeZoneList({ value, onSelect }) {
 
   return (
     <>
-      <TextField
-        isLabelHidden
-        icon="search"
-        label={t('timeZone.search')}
-        autoCorrect={false}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <SearchField label={t('timeZone.search')} value={searchText} onChangeText={setSearchText} />
       <View role="radiogroup" style={styles.list}>
         <FlashList
           data={options}

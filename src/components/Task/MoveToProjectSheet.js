@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useEditableProjects } from '../../hooks/data/useEditableProjects';
 import { useOperation } from '../../hooks/data/useOperation';
-import { useSyncStatus } from '../../hooks/data/useSyncStatus';
+import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { showToast } from '../../services/toast';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
@@ -17,7 +17,7 @@ import { Text } from '../ui/Text';
 export function MoveToProjectSheet({ task, onClose }) {
   const { t } = useTranslation('matrix');
   const { colors } = useTheme();
-  const isOnline = useSyncStatus((status) => status.isOnline);
+  const isOnline = useIsOnline();
   const projects = useEditableProjects().filter(({ id }) => id !== task.projectId);
   const move = useOperation('tasks.move', {
     onSuccess(_result, { projectId }) {

@@ -6,11 +6,9 @@ import { useEffect } from 'react';
 import { ALL_PROJECTS } from '../../sync/localValues';
 import { useCallOperation } from '../data/useCallOperation';
 import { useEngine } from '../data/useEngine';
-import { useSyncStatus } from '../data/useSyncStatus';
+import { useIsOnline } from '../sync/useIsOnline';
 
 const REFRESH_DEBOUNCE_MS = 1000;
-
-const selectIsOnline = ({ isOnline }) => isOnline;
 
 function getFailure(isOnline, error) {
   if (!isOnline) return 'offline';
@@ -37,7 +35,7 @@ function useRefreshOnTaskChange(refetch, isEnabled) {
 export function useReportQuery(operation, input) {
   const { local } = useEngine();
   const callOperation = useCallOperation();
-  const isOnline = useSyncStatus(selectIsOnline);
+  const isOnline = useIsOnline();
   const isEnabled = useIsFocused() && isOnline;
   const storageKey = `${operation}/${input.unit}`;
   const storageScope = { projectId: input.projectId ?? ALL_PROJECTS };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../locales/format';
 import { useSyncStatus } from '../data/useSyncStatus';
+import { useIsOnline } from './useIsOnline';
 
 // Online, an edit is sent within milliseconds. The delay keeps the indicator from flashing.
 const DISPLAY_DELAY_MS = 2000;
@@ -27,7 +28,7 @@ function countLoadedRows({ loadingProjects }) {
 /** Returns `{ icon, tone, text, hasDetails }` for the most pressing sync state, or null. */
 export function useSyncSummary() {
   const { t } = useTranslation('sync');
-  const isOnline = useSyncStatus((status) => status.isOnline);
+  const isOnline = useIsOnline();
   const pendingCount = useSyncStatus((status) => status.pendingCount);
   const refusedCount = useSyncStatus((status) => status.refused.length);
   const hasStorageError = useSyncStatus((status) => status.hasStorageError);

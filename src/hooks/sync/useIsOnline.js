@@ -1,0 +1,5 @@
+import { useSyncStatus } from '../data/useSyncStatus';
+
+export function useIsOnline() {
+  return useSyncStatus(({ isOnline }) => isOnline);
+}
