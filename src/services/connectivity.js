@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 // The reachability check polls a third party. A request to our own server answers the question.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** Calls `onChange` when open connections may have died or become possible. Returns a stop. */
+/** Calls `onChange` when the network changes or the app resumes. Returns the unsubscriber. */
 export function watchConnectivity(onChange) {
   let lastNetwork;
   const stopNetInfo = NetInfo.addEventListener(({ type, isConnected }) => {

@@ -1,5 +1,6 @@
 import { listProjectFeeds, listUserFeeds, listWholeFeeds, PROJECT_ENTITIES } from './feeds';
-import { followIncrementalFeed, followWholeFeeds } from './followFeed';
+import { followIncrementalFeed } from './followIncrementalFeed';
+import { followWholeFeeds } from './followWholeFeeds';
 
 /**
  * Mirrors everything that a user can read, for the length of one connection.

@@ -1,4 +1,4 @@
-import { followWholeFeeds } from './followFeed';
+import { followWholeFeeds } from './followWholeFeeds';
 
 // Rules hide trashed tasks from clients, so their queries must exclude them.
 function listClientFeeds({ projectId }) {

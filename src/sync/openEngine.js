@@ -79,7 +79,9 @@ export async function openEngine(
     const { results, rows } = await remote.sendChanges(batch, context);
     if (isClosed) return;
 
-    const mergedIds = batch.filter((_, index) => results[index]?.isMerged).map((c) => c.entityId);
+    const mergedIds = batch
+      .filter((_, index) => results[index]?.isMerged)
+      .map(({ entityId }) => entityId);
     acceptReply({ rows, mergedIds });
     tabs.broadcast({ type: 'replied', rows, mergedIds });
     status.setState({ isOnline: true });
@@ -101,7 +103,7 @@ export async function openEngine(
     lostProjects.forEach(({ id }) => local.removeProject(id));
   }
 
-  async function lead({ isTakeover }) {
+  async function becomeLeader({ isTakeover }) {
     if (isTakeover) await queue.reload();
     if (isClosed) return;
     isLeader = true;
@@ -138,7 +140,7 @@ export async function openEngine(
   await queue.reload();
   const interruptedChanges = queue.omitStored(reloadBackup?.open(queue.getUnsaved) ?? []);
   if (interruptedChanges.length > 0) await queue.add(interruptedChanges);
-  granted.then(() => lead({ isTakeover: !isImmediate }));
+  granted.then(() => becomeLeader({ isTakeover: !isImmediate }));
 
   return {
     ...createEditor({ copy, view, createId, getNow: serverClock.getNow, enqueue: queue.add }),

@@ -52,7 +52,12 @@ export function createOverlay(copy, userId) {
 
     const staleGroups = [...removed, ...added].map(getOrCreateGroup);
     // A task reads its project, and a comment its task, so those entities are replayed first.
-    const entities = new Set(['user', 'project', 'task', ...staleGroups.map((g) => g.entity)]);
+    const entities = new Set([
+      'user',
+      'project',
+      'task',
+      ...staleGroups.map((group) => group.entity),
+    ]);
     for (const entity of entities) {
       refreshView(
         entity,

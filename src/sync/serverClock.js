@@ -1,4 +1,4 @@
-/** The server's time, estimated from the last one that it told. Device clocks can be wrong. */
+/** The server's time, estimated from its latest reply. Device clocks can be wrong. */
 export function createServerClock(clock) {
   let wallOffset = 0;
   let monotonicOffset = null;

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import { compareByCreation } from '../../domain/compareByCreation';
+
 /**
  * Sends queued files one at a time: reserve quota, upload, confirm. Each step is idempotent on the
  * upload's id, so a restart or a second tab repeats work but stores no duplicate.
@@ -88,7 +90,7 @@ export function createUploadQueue({ storage, fileStore, callOperation, canSend }
     async start() {
       isRunning = true;
       const records = (await storage.list()).filter((record) => !findUpload(record.id));
-      setUploads([...records, ...getUploads()].sort((a, b) => a.createdAt - b.createdAt));
+      setUploads([...records, ...getUploads()].sort(compareByCreation));
     },
 
     stop() {

@@ -24,7 +24,7 @@ import { GanttToolbar } from './GanttToolbar';
 import { useBarDrag } from './useBarDrag';
 import { useChartViewport } from './useChartViewport';
 
-const ROOMY_MIN_WIDTH = 640;
+const WIDE_TITLES_MIN_WIDTH = 640;
 
 /**
  * The titles and the timeline share one vertical scroll view, and only the timeline scrolls
@@ -34,7 +34,7 @@ export function GanttChart({ project, rows, links, undatedCount, canEdit }) {
   const { t } = useTranslation('gantt');
   const { colors } = useTheme();
   const { isWide } = useLayout();
-  const [isRoomy, onLayout] = useHasMinWidth(ROOMY_MIN_WIDTH);
+  const [hasWideTitles, onLayout] = useHasMinWidth(WIDE_TITLES_MIN_WIDTH);
   const { timezone: timeZone, weekStart } = useProfile();
   const today = useToday();
   const scale = useMatrixStore((state) => state.ganttScale);
@@ -47,7 +47,7 @@ export function GanttChart({ project, rows, links, undatedCount, canEdit }) {
   const shiftTask = useShiftTask(timeZone);
   const { preview, dragHandlers } = useBarDrag({ rows, timeline, timeZone, shiftTask });
 
-  const titleWidth = isRoomy ? 260 : 140;
+  const titleWidth = hasWideTitles ? 260 : 140;
   const height = rows.length * ROW_HEIGHT;
   const mountedRows = rows.slice(viewport.firstRowIndex, viewport.endRowIndex);
   const isMounted = ({ index }) => index >= viewport.firstRowIndex && index < viewport.endRowIndex;

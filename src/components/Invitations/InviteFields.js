@@ -10,16 +10,16 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
-function TeammateRow({ teammate, isTicked, onToggle }) {
+function TeammateRow({ teammate, isSelected, onToggle }) {
   return (
     <MenuRow
       role="checkbox"
-      aria-checked={isTicked}
+      aria-checked={isSelected}
       label={teammate.displayName}
       description={teammate.email}
       leading={<Avatar name={teammate.displayName} />}
       trailing={
-        <Icon name={isTicked ? 'check-square' : 'square'} color={isTicked ? 'link' : 'muted'} />
+        <Icon name={isSelected ? 'check-square' : 'square'} color={isSelected ? 'link' : 'muted'} />
       }
       onPress={() => onToggle(teammate.email)}
       style={styles.teammate}
@@ -30,7 +30,7 @@ function TeammateRow({ teammate, isTicked, onToggle }) {
 /** `form` is the result of `useInviteForm`. */
 export function InviteFields({ form }) {
   const { t } = useTranslation('teams');
-  const { text, tickedEmails, role } = form.values;
+  const { text, selectedEmails, role } = form.values;
   return (
     <>
       <TextField
@@ -62,7 +62,7 @@ export function InviteFields({ form }) {
             <TeammateRow
               key={teammate.id}
               teammate={teammate}
-              isTicked={tickedEmails.includes(teammate.email)}
+              isSelected={selectedEmails.includes(teammate.email)}
               onToggle={form.toggleTeammate}
             />
           ))}

@@ -6,7 +6,7 @@ import { listMembersByRole } from '../../../domain/teams/membership';
 import { useRow } from '../data/useRow';
 import { useSendInvitations } from './useSendInvitations';
 
-const EMPTY_VALUES = { text: '', tickedEmails: [], role: 'editor' };
+const EMPTY_VALUES = { text: '', selectedEmails: [], role: 'editor' };
 
 /** State of the invitation form. It lives outside the sheet, so closing the sheet loses nothing. */
 export function useInviteForm(project, onSent) {
@@ -28,9 +28,9 @@ export function useInviteForm(project, onSent) {
   }
 
   function toggleTeammate(email) {
-    const others = values.tickedEmails.filter((tickedEmail) => tickedEmail !== email);
+    const others = values.selectedEmails.filter((selectedEmail) => selectedEmail !== email);
     updateValues({
-      tickedEmails: values.tickedEmails.includes(email) ? others : [...others, email],
+      selectedEmails: values.selectedEmails.includes(email) ? others : [...others, email],
     });
   }
 
@@ -44,7 +44,7 @@ export function useInviteForm(project, onSent) {
 
   function submitForm() {
     const parsed = parseEmailList(values.text);
-    const emails = [...parsed.emails, ...values.tickedEmails];
+    const emails = [...parsed.emails, ...values.selectedEmails];
     const error = getFieldError(emails, parsed.invalidEntries);
     setFieldError(error);
     if (!error) request.mutate({ projectId: project.id, emails, role: values.role });

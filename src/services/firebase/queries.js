@@ -88,8 +88,10 @@ function listenToQuery(db, description, { onChange, onError }) {
     const changes = snapshot.docChanges();
     if (changes.length === 0) return;
     report({
-      rows: changes.filter(({ type }) => type !== 'removed').map((c) => readSnapshotRow(c.doc)),
-      removedIds: changes.filter(({ type }) => type === 'removed').map((c) => c.doc.id),
+      rows: changes
+        .filter(({ type }) => type !== 'removed')
+        .map((change) => readSnapshotRow(change.doc)),
+      removedIds: changes.filter(({ type }) => type === 'removed').map((change) => change.doc.id),
       isFirst: false,
     });
   }

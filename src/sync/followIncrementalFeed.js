@@ -8,25 +8,6 @@ const MAX_CURSOR_AGE_MS = RETENTION_MS - DAY_MS;
 // The SDK keeps a listener's whole result in memory, beside the copy.
 const LISTENER_ROW_LIMIT = 500;
 
-/** Mirrors small queries whole, and calls `onCurrent` once all are. Returns a stop function. */
-export function followWholeFeeds(feeds, { remote, copy, onCurrent, onError }) {
-  let remainingFeedCount = feeds.length;
-
-  function handleChange({ entity }, { rows, removedIds, isFirst }) {
-    const ids = new Set(rows.map((row) => row.id));
-    copy.putRows(entity, rows);
-    copy.removeWhere(entity, ({ id }) => (isFirst ? !ids.has(id) : removedIds.includes(id)));
-    if (!isFirst) return;
-    remainingFeedCount -= 1;
-    if (remainingFeedCount === 0) onCurrent();
-  }
-
-  const stopFunctions = feeds.map((feed) =>
-    remote.listen(feed, { onError, onChange: (change) => handleChange(feed, change) })
-  );
-  return () => stopFunctions.forEach((stop) => stop());
-}
-
 /**
  * Mirrors a feed from its cursor, after fetching it whole if it has no usable one.
  * `startTime` is a server time that has already passed. `onProgress` gets the number of rows
