@@ -181,3 +181,10 @@ describe('Trash', () => {
     expect(screen.getByText('The Trash is empty')).toBeOnTheScreen();
   });
 });
+
+test('says so when no app can open a link in the notes', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('Unable to open URL'));
+  await renderTask({ notes: '[Call the printer](tel:5550100)' });
+  await fireAsyncEvent(screen.getByRole('link', { name: 'Call the printer' }), 'press');
+  expect(showToast.mock.lastCall[0].message).toBe('No app on this device can open that.');
+});

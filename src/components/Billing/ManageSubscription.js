@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { useEntitlement } from '../../hooks/billing/useEntitlement';
+import { openUrl } from '../../services/openUrl';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
@@ -16,7 +16,7 @@ export function ManageSubscription() {
       icon="external-link"
       label={t('manage')}
       isLoading={!entitlement}
-      onPress={() => Linking.openURL(entitlement.manageUrl)}
+      onPress={() => openUrl(entitlement.manageUrl)}
     />
   );
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../hooks/data/useServices';
+import { openUrl } from '../../services/openUrl';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -25,7 +26,7 @@ export function StoreTerms({ onRestore, isRestoring }) {
             role="link"
             variant="link"
             label={label}
-            onPress={() => Linking.openURL(url)}
+            onPress={() => openUrl(url)}
           />
         ))}
       </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getWebinarEnd } from '../../../domain/coaching/webinars';
 import { useNow } from '../../hooks/data/useNow';
@@ -8,6 +8,7 @@ import { useProfile } from '../../hooks/data/useProfile';
 import { describeError } from '../../locales/describeError';
 import { formatDateTime } from '../../locales/format';
 import { addCalendarEvent } from '../../services/calendarEvent';
+import { openUrl } from '../../services/openUrl';
 import { showToast } from '../../services/toast';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
@@ -17,7 +18,6 @@ import { ChipRow } from '../ui/ChipRow';
 import { Text } from '../ui/Text';
 
 const showError = (error) => showToast({ tone: 'danger', message: describeError(error) });
-const openLink = (url) => Linking.openURL(url).catch(showError);
 
 function addToCalendar(webinar) {
   addCalendarEvent({
@@ -54,7 +54,7 @@ function RegistrationButtons({ webinar, onChange }) {
           size="small"
           icon="video"
           label={t('webinars.join')}
-          onPress={() => openLink(webinar.joinUrl)}
+          onPress={() => openUrl(webinar.joinUrl)}
         />
       )}
       <Button
@@ -102,7 +102,7 @@ export function WebinarCard({ webinar, isRecorded, onRegistrationChange }) {
             variant="soft"
             icon="play"
             label={t('webinars.watch')}
-            onPress={() => openLink(webinar.recordingUrl)}
+            onPress={() => openUrl(webinar.recordingUrl)}
           />
         ) : (
           <RegistrationButtons webinar={webinar} onChange={onRegistrationChange} />

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { getRole } from '../../../domain/access';
 import { findLinks } from '../../../domain/text/markdown';
 import { useAccount } from '../../hooks/data/useAccount';
 import { useEngine } from '../../hooks/data/useEngine';
 import { useCopyText } from '../../hooks/useCopyText';
+import { openUrl } from '../../services/openUrl';
 import { ActionMenu } from '../ui/ActionMenu';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
@@ -25,7 +25,7 @@ export function CommentMenu({ comment, project, canEdit, onEdit, onClose }) {
       ...findLinks(body).map((url) => ({
         label: url,
         icon: 'external-link',
-        onPress: () => Linking.openURL(url),
+        onPress: () => openUrl(url),
       })),
       { label: t('common:copy'), icon: 'copy', onPress: () => copyText(body) },
       canEdit && isAuthor && { label: t('common:edit'), icon: 'edit-2', onPress: () => onEdit(id) },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { findDocumentLinks, removeLink } from '../../../domain/integrations/documentLinks';
 import { useTaskActions } from '../../hooks/data/useTaskActions';
-import { useOpenUrl } from '../../hooks/integrations/useOpenUrl';
+import { openUrl } from '../../services/openUrl';
 import { showToast } from '../../services/toast';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
@@ -25,7 +25,6 @@ const TYPE_STYLES = {
 
 function LinkCard({ link, onRemove }) {
   const { t } = useTranslation();
-  const openUrl = useOpenUrl();
   const { icon, tone } = TYPE_STYLES[link.type];
   const { ink, tint } = useTheme().tones[tone];
   return (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { useCredential } from '../../hooks/integrations/useCredential';
-import { useOpenUrl } from '../../hooks/integrations/useOpenUrl';
+import { openUrl } from '../../services/openUrl';
 import { SettingsRow } from '../ui/SettingsRow';
 import { CredentialGroup } from './CredentialGroup';
 
@@ -10,7 +10,6 @@ import { CredentialGroup } from './CredentialGroup';
 export function FeedGroup({ projectId, ...groupProps }) {
   const { t } = useTranslation('integrations');
   const state = useCredential('calendar_feed', projectId);
-  const openUrl = useOpenUrl();
   return (
     <CredentialGroup topic="calendar" state={state} valueLineCount={1} {...groupProps}>
       {/* Android's calendar apps do not handle webcal: links. */}

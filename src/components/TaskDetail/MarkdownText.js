@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { parseMarkdown } from '../../../domain/text/markdown';
+import { openUrl } from '../../services/openUrl';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { Text } from '../ui/Text';
@@ -14,7 +15,7 @@ function Span({ text, href, isBold, isItalic, isStruck, isCode }) {
       color={href ? 'link' : 'text'}
       weight={isBold ? 'bold' : undefined}
       role={href && 'link'}
-      onPress={href && (() => Linking.openURL(href))}
+      onPress={href && (() => openUrl(href))}
       style={[
         href && styles.link,
         isItalic && [styles.italic, isBold && styles.boldItalic],

@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { buildTaskMailtoUrl } from '../../../domain/integrations/mailtoUrl';
 import { getTaskUrl } from '../../../domain/integrations/taskLinks';
 import { describeTaskDetails } from '../../locales/describeTaskDetails';
+import { openUrl } from '../../services/openUrl';
 import { useProfile } from '../data/useProfile';
 import { useServices } from '../data/useServices';
 import { useToday } from '../useToday';
-import { useOpenUrl } from './useOpenUrl';
 
 /** The menu entry that opens a draft about `task` in the user's mail client. */
 export function useSendByEmailAction(task, project) {
   const { t } = useTranslation('integrations');
   const { appUrl } = useServices().config;
   const clock = { timeZone: useProfile().timezone, today: useToday() };
-  const openUrl = useOpenUrl();
 
   function openDraft() {
     const details = [project.name, describeTaskDetails(task, project, clock)]
