@@ -8,6 +8,9 @@ import { AppShell } from './AppShell';
 
 jest.mock('expo-linking', () => ({ createURL: () => 'fourmost://' }));
 
+// The tab navigator sets state from a timer after each transition, which would fire outside act().
+jest.useFakeTimers();
+
 async function renderShell({ initialUrl = null, isSignedIn = true } = {}) {
   Linking.getInitialURL.mockResolvedValue(initialUrl);
   const rows = { task: [buildTestTask({ id: 'a', title: 'Order stickers' })] };

@@ -1,3 +1,12 @@
+import { Platform, View } from 'react-native';
+
+// Animated then completes each animation at once. On Android the toast's spring runs on JavaScript
+// timers, whose frames would render outside act().
+Platform.constants.isDisableAnimations = true;
+
+// The preset's View lacks this method of the real one.
+View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 390, height: 844 });
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
