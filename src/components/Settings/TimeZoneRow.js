@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { MenuRow } from '../ui/MenuRow';
 import { SearchField } from '../ui/SearchField';
 import { SettingsRow } from '../ui/SettingsRow';
 import { Sheet } from '../ui/Sheet';
+import { VirtualList } from '../ui/VirtualList';
 
 function TimeZoneList({ value, onSelect }) {
   const { t } = useTranslation('settings');
@@ -30,12 +30,11 @@ function TimeZoneList({ value, onSelect }) {
     <>
       <SearchField label={t('timeZone.search')} value={searchText} onChangeText={setSearchText} />
       <View role="radiogroup" style={styles.list}>
-        <FlashList
+        <VirtualList
           data={options}
           keyExtractor={({ name }) => name}
           renderItem={renderOption}
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={<EmptyState isCompact icon="globe" message={t('timeZone.noMatch')} />}
         />
       </View>

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { ALL_PROJECTS } from '../../sync/localValues';
 import { useCallOperation } from '../data/useCallOperation';
@@ -36,7 +36,8 @@ export function useReportQuery(operation, input) {
   const { local } = useEngine();
   const callOperation = useCallOperation();
   const isOnline = useIsOnline();
-  const isEnabled = useIsFocused() && isOnline;
+  // Deferred, so that re-rendering this screen does not delay the one that opens over it.
+  const isEnabled = useDeferredValue(useIsFocused()) && isOnline;
   const storageKey = `${operation}/${input.unit}`;
   const storageScope = { projectId: input.projectId ?? ALL_PROJECTS };
 
