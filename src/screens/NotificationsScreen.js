@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,15 +12,11 @@ import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { Skeleton } from '../components/ui/Skeleton';
+import { VirtualList } from '../components/ui/VirtualList';
 import { useNotificationList } from '../hooks/notifications/useNotificationList';
 import { useOpenNotification } from '../hooks/notifications/useOpenNotification';
 import { useLayout } from '../hooks/useLayout';
 import { spacing } from '../theme/tokens';
-
-// Scroll anchoring would insert a new notification above the viewport.
-const SCROLL_ANCHORING = { disabled: true };
-
-const getKey = ({ id }) => id;
 
 function MarkAllReadButton({ onPress }) {
   const { t } = useTranslation('notifications');
@@ -67,11 +62,9 @@ export function NotificationsScreen() {
         onChange={setFilter}
         style={styles.filter}
       />
-      <FlashList
+      <VirtualList
         data={notifications}
         renderItem={renderItem}
-        keyExtractor={getKey}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={<PushNotice style={styles.notice} />}
         ListEmptyComponent={isLoading ? <Skeleton height={92} /> : emptyState}
         contentContainerStyle={styles.list}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +7,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { Text } from '../components/ui/Text';
+import { VirtualList } from '../components/ui/VirtualList';
 import { useRow } from '../hooks/data/useRow';
 import { useTrashedTasks } from '../hooks/task/useTrashedTasks';
 import { useGoBack } from '../hooks/useGoBack';
@@ -34,11 +34,9 @@ export function TrashScreen({ route }) {
           onAction={goBack}
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={tasks}
           renderItem={renderTask}
-          keyExtractor={(task) => task.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <Text color="muted" style={styles.message}>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { VirtualList } from '../components/ui/VirtualList';
 import { useEngine } from '../hooks/data/useEngine';
 import { useSyncStatus } from '../hooks/data/useSyncStatus';
 import { spacing } from '../theme/tokens';
@@ -50,9 +50,8 @@ export function UnsentEditsScreen() {
       {refusedChanges.length === 0 && pendingCount === 0 ? (
         <EmptyState icon="check-circle" title={t('empty.title')} message={t('empty.message')} />
       ) : (
-        <FlashList
+        <VirtualList
           data={refusedChanges}
-          keyExtractor={(change) => change.id}
           renderItem={({ item }) => (
             <RefusedChangeCard change={item} onDiscard={setChangesToDiscard} />
           )}

@@ -1,10 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useCellTasks } from '../../hooks/matrix/useCellTasks';
-import { useDeferredRows } from '../../hooks/useDeferredRows';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
@@ -12,16 +10,13 @@ import { DragSurface } from '../Drag/DragSurface';
 import { DropMarker } from '../Drag/DropMarker';
 import { DropZone } from '../Drag/DropZone';
 import { useListDropTarget } from '../Drag/useListDropTarget';
+import { VirtualList } from '../ui/VirtualList';
 import { CellHeader } from './CellHeader';
 import { EmptyCell } from './EmptyCell';
 import { useMatrixContext } from './MatrixContext';
 import { MatrixRow } from './MatrixRow';
 
-// With the default, a task dropped or added at the top would be above the viewport.
-const KEEP_SCROLL_OFFSET = { disabled: true };
 const DRAW_DISTANCE = 120;
-
-const getTaskId = (task) => task.id;
 
 export const MatrixCell = memo(function MatrixCell({
   quadrant,
@@ -37,7 +32,6 @@ export const MatrixCell = memo(function MatrixCell({
   const { canEdit } = useProjectAccess(project?.id);
   const name = useQuadrantName(project)(quadrant);
   const { tasks, taskCount, toggleDone } = useCellTasks(quadrant, filter);
-  const listedTasks = useDeferredRows(tasks);
   const { listRef, viewportRef, resolveTarget } = useListDropTarget();
 
   useLayoutEffect(() => {
@@ -76,13 +70,11 @@ export const MatrixCell = memo(function MatrixCell({
       <View ref={viewportRef} collapsable={false} style={styles.viewport}>
         <DragSurface isEnabled={!project || canEdit} style={styles.surface}>
           {tasks.length > 0 ? (
-            <FlashList
+            <VirtualList
               ref={listRef}
-              data={listedTasks}
+              data={tasks}
               renderItem={renderItem}
-              keyExtractor={getTaskId}
               drawDistance={DRAW_DISTANCE}
-              maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
               contentContainerStyle={styles.listContent}
             />
           ) : (

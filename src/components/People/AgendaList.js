@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { VirtualList } from '../ui/VirtualList';
 
 const COUNT_TONES = { late: 'danger', finished: 'success' };
 
@@ -59,7 +59,7 @@ export function AgendaList({ personId, name, projectIds }) {
 
   if (isLoading) return <Skeleton style={styles.list} />;
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       renderItem={renderRow}
       keyExtractor={({ key }) => key}

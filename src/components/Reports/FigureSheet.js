@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Sheet } from '../ui/Sheet';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { VirtualList } from '../ui/VirtualList';
 import { formatPeriod } from './formatPeriod';
 
 // FlashList cannot size itself to its content.
@@ -32,9 +32,8 @@ function FigureTaskList({ figure, onOpenTask }) {
         styles.list,
         { height: Math.min(tasks.length, MAX_VISIBLE_ROWS) * ESTIMATED_ROW_HEIGHT },
       ]}>
-      <FlashList
+      <VirtualList
         data={tasks}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <TaskListRow task={item} onPress={onOpenTask} onToggle={toggleDone} style={styles.row} />
         )}

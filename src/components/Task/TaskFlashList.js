@@ -1,17 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { Platform, StyleSheet } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE, spacing } from '../../theme/tokens';
-
-// With scroll anchoring on, a row that enters at the top would be out of view.
-const NO_SCROLL_ANCHORING = { disabled: true };
-const getTaskId = (task) => task.id;
+import { VirtualList } from '../ui/VirtualList';
 
 export function TaskFlashList(listProps) {
   return (
-    <FlashList
-      keyExtractor={getTaskId}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+    <VirtualList
       keyboardShouldPersistTaps="handled"
       // react-native-web also blurs the input on scrolls that the user did not make.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
