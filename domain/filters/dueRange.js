@@ -1,5 +1,16 @@
 import { getDayEnd, getDayStart } from '../days.js';
 
+// A query stores the name of a relative range, so that a saved "this week" stays this week.
+export const DEADLINE_RANGES = [
+  'overdue',
+  'today',
+  'thisWeek',
+  'next7Days',
+  'thisMonth',
+  'none',
+  'custom',
+];
+
 /**
  * Matches tasks due from the day `from` to the day `to`, inclusive, for a reader in `timeZone`.
  * Either bound is optional. The bounds are converted once, so no task needs a zone conversion.

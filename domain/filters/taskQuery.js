@@ -1,42 +1,22 @@
-import * as z from 'zod/mini';
-
 import { addDaysToDay } from '../days.js';
 import { getPeriod } from '../reports/periods.js';
-import { daySchema } from '../schemas.js';
 import { isOverdue } from '../tasks/deadlines.js';
-import { QUADRANTS } from '../tasks/quadrants.js';
-import { STATUSES } from '../tasks/states.js';
 import { createDueRangeFilter } from './dueRange.js';
-import { SORTS } from './sorts.js';
-
-// A query stores the name of a relative range, so that a saved "this week" stays this week.
-export const DEADLINE_RANGES = [
-  'overdue',
-  'today',
-  'thisWeek',
-  'next7Days',
-  'thisMonth',
-  'none',
-  'custom',
-];
-
-const createListSchema = (itemSchema) => z.catch(z.array(itemSchema), []);
+import { QUERY_FIELD_SCHEMAS } from './querySchema.js';
 
 // An empty list matches every task. In `ownerIds`, null stands for tasks with no owner.
-const querySchema = z.object({
-  text: z.catch(z.string(), ''),
-  projectIds: createListSchema(z.string()),
-  ownerIds: createListSchema(z.nullable(z.string())),
-  statuses: createListSchema(z.enum(STATUSES)),
-  quadrants: createListSchema(z.literal(QUADRANTS)),
-  tags: createListSchema(z.string()),
-  deadlineRange: z.catch(z.enum(DEADLINE_RANGES), null),
-  from: z.catch(daySchema, null),
-  to: z.catch(daySchema, null),
-  sort: z.catch(z.enum(SORTS), 'deadline'),
-});
-
-export const EMPTY_QUERY = querySchema.parse({});
+export const EMPTY_QUERY = {
+  text: '',
+  projectIds: [],
+  ownerIds: [],
+  statuses: [],
+  quadrants: [],
+  tags: [],
+  deadlineRange: null,
+  from: null,
+  to: null,
+  sort: 'deadline',
+};
 
 /** Returns JSON with only the fields of `query` that differ from EMPTY_QUERY. */
 export function serializeQuery(query) {
@@ -49,7 +29,12 @@ export function serializeQuery(query) {
 /** Parses `json` from a URL or a saved filter. An invalid field takes its default. */
 export function parseQuery(json) {
   try {
-    return querySchema.parse(JSON.parse(json));
+    const values = JSON.parse(json);
+    const entries = Object.entries(QUERY_FIELD_SCHEMAS).map(([field, schema]) => [
+      field,
+      schema.safeParse(values[field]).data ?? EMPTY_QUERY[field],
+    ]);
+    return Object.fromEntries(entries);
   } catch {
     return EMPTY_QUERY;
   }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { DEADLINE_RANGES } from '../../../domain/filters/taskQuery';
+import { DEADLINE_RANGES } from '../../../domain/filters/dueRange';
 import { useFilterGroups } from '../../hooks/filters/useFilterGroups';
 import { DateInput } from '../ui/DateInput';
 import { FilterGroup } from './FilterGroup';

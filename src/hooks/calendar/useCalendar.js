@@ -15,7 +15,7 @@ export function useCalendar() {
   const { timezone: timeZone, weekStart } = useProfile();
   const today = useToday();
   const unit = params?.unit === 'week' ? 'week' : 'month';
-  const selectedDay = daySchema.safeParse(params?.day).data ?? today;
+  const selectedDay = params?.day && daySchema.safeParse(params.day).success ? params.day : today;
 
   const anchor = { unit, day: selectedDay, timeZone, weekStart };
   const { firstDay, lastDay } = getPeriod(anchor);
