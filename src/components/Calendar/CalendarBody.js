@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRescheduleTask } from '../../hooks/calendar/useRescheduleTask';
 import { useTasksByDay } from '../../hooks/calendar/useTasksByDay';
+import { useViewSize } from '../../hooks/useViewSize';
 import { openQuickAdd } from '../../store/quickAddStore';
 import { spacing } from '../../theme/tokens';
 import { DragArea } from '../Drag/DragArea';
@@ -29,7 +29,7 @@ function renderPreview(task) {
 export function CalendarBody({ calendar, filter, projectId, canAdd = true }) {
   const tasksByDay = useTasksByDay(calendar.weeks, filter, projectId);
   const rescheduleTask = useRescheduleTask();
-  const [size, setSize] = useState(null);
+  const [size, measuredViewProps] = useViewSize();
 
   const { selectedDay, today } = calendar;
   const placement = size && getGridPlacement(size);
@@ -43,7 +43,7 @@ export function CalendarBody({ calendar, filter, projectId, canAdd = true }) {
       <DragSurface style={styles.fill}>
         <View
           testID="calendar-body"
-          onLayout={(event) => setSize(event.nativeEvent.layout)}
+          {...measuredViewProps}
           style={[styles.fill, placement === 'side' && styles.row]}>
           {placement === 'side' && (
             <CalendarGrid
