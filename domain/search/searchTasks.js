@@ -58,6 +58,11 @@ function buildEntry(task, comments = []) {
   return { task, title, details, bodies };
 }
 
+/** Fills the cache of folded texts for `tasks` and their comments. */
+export function prefoldTexts(tasks, commentsByTask) {
+  tasks.forEach((task) => buildEntry(task, commentsByTask.get(task.id)));
+}
+
 function hasTerm({ title, details, bodies }, term) {
   return (
     title.includes(term) || details.includes(term) || bodies.some((body) => body.includes(term))

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { createTaskComparator } from '../../../domain/filters/sorts';
 import { splitSearchTerms } from '../../../domain/search/foldText';
@@ -7,6 +7,9 @@ import { isLive } from '../../../domain/tasks/states';
 import { useRows } from '../data/useRows';
 import { useFilteredTasks } from '../filters/useFilteredTasks';
 import { useProjectMembers } from '../filters/useProjectMembers';
+import { usePrefoldTexts } from './usePrefoldTexts';
+
+const excludeRow = () => false;
 
 export function useSearchResults({ searchText, filter, sort, projectIds }) {
   const members = useProjectMembers({ includesArchived: true });
@@ -20,9 +23,12 @@ export function useSearchResults({ searchText, filter, sort, projectIds }) {
   );
   // Filtered and sorted ahead of the text, so that a keystroke costs one scan.
   const candidates = useFilteredTasks(filter, compare, projectIds);
-  const comments = useRows('comment', isLive);
   const terms = useMemo(() => splitSearchTerms(searchText), [searchText]);
+  // Without terms, the first paint needs no comments.
+  const includesComments = useDeferredValue(true, false) || terms.length > 0;
+  const comments = useRows('comment', includesComments ? isLive : excludeRow);
   const commentsByTask = useMemo(() => groupCommentsByTask(comments), [comments]);
+  usePrefoldTexts(candidates, commentsByTask);
   const searchTasks = useMemo(
     () => createTaskSearch(candidates, commentsByTask),
     [candidates, commentsByTask]

@@ -19,12 +19,13 @@ function useDebouncedValue(value, delayMs) {
 /** The typed `text` and its debounced `searchText`. The screen's `q` param keeps it for a reload. */
 export function useSearchText() {
   const navigation = useNavigation();
-  const [text, setText] = useState(String(useRoute().params?.q ?? ''));
+  const paramText = String(useRoute().params?.q ?? '');
+  const [text, setText] = useState(paramText);
   const urlText = useDebouncedValue(text, URL_DELAY_MS);
 
   useEffect(() => {
-    navigation.setParams({ q: urlText || undefined });
-  }, [navigation, urlText]);
+    if (urlText !== paramText) navigation.setParams({ q: urlText || undefined });
+  }, [navigation, paramText, urlText]);
 
   return { text, setText, searchText: useDebouncedValue(text, SEARCH_DELAY_MS) };
 }
