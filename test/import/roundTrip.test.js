@@ -83,7 +83,7 @@ const taskList = fc
 
 const selectComparedFields = (task) => ({
   ...Object.fromEntries(COMPARED_FIELDS.map((name) => [name, task[name]])),
-  checklist: listChecklistItems(task),
+  checklist: listChecklistItems(task).map(({ text, done }) => ({ text, done })),
 });
 
 function exportJson(tasks, overrides) {
