@@ -1,47 +1,35 @@
 import { DAY_MS } from '../../domain/days.js';
-import { db } from '../core/database.js';
-
-const MAX_IN_FILTER_VALUES = 30;
+import { queryLiveTasks } from '../core/queryLiveTasks.js';
 
 // A day deadline ends in the assignee's time zone, up to 26 hours after that day ends for the reader.
 const TIME_ZONE_MARGIN_MS = 2 * DAY_MS;
 
+// Decoding fields is most of a report's time, and most of its tasks count only as created.
+const CREATION_FIELDS = ['projectId', 'createdAt', 'createdBy'];
 const REPORT_FIELDS = [
-  'projectId',
+  ...CREATION_FIELDS,
   'quadrant',
   'ownerId',
-  'createdAt',
-  'createdBy',
   'completedAt',
   'completedBy',
   'deadline',
   'dueDay',
 ];
 
-function queryLiveTasks(projects) {
-  const queries = [];
-  for (let index = 0; index < projects.length; index += MAX_IN_FILTER_VALUES) {
-    const ids = projects.slice(index, index + MAX_IN_FILTER_VALUES).map(({ id }) => id);
-    queries.push(
-      db.collection('tasks').where('projectId', 'in', ids).where('deletedAt', '==', null)
-    );
-  }
-  return queries;
-}
-
 function whereInPeriod(query, field, { start, end }) {
   return query.where(field, '>=', start).where(field, '<', end);
 }
 
 function listPeriodQueries(liveTasks, period, now) {
-  const created = whereInPeriod(liveTasks, 'createdAt', period);
-  const completed = whereInPeriod(liveTasks, 'completedAt', period);
-  const openAndDue = liveTasks
+  const created = whereInPeriod(liveTasks.select(...CREATION_FIELDS), 'createdAt', period);
+  const reportTasks = liveTasks.select(...REPORT_FIELDS);
+  const completed = whereInPeriod(reportTasks, 'completedAt', period);
+  const openAndDue = reportTasks
     .where('completedAt', '==', null)
     .where('deadline', '<', period.end + TIME_ZONE_MARGIN_MS);
   if (period.end > now) return [created, completed, openAndDue];
 
-  const completedLate = liveTasks
+  const completedLate = reportTasks
     .where('completedAt', '>=', period.end)
     .where('deadline', '<', period.end);
   return [created, completed, openAndDue, completedLate];
@@ -52,8 +40,9 @@ export async function readPeriodTasks({ projects, period, now }) {
   const snapshots = await Promise.all(
     queryLiveTasks(projects)
       .flatMap((liveTasks) => listPeriodQueries(liveTasks, period, now))
-      .map((query) => query.select(...REPORT_FIELDS).get())
+      .map((query) => query.get())
   );
+  // A task that a later query also returns replaces its copy with only the CREATION_FIELDS.
   const documentsById = new Map(snapshots.flatMap(({ docs }) => docs).map((doc) => [doc.id, doc]));
   return [...documentsById.values()].map((doc) => doc.data());
 }
