@@ -1,4 +1,7 @@
-export function buildUser({ id, email, displayName, timezone, weekStart, region = null }, now) {
+export function buildUser(
+  { id, email, displayName, timezone, weekStart, region = null, uses24HourClock = null },
+  now
+) {
   return {
     id,
     email,
@@ -6,6 +9,7 @@ export function buildUser({ id, email, displayName, timezone, weekStart, region 
     timezone,
     weekStart,
     region,
+    uses24HourClock,
     reminderLeadHours: 24,
     notifyAssigned: true,
     notifyComment: true,

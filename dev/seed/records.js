@@ -46,6 +46,8 @@ export async function createUser({
     displayName: 'Test User',
     timezone: 'UTC',
     weekStart: 1,
+    region: 'GB',
+    uses24HourClock: true,
   };
   const user = { ...buildUser(defaults, now), ...fields };
 

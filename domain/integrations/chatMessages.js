@@ -17,12 +17,12 @@ const REFUSAL_TEXTS = {
 
 const toCommandSpan = (trigger, command) => ({ text: `${trigger} ${command}`, isCode: true });
 
-function describeTask(prefix, task, { projects, appUrl, timeZone }) {
+function describeTask(prefix, task, { projects, appUrl, reader }) {
   const project = projects.find(({ id }) => id === task.projectId);
   return [
     { text: `${prefix} ` },
     { text: task.title, url: getTaskUrl(appUrl, task.id) },
-    { text: ` · ${formatContext(task, project, timeZone)}` },
+    { text: ` · ${formatContext(task, project, reader)}` },
   ];
 }
 

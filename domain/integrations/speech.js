@@ -1,23 +1,23 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
-
+import { formatDayForReader, formatTimeForReader } from '../dateFormats.js';
 import { countDaysBetween, toDay } from '../days.js';
 import { getDueDay, isOverdue } from '../tasks/deadlines.js';
 
 const MAX_SPOKEN_TASK_COUNT = 3;
+const DAY_FORMAT = { weekday: 'long', day: 'numeric', month: 'long' };
 const RELATIVE_DAY_NAMES = { 0: 'today', 1: 'tomorrow' };
 
-function formatSpokenTime(task, timeZone) {
+function formatSpokenTime(task, clock) {
   if (task.dueDay) return '';
-  return ` at ${format(task.deadline, 'h:mm a', { in: tz(timeZone) }).replace(':00', '')}`;
+  return ` at ${formatTimeForReader(task.deadline, clock).replace(/:00\s/, ' ')}`;
 }
 
-function formatSpokenDeadline(task, { now, timeZone }) {
+function formatSpokenDeadline(task, clock) {
+  const { now, timeZone } = clock;
   const day = getDueDay(task, timeZone);
   const dayName =
     RELATIVE_DAY_NAMES[countDaysBetween(toDay(now, timeZone), day)] ??
-    `on ${format(`${day}T00:00Z`, 'EEEE, MMMM do', { in: tz('UTC') })}`;
-  return dayName + formatSpokenTime(task, timeZone);
+    `on ${formatDayForReader(day, DAY_FORMAT, clock)}`;
+  return dayName + formatSpokenTime(task, clock);
 }
 
 function formatSpokenList(phrases) {
@@ -32,7 +32,7 @@ function describeGroup(phrases, state) {
   return `${subject} ${state}: ${formatSpokenList(phrases)}.`;
 }
 
-// `clock` below is `{ now, timeZone }`.
+// `clock` below is `{ now, timeZone, region, uses24HourClock }`.
 
 export function describeAddedTask(task, project, clock) {
   const deadline = task.deadline === null ? '' : `, due ${formatSpokenDeadline(task, clock)}`;
@@ -40,12 +40,13 @@ export function describeAddedTask(task, project, clock) {
 }
 
 /** Names today's and the overdue ones among `tasks`, which are open and sorted by deadline. */
-export function describeDueTasks(tasks, { now, timeZone }) {
+export function describeDueTasks(tasks, clock) {
+  const { now, timeZone } = clock;
   const today = toDay(now, timeZone);
   const overdue = tasks.filter((task) => isOverdue(task, now)).map((task) => task.title);
   const dueToday = tasks
     .filter((task) => !isOverdue(task, now) && getDueDay(task, timeZone) === today)
-    .map((task) => task.title + formatSpokenTime(task, timeZone));
+    .map((task) => task.title + formatSpokenTime(task, clock));
 
   const sentences = [
     dueToday.length > 0 && describeGroup(dueToday, 'due today'),

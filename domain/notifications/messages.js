@@ -1,4 +1,6 @@
-const DEFAULT_REGION = 'GB';
+import { formatDayForReader, formatTimeForReader } from '../dateFormats.js';
+import { getDueDay } from '../tasks/deadlines.js';
+
 const DAY_FORMAT = { weekday: 'short', day: 'numeric', month: 'short' };
 const EXCERPT_LENGTH = 140;
 const ROLE_PHRASES = { editor: 'an editor', viewer: 'a viewer' };
@@ -13,19 +15,14 @@ const TITLE_FORMATTERS = {
 };
 
 // The text is stored, so it uses absolute dates: "tomorrow" would be wrong a day later.
-function formatDeadline(task, timeZone, region) {
-  const formatInstant = (instant, options) =>
-    new Date(instant).toLocaleString(`en-${region ?? DEFAULT_REGION}`, options);
-  if (task.dueDay) return formatInstant(task.dueDay, { ...DAY_FORMAT, timeZone: 'UTC' });
-
-  const day = formatInstant(task.deadline, { ...DAY_FORMAT, timeZone });
-  const time = formatInstant(task.deadline, { timeStyle: 'short', timeZone });
-  return `${day}, ${time}`;
+function formatDeadline(task, reader) {
+  const day = formatDayForReader(getDueDay(task, reader.timeZone), DAY_FORMAT, reader);
+  return task.dueDay ? day : `${day}, ${formatTimeForReader(task.deadline, reader)}`;
 }
 
-export function formatContext(task, project, timeZone, region) {
+export function formatContext(task, project, reader) {
   if (task.deadline === null) return project.name;
-  return `${project.name} · Due ${formatDeadline(task, timeZone, region)}`;
+  return `${project.name} · Due ${formatDeadline(task, reader)}`;
 }
 
 function formatExcerpt(text) {
@@ -34,11 +31,11 @@ function formatExcerpt(text) {
   return codePoints.slice(0, EXCERPT_LENGTH).join('') + suffix;
 }
 
-/** Returns the `title` and `body` of `event`, for the recipient's `timeZone` and `region`. */
-export function describeTaskEvent(event, { task, project, timeZone, region }) {
+/** Returns the `title` and `body` of `event`, in the recipient's zone, region and clock. */
+export function describeTaskEvent(event, { task, project, ...reader }) {
   const actorName = project.members[event.actorId]?.displayName ?? 'Someone';
   const formatTitle = TITLE_FORMATTERS[event.isMention ? 'mention' : event.type];
-  const context = formatContext(task, project, timeZone, region);
+  const context = formatContext(task, project, reader);
   return {
     title: formatTitle(actorName, task.title),
     body: event.comment ? `${formatExcerpt(event.comment.body)}\n${context}` : context,

@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
 import { Refusal } from '../../domain/errors.js';
@@ -5,6 +6,8 @@ import { nameSchema, timeZoneSchema } from '../../domain/schemas.js';
 import { buildOwnTeam, buildUser, getDefaultDisplayName } from '../../domain/users.js';
 import { findAuthUser } from '../auth/authUsers.js';
 import { db, readRow, stamp } from '../core/database.js';
+
+const LOCALE_FIELDS = ['region', 'uses24HourClock'];
 
 async function createAccount(profile, { userId, now }) {
   // The token of a deleted account stays valid for an hour, and must not bring the account back.
@@ -23,6 +26,16 @@ async function createAccount(profile, { userId, now }) {
   });
 }
 
+/** Dates in notifications and in chat and voice replies follow the device that connected last. */
+async function updateLocale(user, profile) {
+  const changedEntries = LOCALE_FIELDS.map((name) => [name, profile[name]]).filter(
+    ([name, value]) => value !== null && value !== user[name]
+  );
+  if (changedEntries.length === 0) return;
+  const fields = { ...Object.fromEntries(changedEntries), version: FieldValue.increment(1) };
+  await db.doc(`users/${user.id}`).update(stamp(fields));
+}
+
 /** A device's first call on each connection: creates a new account, and tells the server's time. */
 export const openAccount = {
   isAccountOptional: true,
@@ -32,10 +45,12 @@ export const openAccount = {
     timezone: z.catch(timeZoneSchema, 'UTC'),
     weekStart: z.catch(z.int().check(z.gte(0), z.lte(6)), 1),
     region: z.catch(z.nullable(z.string().check(z.regex(/^[A-Z]{2}$/))), null),
+    uses24HourClock: z.catch(z.nullable(z.boolean()), null),
   }),
 
   async run(profile, caller) {
-    if (!caller.user) await createAccount(profile, caller);
+    if (caller.user) await updateLocale(caller.user, profile);
+    else await createAccount(profile, caller);
     return { now: caller.now };
   },
 };

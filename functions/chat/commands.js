@@ -1,3 +1,4 @@
+import { toReader } from '../../domain/dateFormats.js';
 import { Refusal } from '../../domain/errors.js';
 import * as messages from '../../domain/integrations/chatMessages.js';
 import {
@@ -26,7 +27,7 @@ async function createContext(command) {
   const { link, user } = await requireLink(command);
   const allProjects = await readActiveProjects(user.id);
   const projects = allProjects.filter((project) => isVisibleToBot(project, { ...command, link }));
-  return { ...command, link, user, timeZone: user.timezone, allProjects, projects };
+  return { ...command, link, user, reader: toReader(user), allProjects, projects };
 }
 
 /** Stores the order of a numbered reply, which "done 2" refers to. */

@@ -1,3 +1,4 @@
+import { toReader } from '../../domain/dateFormats.js';
 import { getDayEnd, toDay } from '../../domain/days.js';
 import { Refusal } from '../../domain/errors.js';
 import { ENDPOINT_LIMITS } from '../../domain/integrations/limits.js';
@@ -34,13 +35,13 @@ export async function handleAddRequest(request, response, { now }) {
     requestId: createSecret(),
     now,
   });
-  const sentence = describeAddedTask(task, project, { now, timeZone: user.timezone });
+  const sentence = describeAddedTask(task, project, { now, ...toReader(user) });
   response.type('text/plain').send(sentence);
 }
 
 export async function handleDueRequest(request, response, { now }) {
-  const { id: userId, timezone: timeZone } = await requireUser(request, now);
-  const scope = { projects: await readActiveProjects(userId), ownerId: userId };
-  const tasks = await readDatedTasks(scope, getDayEnd(toDay(now, timeZone), timeZone));
-  response.type('text/plain').send(describeDueTasks(tasks, { now, timeZone }));
+  const user = await requireUser(request, now);
+  const scope = { projects: await readActiveProjects(user.id), ownerId: user.id };
+  const tasks = await readDatedTasks(scope, getDayEnd(toDay(now, user.timezone), user.timezone));
+  response.type('text/plain').send(describeDueTasks(tasks, { now, ...toReader(user) }));
 }

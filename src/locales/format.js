@@ -1,19 +1,14 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
+import { getDateLocale, getTimeOptions } from '../../domain/dateFormats';
 import { countDaysBetween, toDay, toTime } from '../../domain/days';
+import { getDeviceCalendar } from '../services/deviceCalendarSettings';
 import { i18n } from './i18n';
 import { numberFormatter } from './numberFormat';
 
-const [{ languageTag, regionCode }] = getLocales();
-const [{ uses24hourClock }] = getCalendars();
-
-// Month and weekday names are in the app's language; their order follows the device's region.
-const DATE_LOCALE = regionCode ? `${i18n.language}-${regionCode}` : i18n.language;
-
-// A browser reports no clock setting, so there the region decides.
-const IS_24_HOUR_CLOCK =
-  uses24hourClock ??
-  !new Intl.DateTimeFormat(DATE_LOCALE, { hour: 'numeric' }).resolvedOptions().hour12;
+const [{ languageTag }] = getLocales();
+const deviceCalendar = getDeviceCalendar();
+const DATE_LOCALE = getDateLocale(deviceCalendar.region);
 
 const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },
@@ -25,9 +20,7 @@ const DATE_STYLES = {
   weekdayNarrow: { weekday: 'narrow' },
   month: { month: 'long', year: 'numeric' },
   monthShort: { month: 'short' },
-  time: IS_24_HOUR_CLOCK
-    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  time: getTimeOptions(deviceCalendar),
 };
 
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };

@@ -24,7 +24,9 @@ test('digits in a text value are not formatted', () => {
 
 test.each([
   ['en-US', 'Jan 14'],
+  ['ja-JP', 'Jan 14'],
   ['de-DE', '14 Jan'],
+  ['pt-BR', '14 Jan'],
 ])('the order of day and month follows %s', (languageTag, expected) => {
   expect(loadFormatters(languageTag).formatDay('2027-01-14')).toBe(expected);
 });

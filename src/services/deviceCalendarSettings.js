@@ -1,9 +1,14 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-/** The device's time zone, region and first weekday (0 is Sunday), as defaults for a new profile. */
+/** The device's time zone, region, clock and first weekday (0 is Sunday), named as in a profile. */
 export function getDeviceCalendar() {
-  const [{ timeZone, firstWeekday }] = getCalendars();
+  const [{ timeZone, firstWeekday, uses24hourClock }] = getCalendars();
   const [{ regionCode }] = getLocales();
-  // expo-localization counts from 1 for Sunday.
-  return { timezone: timeZone ?? 'UTC', region: regionCode, weekStart: (firstWeekday ?? 2) - 1 };
+  return {
+    timezone: timeZone ?? 'UTC',
+    region: regionCode,
+    uses24HourClock: uses24hourClock,
+    // expo-localization counts from 1 for Sunday.
+    weekStart: (firstWeekday ?? 2) - 1,
+  };
 }

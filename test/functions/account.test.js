@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getAuth } from 'firebase-admin/auth';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import {
   callOperation,
@@ -23,6 +24,7 @@ describe('opening an account', () => {
     displayName: 'Ana Diaz',
     timezone: 'Europe/Madrid',
     region: 'ES',
+    uses24HourClock: true,
     weekStart: 1,
   };
 
@@ -35,12 +37,31 @@ describe('opening an account', () => {
     expect(await readRow(`teams/${user.teamId}`)).toMatchObject({ memberIds: [login.id] });
   });
 
-  test('leaves an existing profile alone', async () => {
+  test('keeps the name of an existing profile', async () => {
     const user = await createUser({ displayName: 'Ben Cole' });
     await callOperation(user, 'account.open', profile);
 
     expect((await readRow(`users/${user.id}`)).displayName).toBe('Ben Cole');
   });
+
+  test('stores the device’s region and clock in a profile that has no clock field', async () => {
+    const user = await createUser();
+    await db.doc(`users/${user.id}`).update({ uses24HourClock: FieldValue.delete() });
+    const locale = { region: 'US', uses24HourClock: false };
+    await callOperation(user, 'account.open', locale);
+
+    expect(await readRow(`users/${user.id}`)).toMatchObject({ ...locale, version: 2 });
+  });
+
+  test.each([{ region: 'GB', uses24HourClock: true }, {}])(
+    'writes nothing when the device reports no other locale: %j',
+    async (locale) => {
+      const user = await createUser({ region: 'GB', uses24HourClock: true });
+      await callOperation(user, 'account.open', locale);
+
+      expect((await readRow(`users/${user.id}`)).version).toBe(user.version);
+    }
+  );
 
   test('is refused for the token of a deleted login', async () => {
     const login = await createLogin();

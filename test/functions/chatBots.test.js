@@ -77,6 +77,13 @@ describe('commands', () => {
     expect(JSON.parse(await sendCommand('list')).text).toMatch(/1 · First.*2 · Second.*3 · Third/s);
   });
 
+  test('a reply formats a deadline for the sender’s region and clock', async () => {
+    await callOperation(owner, 'account.open', { region: 'US', uses24HourClock: false });
+    await createTask(project, { ownerId: owner.id, deadline: Date.parse('2099-05-04T18:00Z') });
+    const sendCommand = await linkChatUser(bot, owner);
+    expect(JSON.parse(await sendCommand('list')).text).toMatch(/Due Mon, May 4, 6:00\sPM/);
+  });
+
   test('done completes nothing when two titles match', async () => {
     await createTasks(
       project,

@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 test('adds a dictated task in the user’s time zone, and says so', async () => {
   const response = await requestAdd('Call the printer tomorrow at 3 pm');
-  expect(await response.text()).toBe('Added Call the printer to Inbox, due tomorrow at 3 PM.');
+  expect(await response.text()).toBe('Added Call the printer to Inbox, due tomorrow at 15:00.');
 });
 
 test('says what is due', async () => {

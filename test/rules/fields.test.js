@@ -44,6 +44,8 @@ test.each([
   [false, { email: 'other@example.com' }],
   [false, { teamId: 'other' }],
   [false, { sessionsValidFrom: 1 }],
+  [false, { region: 'US' }],
+  [false, { uses24HourClock: false }],
   [false, { reminderLeadHours: 5 }],
 ])('a user may write to their profile (%s): %j', async (isExpected, fields) => {
   expect(await canUpdate(users.stranger, `users/${users.stranger.id}`, fields)).toBe(isExpected);
