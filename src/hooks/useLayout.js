@@ -3,15 +3,17 @@ import { Dimensions } from 'react-native';
 
 import { breakpoints } from '../theme/tokens';
 
-const NARROW_LAYOUT = { isNarrow: true, isWide: false, hasDetailPane: false };
-const PHONE_LAYOUT = { isNarrow: false, isWide: false, hasDetailPane: false };
-const WIDE_LAYOUT = { isNarrow: false, isWide: true, hasDetailPane: false };
-const DETAIL_PANE_LAYOUT = { isNarrow: false, isWide: true, hasDetailPane: true };
+const PHONE_LAYOUT = { hasLargeText: false, isNarrow: false, isWide: false, hasDetailPane: false };
+const NARROW_LAYOUT = { ...PHONE_LAYOUT, isNarrow: true };
+const LARGE_TEXT_LAYOUT = { ...NARROW_LAYOUT, hasLargeText: true };
+const WIDE_LAYOUT = { ...PHONE_LAYOUT, isWide: true };
+const DETAIL_PANE_LAYOUT = { ...WIDE_LAYOUT, hasDetailPane: true };
 
 function getLayout() {
   const { width, fontScale } = Dimensions.get('window');
   if (width >= breakpoints.detailPane) return DETAIL_PANE_LAYOUT;
   if (width >= breakpoints.wide) return WIDE_LAYOUT;
+  if (width / fontScale < breakpoints.largeText) return LARGE_TEXT_LAYOUT;
   return width / fontScale < breakpoints.narrow ? NARROW_LAYOUT : PHONE_LAYOUT;
 }
 
@@ -21,8 +23,9 @@ function subscribeToDimensions(listener) {
 }
 
 /**
- * Returns `{ isNarrow, isWide, hasDetailPane }`, and re-renders only when a breakpoint is crossed.
- * `isNarrow` is true on a small phone, and on any phone with a large font scale.
+ * Returns the layout's flags, and re-renders only when a breakpoint is crossed.
+ * `isNarrow` is true on a small phone, and on any phone with an increased font scale.
+ * `hasLargeText` is true once the font scale leaves no room for two columns of text.
  */
 export function useLayout() {
   return useSyncExternalStore(subscribeToDimensions, getLayout);

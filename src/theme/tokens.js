@@ -14,7 +14,7 @@ export const radius = {
 };
 
 export const motion = { fast: 200, normal: 280, slow: 400 };
-export const breakpoints = { narrow: 340, wide: 768, detailPane: 1100 };
+export const breakpoints = { largeText: 260, narrow: 340, wide: 768, detailPane: 1100 };
 
 export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 56;

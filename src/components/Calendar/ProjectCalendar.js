@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCalendar } from '../../hooks/calendar/useCalendar';
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 import { CalendarBody } from './CalendarBody';
@@ -10,6 +11,7 @@ import { PeriodButtons, UnitSwitch } from './CalendarControls';
 export function ProjectCalendar({ project, filter }) {
   const calendar = useCalendar();
   const { canEdit } = useProjectAccess(project.id);
+  const { hasLargeText } = useLayout();
   return (
     <>
       <View style={styles.controls}>
@@ -22,7 +24,11 @@ export function ProjectCalendar({ project, filter }) {
           {calendar.title}
         </Text>
         <PeriodButtons calendar={calendar} />
-        <UnitSwitch isCompact calendar={calendar} />
+        <UnitSwitch
+          isCompact={!hasLargeText}
+          calendar={calendar}
+          style={hasLargeText && styles.fullWidth}
+        />
       </View>
       <CalendarBody calendar={calendar} filter={filter} projectId={project.id} canAdd={canEdit} />
     </>
@@ -32,9 +38,11 @@ export function ProjectCalendar({ project, filter }) {
 const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,
   },
   title: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

@@ -6,6 +6,7 @@ import { splitByMentions } from '../../../domain/text/mentions';
 import { useAccount } from '../../hooks/data/useAccount';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useMemberName } from '../../hooks/task/useMemberName';
+import { useLayout } from '../../hooks/useLayout';
 import { formatTime } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
@@ -18,6 +19,7 @@ export const CommentBubble = memo(function CommentBubble({ comment, project, onP
   const { colors } = useTheme();
   const { userId } = useAccount();
   const { timezone } = useProfile();
+  const { hasLargeText } = useLayout();
   const authorName = useMemberName(project)(comment.authorId);
 
   const isOwn = comment.authorId === userId;
@@ -33,11 +35,11 @@ export const CommentBubble = memo(function CommentBubble({ comment, project, onP
 
   return (
     <View style={[styles.row, isOwn && styles.ownRow]}>
-      {!isOwn && <Avatar name={authorName} />}
+      {!isOwn && !hasLargeText && <Avatar name={authorName} />}
       <Touchable
         accessibilityHint={t('openOptions')}
         onPress={() => onPress(comment)}
-        style={[styles.bubble, bubbleColors]}>
+        style={[styles.bubble, hasLargeText && styles.wideBubble, bubbleColors]}>
         <Text color={isOwn ? 'onPrimary' : 'text'}>
           {splitByMentions(comment.body, displayNames).map(({ text, isMention }, index) =>
             isMention ? (
@@ -68,4 +70,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.task,
   },
+  wideBubble: { maxWidth: '94%' },
 });

@@ -14,6 +14,7 @@ import { GrowingInput } from '../ui/GrowingInput';
 import { IconButton } from '../ui/IconButton';
 import { LengthError } from '../ui/LengthError';
 import { MenuRow } from '../ui/MenuRow';
+import { PinnedContent } from '../ui/PinnedContent';
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -72,7 +73,7 @@ export function CommentInput({
   }
 
   return (
-    <>
+    <PinnedContent>
       <MentionSuggestions displayNames={suggestions} onSelect={insertMention} />
       <LengthError length={body.length} maxLength={MAX_COMMENT_LENGTH} />
       <View style={styles.row}>
@@ -100,7 +101,7 @@ export function CommentInput({
           onPress={() => onSubmit(body)}
         />
       </View>
-    </>
+    </PinnedContent>
   );
 }
 

@@ -17,6 +17,8 @@ import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
 
 const CARD_WIDTH = 150;
+// With large text, the edge of the next card must still show that the strip scrolls.
+const MAX_CARD_WIDTH = 260;
 
 function getCardLayout(cardWidth, index) {
   const length = cardWidth + spacing.md;
@@ -51,7 +53,7 @@ const DueSoonCard = memo(function DueSoonCard({ task, width, onOpen }) {
 export function DueSoonStrip() {
   const { t } = useTranslation('home');
   const { isWide } = useLayout();
-  const cardWidth = CARD_WIDTH * useWindowDimensions().fontScale;
+  const cardWidth = Math.min(CARD_WIDTH * useWindowDimensions().fontScale, MAX_CARD_WIDTH);
   const tasks = useDueSoonTasks();
   const isFetching = useSyncStatus(isFetchingProjects);
   const openTask = useOpenTask();

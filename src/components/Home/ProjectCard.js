@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QUADRANTS } from '../../../domain/tasks/quadrants';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
+import { useLayout } from '../../hooks/useLayout';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { formatNumber } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
@@ -28,12 +29,22 @@ function CountTile({ quadrant, count }) {
 /** `openCounts` lists the number of open tasks in quadrant order. */
 export function ProjectCard({ project, openCounts, onOpen }) {
   const { t } = useTranslation('home');
+  const { hasLargeText } = useLayout();
   const getQuadrantName = useQuadrantName(project);
   const isLoading = useSyncStatus((status) => project.id in status.loadingProjects);
   const total = formatNumber(openCounts.reduce((sum, count) => sum + count, 0));
   const visibility = t(`visibility.${project.visibility}`);
   const countLabels = QUADRANTS.map(
     (quadrant, index) => `${getQuadrantName(quadrant)} ${openCounts[index]}`
+  );
+  const visibilityChip = (
+    <Chip
+      size="small"
+      icon={getProjectIcon(project)}
+      label={visibility}
+      tone={project.visibility === 'shared' ? 'primary' : 'neutral'}
+      style={hasLargeText && styles.stackedChip}
+    />
   );
 
   return (
@@ -58,13 +69,9 @@ export function ProjectCard({ project, openCounts, onOpen }) {
         <Text variant="meta" color="muted">
           {isLoading ? t('loading') : t('projects.openCount', { total })}
         </Text>
+        {hasLargeText && visibilityChip}
       </View>
-      <Chip
-        size="small"
-        icon={getProjectIcon(project)}
-        label={visibility}
-        tone={project.visibility === 'shared' ? 'primary' : 'neutral'}
-      />
+      {!hasLargeText && visibilityChip}
     </Card>
   );
 }
@@ -74,4 +81,5 @@ const styles = StyleSheet.create({
   tiles: { width: 64, flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
   tile: { width: 30, height: 26, alignItems: 'center', justifyContent: 'center', borderRadius: 8 },
   text: { flex: 1 },
+  stackedChip: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

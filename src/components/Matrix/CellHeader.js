@@ -6,39 +6,41 @@ import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { PinnedContent } from '../ui/PinnedContent';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-// A cell is a quarter of the screen: at larger text sizes its header would crowd out the tasks.
-const MAX_FONT_SCALE = 1.4;
 
 export function CellHeader({ quadrant, name, taskCount, isExpanded, onPress, onAdd }) {
   const { t } = useTranslation('matrix');
   const { ink } = useTheme().quadrants[quadrant];
-  const textProps = { color: ink, numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const textProps = { color: ink, numberOfLines: 1 };
 
   return (
-    <View style={styles.header}>
-      <Touchable
-        aria-expanded={isExpanded}
-        accessibilityHint={t(isExpanded ? 'collapseHint' : 'expandHint')}
-        onPress={onPress}
-        style={[styles.toggle, !onAdd && styles.lastControl]}>
-        <View style={[styles.labels, onAdd && styles.besideButton]}>
-          <View style={styles.titleRow}>
-            <Text weight="bold" style={styles.name} {...textProps}>
-              {name}
+    <PinnedContent>
+      <View style={styles.header}>
+        <Touchable
+          aria-expanded={isExpanded}
+          accessibilityHint={t(isExpanded ? 'collapseHint' : 'expandHint')}
+          onPress={onPress}
+          style={[styles.toggle, !onAdd && styles.lastControl]}>
+          <View style={[styles.labels, onAdd && styles.besideButton]}>
+            <View style={styles.titleRow}>
+              <Text weight="bold" style={styles.name} {...textProps}>
+                {name}
+              </Text>
+              <Text {...textProps}>{formatNumber(taskCount)}</Text>
+            </View>
+            <Text style={styles.description} {...textProps} numberOfLines={2}>
+              {t(`common:quadrants.${quadrant}.description`)}
             </Text>
-            <Text {...textProps}>{formatNumber(taskCount)}</Text>
           </View>
-          <Text style={styles.description} {...textProps} numberOfLines={2}>
-            {t(`common:quadrants.${quadrant}.description`)}
-          </Text>
-        </View>
-        {isExpanded && <Icon name="minimize-2" size={17} color={ink} />}
-      </Touchable>
-      {onAdd && <IconButton icon="plus" color={ink} label={t('addTo', { name })} onPress={onAdd} />}
-    </View>
+          {isExpanded && <Icon name="minimize-2" size={17} color={ink} />}
+        </Touchable>
+        {onAdd && (
+          <IconButton icon="plus" color={ink} label={t('addTo', { name })} onPress={onAdd} />
+        )}
+      </View>
+    </PinnedContent>
   );
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QUADRANTS } from '../../../domain/tasks/quadrants';
 import { useCounts } from '../../hooks/data/useCounts';
+import { useLayout } from '../../hooks/useLayout';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { formatNumber } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
@@ -15,6 +16,7 @@ import { useMatrixContext } from './MatrixContext';
 /** The other three quadrants while one fills the screen. They still accept drops. */
 export function CollapsedCells({ expandedQuadrant, filter, onExpand }) {
   const { quadrants: palettes } = useTheme();
+  const { hasLargeText } = useLayout();
   const getQuadrantName = useQuadrantName(useMatrixContext().project);
   const getCountKey = useCallback((task) => (filter(task) ? task.quadrant : null), [filter]);
   const counts = useCounts('task', getCountKey);
@@ -23,6 +25,7 @@ export function CollapsedCells({ expandedQuadrant, filter, onExpand }) {
     <View style={styles.row}>
       {QUADRANTS.filter((quadrant) => quadrant !== expandedQuadrant).map((quadrant) => {
         const { ink, tint } = palettes[quadrant];
+        const textProps = { color: ink, numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
         return (
           <DropZone
             key={quadrant}
@@ -32,11 +35,11 @@ export function CollapsedCells({ expandedQuadrant, filter, onExpand }) {
             <Touchable
               aria-expanded={false}
               onPress={() => onExpand(quadrant)}
-              style={[styles.cell, { backgroundColor: tint }]}>
-              <Text weight="bold" color={ink} numberOfLines={1} style={styles.name}>
+              style={[styles.cell, hasLargeText && styles.stackedCell, { backgroundColor: tint }]}>
+              <Text weight="bold" style={styles.name} {...textProps}>
                 {getQuadrantName(quadrant)}
               </Text>
-              <Text color={ink}>{formatNumber(counts[quadrant] ?? 0)}</Text>
+              <Text {...textProps}>{formatNumber(counts[quadrant] ?? 0)}</Text>
             </Touchable>
           </DropZone>
         );
@@ -57,5 +60,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.task,
   },
+  stackedCell: { flexDirection: 'column', gap: 0, paddingHorizontal: 0, paddingVertical: 2 },
   name: { flexShrink: 1 },
 });

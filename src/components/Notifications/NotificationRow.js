@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../hooks/data/useNow';
 import { useProfile } from '../../hooks/data/useProfile';
+import { useLayout } from '../../hooks/useLayout';
 import { formatDateTime } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
@@ -14,6 +15,7 @@ import { NotificationIcon, useNotificationAppearance } from './NotificationIcon'
 export const NotificationRow = memo(function NotificationRow({ notification, onPress }) {
   const { t } = useTranslation('notifications');
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const { type, title, body, readAt, createdAt } = notification;
   const { ink } = useNotificationAppearance(type);
   const time = formatDateTime(createdAt, useProfile().timezone, useNow());
@@ -21,7 +23,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, onP
 
   return (
     <Card label={label} onPress={() => onPress(notification)} style={styles.card}>
-      <NotificationIcon type={type} />
+      {!hasLargeText && <NotificationIcon type={type} />}
       <View style={styles.text}>
         <View style={styles.caption}>
           <Text variant="label" color={readAt ? 'muted' : ink} style={styles.type}>
@@ -34,7 +36,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, onP
             {!readAt && <View style={[styles.unreadDot, { backgroundColor: colors.link }]} />}
           </View>
         </View>
-        <Text weight={readAt ? 'regular' : 'bold'} numberOfLines={3}>
+        <Text weight={readAt ? 'regular' : 'bold'} numberOfLines={hasLargeText ? 6 : 3}>
           {title}
         </Text>
         <Text variant="meta" color="muted">

@@ -17,7 +17,7 @@ export function QuadrantTile({ quadrant, name, isSelected, onPress, style }) {
       onPress={onPress}
       style={[styles.tile, { backgroundColor: tint, borderColor: isSelected ? ink : tint }, style]}>
       <View style={styles.heading}>
-        <Text variant="card" color={ink} maxFontSizeMultiplier={1.4} style={styles.name}>
+        <Text variant="card" color={ink} maxFontSizeMultiplier={1.2} style={styles.name}>
           {name}
         </Text>
         {isSelected && <Icon name="check" color={ink} />}

@@ -11,6 +11,7 @@ import { formatNumber } from '../../locales/format';
 import { spacing } from '../../theme/tokens';
 import { InboxNotice } from '../Inbox/InboxNotice';
 import { Notice } from '../ui/Notice';
+import { PinnedContent } from '../ui/PinnedContent';
 
 /** Says why a project is read-only, and when the device holds only part of it. */
 export function ProjectNotices({ projectId }) {
@@ -23,28 +24,30 @@ export function ProjectNotices({ projectId }) {
   const isArchived = readOnlyReason === 'project_archived';
 
   return (
-    <View style={{ paddingHorizontal: isWide ? spacing.gutter : spacing.md }}>
-      {isInboxId(projectId) && <InboxNotice style={styles.notice} />}
-      {readOnlyReason && (
-        <Notice
-          icon={isArchived ? 'archive' : 'eye'}
-          message={t(`readOnly.${readOnlyReason}`)}
-          actionLabel={isArchived && isOwner ? t('unarchive') : undefined}
-          onAction={() => engine.update('project', projectId, { archived: false })}
-          style={styles.notice}
-        />
-      )}
-      {loadedCount !== undefined && !isOnline && (
-        <Notice tone="warning" icon="wifi-off" message={t('partial')} style={styles.notice} />
-      )}
-      {loadedCount > 0 && isOnline && (
-        <Notice
-          icon="download-cloud"
-          message={t('loadingProgress', { loadedCount: formatNumber(loadedCount) })}
-          style={styles.notice}
-        />
-      )}
-    </View>
+    <PinnedContent>
+      <View style={{ paddingHorizontal: isWide ? spacing.gutter : spacing.md }}>
+        {isInboxId(projectId) && <InboxNotice style={styles.notice} />}
+        {readOnlyReason && (
+          <Notice
+            icon={isArchived ? 'archive' : 'eye'}
+            message={t(`readOnly.${readOnlyReason}`)}
+            actionLabel={isArchived && isOwner ? t('unarchive') : undefined}
+            onAction={() => engine.update('project', projectId, { archived: false })}
+            style={styles.notice}
+          />
+        )}
+        {loadedCount !== undefined && !isOnline && (
+          <Notice tone="warning" icon="wifi-off" message={t('partial')} style={styles.notice} />
+        )}
+        {loadedCount > 0 && isOnline && (
+          <Notice
+            icon="download-cloud"
+            message={t('loadingProgress', { loadedCount: formatNumber(loadedCount) })}
+            style={styles.notice}
+          />
+        )}
+      </View>
+    </PinnedContent>
   );
 }
 

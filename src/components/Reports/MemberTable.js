@@ -85,6 +85,7 @@ export function MemberTable({ byMember, projects, onOpenFigure }) {
             aria-hidden
             variant="meta"
             color="muted"
+            maxFontSizeMultiplier={1.5}
             style={[styles.column, columnStyles.figure]}
             {...COLUMN_TEXT_PROPS}>
             {t(`shortMetrics.${metric}`)}

@@ -15,6 +15,7 @@ import { QuadrantPicker } from '../Pickers/QuadrantPicker';
 import { BarButton } from '../ui/BarButton';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { PinnedContent } from '../ui/PinnedContent';
 import { Text } from '../ui/Text';
 
 /** The bulk actions of the list named `scope`. `getTaskIds()` lists what Select all selects. */
@@ -66,14 +67,16 @@ function ActiveSelectionBar({ getTaskIds }) {
         ]}>
         <View style={styles.summary}>
           <IconButton icon="x" label={t('selection.cancel')} onPress={clear} />
-          <Text variant="card" aria-live="polite" style={styles.count}>
-            {t('selection.count', { count: tasks.length })}
-          </Text>
-          <Button
-            variant="link"
-            label={t('selection.all')}
-            onPress={() => selectAll(getTaskIds())}
-          />
+          <PinnedContent>
+            <Text variant="card" aria-live="polite" style={styles.count}>
+              {t('selection.count', { count: tasks.length })}
+            </Text>
+            <Button
+              variant="link"
+              label={t('selection.all')}
+              onPress={() => selectAll(getTaskIds())}
+            />
+          </PinnedContent>
         </View>
         <View style={styles.actions}>
           {actions.map(({ name, ...actionProps }) => (

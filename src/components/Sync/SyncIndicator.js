@@ -5,6 +5,7 @@ import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing, TOUCH_TARGET } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
+import { PinnedContent } from '../ui/PinnedContent';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -17,12 +18,12 @@ export function SyncIndicator({ style }) {
   const { ink, tint } = tones[summary.tone];
   const stripStyle = [styles.strip, { backgroundColor: tint }, style];
   const content = (
-    <>
+    <PinnedContent>
       <Icon name={summary.icon} size={14} color={ink} />
       <Text variant="meta" weight="semibold" color={ink} style={styles.text}>
         {summary.text}
       </Text>
-    </>
+    </PinnedContent>
   );
 
   if (!summary.hasDetails) {

@@ -8,6 +8,7 @@ import { useNow } from '../../hooks/data/useNow';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useTaskActions } from '../../hooks/data/useTaskActions';
 import { useMemberName } from '../../hooks/task/useMemberName';
+import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import { formatDateTime, formatRelativeDay } from '../../locales/format';
 import { spacing } from '../../theme/tokens';
@@ -64,11 +65,12 @@ export function TaskFields({ task, project, canEdit }) {
   const { t } = useTranslation('task');
   const { updateTask } = useTaskActions();
   const [openField, setOpenField] = useState(null);
+  const fieldStyle = [styles.field, useLayout().hasLargeText && styles.fullWidth];
 
   const getFieldProps = (name) => ({
     disabled: !canEdit,
     onPress: () => setOpenField(name),
-    style: styles.field,
+    style: fieldStyle,
   });
   const getPickerProps = (name) => ({
     isVisible: canEdit && openField === name,
@@ -77,7 +79,7 @@ export function TaskFields({ task, project, canEdit }) {
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={styles.grid}>
         <FieldBox label={t('fields.quadrant')} {...getFieldProps('quadrant')}>
           <View style={styles.value}>
             <QuadrantChip
@@ -91,8 +93,6 @@ export function TaskFields({ task, project, canEdit }) {
         <FieldBox label={t('fields.owner')} {...getFieldProps('owner')}>
           <OwnerValue ownerId={task.ownerId} project={project} />
         </FieldBox>
-      </View>
-      <View style={styles.row}>
         <DeadlineField task={task} {...getFieldProps('deadline')} />
         <SelectField
           label={t('fields.status')}
@@ -100,7 +100,7 @@ export function TaskFields({ task, project, canEdit }) {
           value={task.status}
           onChange={(status) => updateTask(task.id, { status })}
           disabled={!canEdit}
-          style={styles.field}
+          style={fieldStyle}
         />
       </View>
 
@@ -130,8 +130,9 @@ export function TaskFields({ task, project, canEdit }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   field: { minWidth: 0, flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  fullWidth: { flexBasis: '100%' },
   value: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   chip: { minHeight: 22, paddingHorizontal: spacing.md, borderRadius: 8 },
 });

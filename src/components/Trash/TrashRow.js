@@ -6,6 +6,7 @@ import { RETENTION_DAYS } from '../../../domain/limits';
 import { useNow } from '../../hooks/data/useNow';
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useTaskActions } from '../../hooks/data/useTaskActions';
+import { useLayout } from '../../hooks/useLayout';
 import { useOpenTask } from '../../hooks/useOpenTask';
 import { radius, spacing } from '../../theme/tokens';
 import { QuadrantChip } from '../Task/QuadrantChip';
@@ -18,6 +19,7 @@ export function TrashRow({ task }) {
   const { t } = useTranslation('task');
   const { project, canEdit } = useProjectAccess(task.projectId);
   const { updateTasksWithUndo } = useTaskActions();
+  const { hasLargeText } = useLayout();
   const openTask = useOpenTask();
   const elapsedDayCount = Math.trunc((useNow() - task.deletedAt) / DAY_MS);
 
@@ -26,7 +28,9 @@ export function TrashRow({ task }) {
 
   return (
     <Card style={styles.row}>
-      <Touchable onPress={() => openTask(task.id)} style={styles.task}>
+      <Touchable
+        onPress={() => openTask(task.id)}
+        style={[styles.task, hasLargeText && styles.fullWidth]}>
         <Text variant="row" numberOfLines={2}>
           {task.title}
         </Text>
@@ -54,12 +58,14 @@ export function TrashRow({ task }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     marginBottom: spacing.md,
     padding: 0,
     borderRadius: radius.task,
   },
   task: { flex: 1, gap: spacing.xs, padding: spacing.lg, borderRadius: radius.task },
+  fullWidth: { minWidth: '100%' },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  restore: { marginHorizontal: spacing.lg },
+  restore: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 });

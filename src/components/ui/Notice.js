@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
 import { Button } from './Button';
@@ -22,11 +23,23 @@ export function Notice({
 }) {
   const { t } = useTranslation();
   const { ink, tint } = useTheme().tones[tone];
+  const { hasLargeText } = useLayout();
+  const actionButton = Boolean(actionLabel && onAction) && (
+    <Button
+      variant="link"
+      label={actionLabel}
+      onPress={() => onAction()}
+      style={hasLargeText ? styles.stackedAction : styles.action}
+    />
+  );
+
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: tint }, style]}>
-      <Icon name={icon ?? TONE_ICONS[tone] ?? 'info'} size={18} color={ink} />
+      {!hasLargeText && (
+        <Icon name={icon ?? TONE_ICONS[tone] ?? 'info'} size={18} color={ink} style={styles.icon} />
+      )}
       <View style={styles.text}>
         {Boolean(title) && (
           <Text weight="bold" color={ink}>
@@ -34,15 +47,9 @@ export function Notice({
           </Text>
         )}
         {Boolean(message) && <Text color={ink}>{message}</Text>}
+        {hasLargeText && actionButton}
       </View>
-      {Boolean(actionLabel && onAction) && (
-        <Button
-          variant="link"
-          label={actionLabel}
-          onPress={() => onAction()}
-          style={styles.action}
-        />
-      )}
+      {!hasLargeText && actionButton}
       {onDismiss && (
         <IconButton icon="x" color={ink} label={t('dismiss')} onPress={() => onDismiss()} />
       )}
@@ -55,10 +62,11 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.task,
   },
+  icon: { marginLeft: spacing.md },
   text: { flex: 1, padding: 10 },
   action: { maxWidth: '40%' },
+  stackedAction: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.md },
 });

@@ -6,6 +6,7 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from './IconButton';
+import { PinnedContent } from './PinnedContent';
 import { Text } from './Text';
 
 function BackButton({ onPress }) {
@@ -32,31 +33,32 @@ export function ScreenHeader({
   isCompact,
   style,
 }) {
-  const { isWide } = useLayout();
+  const { hasLargeText, isWide } = useLayout();
   useDocumentTitle(documentTitle);
   return (
     <View style={[styles.header, isWide && styles.wideHeader, style]}>
       {hasBack && <BackButton onPress={onBack} />}
-      <View style={styles.titles}>
-        {Boolean(eyebrow) && (
-          <Text variant="meta" color="muted" numberOfLines={1}>
-            {eyebrow}
+      <PinnedContent>
+        <View style={styles.titles}>
+          {Boolean(eyebrow) && (
+            <Text variant="meta" color="muted" numberOfLines={1}>
+              {eyebrow}
+            </Text>
+          )}
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={isCompact ? 'card' : 'title'}
+            numberOfLines={hasLargeText ? 2 : 1}>
+            {title}
           </Text>
-        )}
-        <Text
-          role="heading"
-          aria-level={1}
-          variant={isCompact ? 'card' : 'title'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="meta" color="muted" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
+          {Boolean(subtitle) && (
+            <Text variant="meta" color="muted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      </PinnedContent>
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );

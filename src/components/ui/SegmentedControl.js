@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { formatNumber } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
@@ -9,11 +10,17 @@ import { Touchable } from './Touchable';
 
 export function SegmentedControl({ label, options, value, onChange, isCompact = false, style }) {
   const { colors } = useTheme();
+  const hasTwoRows = useLayout().hasLargeText && options.length > 3;
   return (
     <View
       role="tablist"
       aria-label={label}
-      style={[styles.control, { backgroundColor: colors.card, borderColor: colors.border }, style]}>
+      style={[
+        styles.control,
+        hasTwoRows && styles.wrapped,
+        { backgroundColor: colors.card, borderColor: colors.border },
+        style,
+      ]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const ink = isSelected ? 'onPrimary' : 'muted';
@@ -23,7 +30,7 @@ export function SegmentedControl({ label, options, value, onChange, isCompact = 
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, !isCompact && styles.stretched]}>
+            style={[styles.target, !isCompact && styles.stretched, hasTwoRows && styles.halfWidth]}>
             <View
               style={[
                 styles.segment,
@@ -51,6 +58,8 @@ const styles = StyleSheet.create({
   control: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.task },
   target: { minHeight: TOUCH_TARGET, flexShrink: 1, padding: 3, borderRadius: radius.task },
   stretched: { flexGrow: 1 },
+  wrapped: { flexWrap: 'wrap' },
+  halfWidth: { flexBasis: '40%' },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

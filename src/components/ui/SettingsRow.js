@@ -37,7 +37,7 @@ export function SettingsRow({
   style,
 }) {
   const { tones } = useTheme();
-  const { isNarrow } = useLayout();
+  const { hasLargeText, isNarrow } = useLayout();
   const { ink, tint } = isDestructive ? tones.danger : tones.primary;
   const rowStyle = [styles.row, disabled && styles.disabled, style];
 
@@ -51,8 +51,8 @@ export function SettingsRow({
   );
   const content = (
     <>
-      {leading}
-      {icon && (
+      {!hasLargeText && leading}
+      {!hasLargeText && icon && (
         <View style={[styles.tile, { backgroundColor: tint }]}>
           <Icon name={icon} size={18} color={ink} />
         </View>

@@ -1,5 +1,6 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 
+import { useMaxFontScale } from '../../theme/FontScaleContext';
 import { useColor } from '../../theme/ThemeContext';
 import { fonts, typography } from '../../theme/tokens';
 
@@ -11,7 +12,7 @@ export function Text({ variant = 'body', color = 'text', weight, align, style, .
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={textProps.role ? undefined : headingLevel}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={useMaxFontScale(variant)}
       style={[
         variantStyles[variant],
         { color: useColor(color) },

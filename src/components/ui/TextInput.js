@@ -1,5 +1,6 @@
 import { TextInput as NativeTextInput, StyleSheet } from 'react-native';
 
+import { useMaxFontScale } from '../../theme/FontScaleContext';
 import { useTheme } from '../../theme/ThemeContext';
 import { typography } from '../../theme/tokens';
 
@@ -10,7 +11,7 @@ export function TextInput({ variant = 'bodyLarge', multiline, style, ...inputPro
   return (
     <NativeTextInput
       multiline={multiline}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={useMaxFontScale(variant)}
       placeholderTextColor={colors.muted}
       cursorColor={colors.link}
       keyboardAppearance={isDark ? 'dark' : 'light'}
