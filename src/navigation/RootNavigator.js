@@ -10,7 +10,7 @@ import { navigationRef } from '../services/navigationRef';
 import { useTheme } from '../theme/ThemeContext';
 import { AppFrame } from './AppFrame';
 import { extendRootRouter } from './browserHistory';
-import { LINKING_CONFIG } from './linking';
+import { getSignedOutStateFromPath, LINKING_CONFIG } from './linking';
 import { getNestedTarget, listRoutes, TABS_ROUTE } from './routeTree';
 import { STACK_OPTIONS } from './Scene';
 import { renderScreenLayout, renderStackScreens } from './screenElements';
@@ -39,8 +39,12 @@ export function RootNavigator({ isSignedIn }) {
   const theme = useNavigationTheme();
   const { appUrl } = useServices().config;
   const linking = useMemo(
-    () => ({ prefixes: [createURL('/'), appUrl].filter(Boolean), config: LINKING_CONFIG }),
-    [appUrl]
+    () => ({
+      prefixes: [createURL('/'), appUrl].filter(Boolean),
+      config: LINKING_CONFIG,
+      getStateFromPath: isSignedIn ? undefined : getSignedOutStateFromPath,
+    }),
+    [appUrl, isSignedIn]
   );
 
   // Screens navigate by route name alone. A name in another navigator arrives here.

@@ -22,6 +22,7 @@ export function followClientLink(link, { config, engine, onConnected, onClosed }
       remote,
       copy: engine.view,
       onCurrent: () => engine.status.setState({ isCurrent: true }),
+      onOnlineChange: (isOnline) => engine.status.setState({ isOnline }),
       onError: onClosed,
     });
     return () => {

@@ -1,5 +1,5 @@
 /** Mirrors small queries whole, and calls `onCurrent` once all are. Returns a stop function. */
-export function followWholeFeeds(feeds, { remote, copy, onCurrent, onError }) {
+export function followWholeFeeds(feeds, { remote, copy, onCurrent, ...handlers }) {
   let remainingFeedCount = feeds.length;
 
   function handleChange({ entity }, { rows, removedIds, isFirst }) {
@@ -12,7 +12,7 @@ export function followWholeFeeds(feeds, { remote, copy, onCurrent, onError }) {
   }
 
   const stopFunctions = feeds.map((feed) =>
-    remote.listen(feed, { onError, onChange: (change) => handleChange(feed, change) })
+    remote.listen(feed, { ...handlers, onChange: (change) => handleChange(feed, change) })
   );
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -1,11 +1,15 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useViewFilter } from '../../hooks/matrix/useViewFilter';
+import { spacing } from '../../theme/tokens';
 import { PROJECT_VIEWS } from '../Project/projectViews';
 import { ViewHeader } from '../Project/ViewHeader';
+import { PinnedContent } from '../ui/PinnedContent';
 import { Screen } from '../ui/Screen';
 import { ClientFooter } from './ClientFooter';
+import { ClientOfflineNotice } from './ClientOfflineNotice';
 
 const VIEW_NAMES = ['matrix', 'calendar'];
 
@@ -29,7 +33,14 @@ export function ClientProject({ project, viewName, onChangeView }) {
 
   return (
     <Screen maxWidth={null} header={header} footer={<ClientFooter />}>
+      <PinnedContent>
+        <ClientOfflineNotice style={styles.notice} />
+      </PinnedContent>
       <ProjectView project={project} filter={filter} emptyReason={emptyReason} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+});

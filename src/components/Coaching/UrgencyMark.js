@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { isBecomingUrgent } from '../../../domain/coaching/urgency';
+import { useIsBecomingUrgent } from '../../hooks/coaching/useIsBecomingUrgent';
 import { useUrgency } from '../../hooks/coaching/useUrgency';
-import { useNow } from '../../hooks/data/useNow';
 import { i18n } from '../../locales/i18n';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
@@ -46,7 +45,7 @@ function MarkActions({ task }) {
 /** The foot of a matrix row whose task is becoming urgent. Renders nothing for other tasks. */
 export function UrgencyMark({ task, hasActions }) {
   const { tint } = useTheme().tones.warning;
-  if (!isBecomingUrgent(task, useNow())) return null;
+  if (!useIsBecomingUrgent(task)) return null;
   return (
     <View style={[styles.mark, { backgroundColor: tint }]}>
       {hasActions ? <MarkActions task={task} /> : <MarkTitle style={styles.readOnlyTitle} />}

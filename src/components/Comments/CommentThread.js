@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { toDay } from '../../../domain/days';
+import { useAccount } from '../../hooks/data/useAccount';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useTaskChildren } from '../../hooks/task/useTaskChildren';
 import { useToday } from '../../hooks/useToday';
@@ -15,8 +16,14 @@ import { CommentMenu } from './CommentMenu';
 
 const PAGE_SIZE = 30;
 
+function getEmptyKey(project, canEdit) {
+  if (!canEdit) return 'emptyReadOnly';
+  return project.memberIds.length > 1 ? 'emptyShared' : 'emptyPrivate';
+}
+
 export function CommentThread({ task, project, canEdit, onEdit }) {
   const { t } = useTranslation('comments');
+  const { isClient } = useAccount();
   const { timezone } = useProfile();
   const today = useToday();
   const comments = useTaskChildren('comment', task.id);
@@ -28,9 +35,9 @@ export function CommentThread({ task, project, canEdit, onEdit }) {
 
   return (
     <View role="log" aria-label={t('title')} style={styles.thread}>
-      {comments.length === 0 && canEdit && (
+      {comments.length === 0 && !isClient && (
         <Text color="muted" align="center" style={styles.empty}>
-          {t(project.memberIds.length > 1 ? 'emptyShared' : 'emptyPrivate')}
+          {t(getEmptyKey(project, canEdit))}
         </Text>
       )}
       {comments.length > shownCount && (

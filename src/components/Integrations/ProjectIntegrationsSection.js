@@ -9,14 +9,17 @@ import { FeedGroup } from './FeedGroup';
 
 export function ProjectIntegrationsSection({ project }) {
   const { t } = useTranslation('integrations');
-  const { isOwner } = useProjectAccess(project.id);
+  const { canEdit, isOwner } = useProjectAccess(project.id);
   const emailState = useCredential('email_in');
   return (
     <>
-      <CredentialGroup title={t('title')} topic="email" state={emailState}>
-        <DefaultProjectRow />
-      </CredentialGroup>
+      {canEdit && (
+        <CredentialGroup title={t('title')} topic="email" state={emailState}>
+          <DefaultProjectRow />
+        </CredentialGroup>
+      )}
       <FeedGroup
+        title={canEdit ? undefined : t('title')}
         projectId={project.id}
         label={t('calendar.name')}
         description={t('calendar.projectDescription')}

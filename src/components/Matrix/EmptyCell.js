@@ -17,7 +17,7 @@ export function EmptyCell({ quadrant, reason }) {
       align="center"
       maxFontSizeMultiplier={1.4}
       style={styles.hint}>
-      {reason === 'filtered' ? t('noMatches') : t(`emptyCell.${quadrant}`)}
+      {t(`emptyCell.${reason === 'noTasks' ? quadrant : reason}`)}
     </Text>
   );
 }

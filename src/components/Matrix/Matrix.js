@@ -36,6 +36,7 @@ export function Matrix({ filter, project, onAddTask, selectionScope, emptyReason
   const [isOneLine, onLayout] = useHasMinWidth(ONE_LINE_MIN_WIDTH);
   const [menu, setMenu] = useState(null);
   const { expandedQuadrant, toggleExpanded } = useExpandedQuadrant();
+  const cellEmptyReason = emptyReason === 'noTasks' && !onAddTask ? 'readOnly' : emptyReason;
 
   const openMenu = useCallback((task) => setMenu({ taskId: task.id, isVisible: true }), []);
   const actions = useRowActions({ project, registry, selectionScope, openMenu });
@@ -66,7 +67,7 @@ export function Matrix({ filter, project, onAddTask, selectionScope, emptyReason
                   key={quadrant}
                   quadrant={quadrant}
                   filter={filter}
-                  emptyReason={emptyReason}
+                  emptyReason={cellEmptyReason}
                   isOneLine={isOneLine}
                   isExpanded={quadrant === expandedQuadrant}
                   onToggleExpanded={toggleExpanded}

@@ -10,14 +10,17 @@ export function OwnerPicker({ isVisible = true, project, ownerId, onSelect, onCl
   const { t } = useTranslation('task');
   const candidates = useOwnerCandidates(project);
 
+  function describeCandidate({ isAssignable, role, urgentCount }) {
+    if (!isAssignable) return t('owner.overLimit');
+    return role === 'viewer' ? t('owner.viewer') : t('owner.workload', { count: urgentCount });
+  }
+
   const memberOptions = candidates.map((candidate) => ({
     value: candidate.id,
     label: candidate.isSelf
       ? t('owner.self', { name: candidate.displayName })
       : candidate.displayName,
-    description: candidate.isAssignable
-      ? t('owner.workload', { count: candidate.urgentCount })
-      : t('owner.overLimit'),
+    description: describeCandidate(candidate),
     leading: <Avatar name={candidate.displayName} />,
     disabled: !candidate.isAssignable,
   }));

@@ -6,13 +6,14 @@ import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { useTaskActions } from '../../hooks/data/useTaskActions';
 import { describeError } from '../../locales/describeError';
+import { ClientOfflineNotice } from '../ClientLinks/ClientOfflineNotice';
 import { Notice } from '../ui/Notice';
 
 export function TaskNotices({ task }) {
   const { t } = useTranslation('task');
   const engine = useEngine();
   const { restoreTask } = useTaskActions();
-  const { canEdit, readOnlyReason } = useProjectAccess(task.projectId);
+  const { canEdit, readOnlyReason, role } = useProjectAccess(task.projectId);
   const wasMerged = useSyncStatus(
     useCallback((status) => status.mergedIds.includes(task.id), [task.id])
   );
@@ -31,6 +32,7 @@ export function TaskNotices({ task }) {
       {readOnlyReason && (
         <Notice tone="neutral" icon="eye" message={describeError({ reason: readOnlyReason })} />
       )}
+      {role === 'client' && <ClientOfflineNotice />}
       {wasMerged && (
         <Notice icon="users" message={t('merged')} onDismiss={() => engine.dismissMerge(task.id)} />
       )}

@@ -23,9 +23,10 @@ export function useOwnerCandidates(project) {
   const urgentCounts = useCounts('task', getUrgentOwnerId);
 
   return Object.entries(project.members)
-    .map(([id, { displayName }]) => ({
+    .map(([id, { displayName, role }]) => ({
       id,
       displayName,
+      role,
       isSelf: id === userId,
       isAssignable: canBeAssigned(project, id, now),
       urgentCount: urgentCounts[id] ?? 0,

@@ -53,9 +53,10 @@ export async function fetchPage(db, description, pageToken) {
   };
 }
 
-function listenToDocument(db, description, { onChange, onError }) {
+function listenToDocument(db, description, { onChange, onError, onOnlineChange }) {
   let isFirst = true;
   function handleSnapshot(snapshot) {
+    onOnlineChange?.(!snapshot.metadata.fromCache);
     if (snapshot.metadata.fromCache) {
       // Listeners raise no error in an outage, so the profile's listener stands for the rest.
       // A first snapshot of a cached document precedes the server's answer, and is no outage.
@@ -98,9 +99,12 @@ function listenToQuery(db, description, { onChange, onError }) {
   return onSnapshot(buildQuery(db, description), LISTEN_OPTIONS, handleSnapshot, onError);
 }
 
-/** Reports the whole result once, then each difference. Returns a function that stops it. */
-export function listen(db, description, { onChange, onError }) {
-  const handlers = { onChange, onError: (error) => onError(createServiceError(error)) };
+/**
+ * Reports the whole result once, then each difference. Returns a function that stops it.
+ * A document's listener also calls the optional `onOnlineChange(isOnline)`.
+ */
+export function listen(db, description, { onError, ...otherHandlers }) {
+  const handlers = { ...otherHandlers, onError: (error) => onError(createServiceError(error)) };
   return (description.id ? listenToDocument : listenToQuery)(db, description, handlers);
 }
 
