@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { emailSchema, newPasswordSchema } from '../../domain/credentials.js';
 import { bindServices } from '../core/bindServices.js';
 import { db } from '../core/database.js';
-import { deleteMatches } from '../core/deleteMatches.js';
+import { purgeMatches } from '../core/deleteMatches.js';
 import { linkTokenInput } from '../core/linkTokenInput.js';
 import { LINK_LIFETIME_MINUTES } from './authLinks.js';
 import { getVerifiedEmail } from './authUsers.js';
@@ -39,7 +39,7 @@ export function createAuthFeature(services) {
     }),
     jobs: {
       purgeAuthLinks: (now) =>
-        deleteMatches(db.collection('authLinks').where('expiresAt', '<=', now)),
+        purgeMatches(db.collection('authLinks').where('expiresAt', '<=', now)),
     },
   };
 }

@@ -1,14 +1,13 @@
-import { db } from './database.js';
+import { MAX_WRITES_PER_SWEEP, writeMatches } from './writeMatches.js';
 
-const BATCH_SIZE = 400;
+const addDeletion = (batch, reference) => batch.delete(reference);
 
 /** Deletes every result of `query`, without their subcollections. */
-export async function deleteMatches(query) {
-  for (;;) {
-    const { docs } = await query.select().limit(BATCH_SIZE).get();
-    if (docs.length === 0) return;
-    const batch = db.batch();
-    docs.forEach(({ ref }) => batch.delete(ref));
-    await batch.commit();
-  }
+export function deleteMatches(query) {
+  return writeMatches(query, addDeletion);
+}
+
+/** `deleteMatches` for a scheduled job: a backlog over the limit is left to the next sweeps. */
+export function purgeMatches(query) {
+  return writeMatches(query, addDeletion, { maxCount: MAX_WRITES_PER_SWEEP });
 }

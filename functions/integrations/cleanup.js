@@ -1,5 +1,5 @@
 import { db } from '../core/database.js';
-import { deleteMatches } from '../core/deleteMatches.js';
+import { deleteMatches, purgeMatches } from '../core/deleteMatches.js';
 import { forEachDocument } from '../core/forEachDocument.js';
 
 function queryByField(collectionName, field, value) {
@@ -35,5 +35,5 @@ export async function removeUserIntegrations(userId) {
 }
 
 export function removeExpiredLinkCodes(now) {
-  return deleteMatches(db.collection('chatLinkCodes').where('expiresAt', '<=', now));
+  return purgeMatches(db.collection('chatLinkCodes').where('expiresAt', '<=', now));
 }

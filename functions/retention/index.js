@@ -1,19 +1,14 @@
 import { RETENTION_MS } from '../../domain/limits.js';
 import { removeAttachments } from '../attachments/removeAttachments.js';
 import { db, deleteAndRetire } from '../core/database.js';
-import { deleteMatches } from '../core/deleteMatches.js';
+import { deleteMatches, purgeMatches } from '../core/deleteMatches.js';
+import { forEachDocument } from '../core/forEachDocument.js';
 
-// The sweep runs each minute, so a backlog larger than this drains over several runs.
-const PURGE_BATCH_SIZE = 300;
+// Purging a task takes several requests. A larger backlog is left to the next sweeps.
+const TASK_PURGE_LIMIT = { maxPageCount: 10 };
 
-async function findExpired(query, field, cutoff) {
-  const snapshot = await query.where(field, '<', cutoff).limit(PURGE_BATCH_SIZE).select().get();
-  return snapshot.docs.map(({ ref }) => ref);
-}
-
-async function deleteExpired(query, field, cutoff) {
-  const references = await findExpired(query, field, cutoff);
-  await Promise.all(references.map((reference) => reference.delete()));
+function queryExpiredTombstones(source, now) {
+  return source.where('deletedAt', '<', now - RETENTION_MS).orderBy('deletedAt');
 }
 
 export async function purgeTask(reference, context) {
@@ -28,20 +23,21 @@ export async function purgeTask(reference, context) {
 export function createRetentionFeature({ fileStore }) {
   return {
     jobs: {
-      async purgeTasks(now) {
-        const tasks = await findExpired(db.collection('tasks'), 'deletedAt', now - RETENTION_MS);
-        for (const reference of tasks) await purgeTask(reference, { now, fileStore });
-      },
+      purgeTasks: (now) =>
+        forEachDocument(
+          queryExpiredTombstones(db.collection('tasks'), now).select('deletedAt'),
+          ({ ref }) => purgeTask(ref, { now, fileStore }),
+          TASK_PURGE_LIMIT
+        ),
 
       async purgeDeletedRows(now) {
-        const cutoff = now - RETENTION_MS;
-        await deleteExpired(db.collectionGroup('comments'), 'deletedAt', cutoff);
-        for (const name of ['notifications', 'savedFilters']) {
-          await deleteExpired(db.collection(name), 'deletedAt', cutoff);
-        }
+        await purgeMatches(queryExpiredTombstones(db.collectionGroup('comments'), now));
+        await purgeMatches(queryExpiredTombstones(db.collection('savedFilters'), now));
+        await purgeMatches(queryExpiredTombstones(db.collection('notifications'), now));
       },
 
-      purgeRateLimits: (now) => deleteExpired(db.collection('rateLimits'), 'expiresAt', now),
+      purgeRateLimits: (now) =>
+        purgeMatches(db.collection('rateLimits').where('expiresAt', '<', now)),
     },
   };
 }

@@ -7,7 +7,7 @@ import { INVITATION_ROLES, MAX_INVITATION_BATCH_SIZE } from '../../domain/teams/
 import { countSeats } from '../../domain/teams/seats.js';
 import { bindServices } from '../core/bindServices.js';
 import { db, readRows, stamp } from '../core/database.js';
-import { deleteMatches } from '../core/deleteMatches.js';
+import { purgeMatches } from '../core/deleteMatches.js';
 import { linkTokenInput } from '../core/linkTokenInput.js';
 import {
   acceptInvitation,
@@ -41,7 +41,7 @@ async function countTeamSeats({ teamId }, context) {
 
 // An expired invitation stays for a while, so that the project's owner can resend it.
 function purgeInvitations(now) {
-  return deleteMatches(db.collection('invitations').where('expiresAt', '<', now - RETENTION_MS));
+  return purgeMatches(db.collection('invitations').where('expiresAt', '<', now - RETENTION_MS));
 }
 
 export function createTeamsFeature(services) {

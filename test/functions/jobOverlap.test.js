@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, HOUR_MS } from '../../domain/days.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/days.js';
 import { reserveUpload } from '../../functions/attachments/uploads.js';
 import { runAll } from '../../functions/core/runAll.js';
 import { createServer } from '../../functions/createFunctions.js';
@@ -47,8 +47,10 @@ async function reserveBytes({ user, task }, sizeBytes, now) {
 }
 
 async function setUpPurge(collectionName, field) {
-  const path = await addDocument(collectionName, { [field]: LONG_AGO });
-  return () => expectMissing(path);
+  const expiredPath = await addDocument(collectionName, { [field]: LONG_AGO });
+  const currentFields = { [field]: Date.now() + HOUR_MS };
+  const currentPath = await addDocument(collectionName, currentFields);
+  return () => Promise.all([expectMissing(expiredPath), expectRow(currentPath, currentFields)]);
 }
 
 async function setUpUnassignment(collectionName) {
@@ -145,9 +147,11 @@ beforeAll(async () => {
   const now = Date.now();
   await Promise.all([sweep(now), runAll(Object.values(jobs).reverse(), now)]);
   await sweep(now - HOUR_MS);
+  // Every lease has expired by then, so only a record of the finished work prevents a repeat.
+  await sweep(now + MINUTE_MS);
 });
 
 // A job without a set-up fails here.
-test.each(Object.keys(jobs))('%s acts once in overlapping and late sweeps', (name) =>
+test.each(Object.keys(jobs))('%s acts once in overlapping, late and repeated sweeps', (name) =>
   checksByJobName[name]()
 );

@@ -23,7 +23,7 @@ export const QUERIES_BY_FILE = {
     defineQuery('notifications', ['userId'], ['updatedAt']),
     defineQuery('savedFilters', ['userId'], ['updatedAt']),
   ],
-  'src/sync/followFeed.js': [
+  'src/sync/followIncrementalFeed.js': [
     defineQuery('tasks', ['projectId'], ['position']),
     defineGroupQuery('comments', ['projectId'], []),
   ],
