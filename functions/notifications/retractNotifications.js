@@ -1,18 +1,17 @@
 import { DAY_MS } from '../../domain/days.js';
-import { db, stamp } from '../core/database.js';
+import { db, readRow, stamp } from '../core/database.js';
+import { MAX_WRITES_PER_SWEEP, writeMatches } from '../core/writeMatches.js';
 
 const RETENTION_MS = 90 * DAY_MS;
-const EXPIRY_BATCH_SIZE = 500;
 
 function queryLiveNotifications() {
   return db.collection('notifications').where('deletedAt', '==', null);
 }
 
 // The text is erased because the recipient can still read the tombstone.
-async function softDeleteAll(query, now) {
-  const { docs } = await query.select().get();
+function softDeleteAll(query, now, options) {
   const tombstone = stamp({ title: '', body: '', deletedAt: now });
-  await Promise.all(docs.map(({ ref }) => ref.update(tombstone)));
+  return writeMatches(query, (batch, reference) => batch.update(reference, tombstone), options);
 }
 
 /** Removes from every device the notifications whose fields equal those of `filters`. */
@@ -24,7 +23,18 @@ export async function retractNotifications(filters) {
   await softDeleteAll(query, Date.now());
 }
 
+/** Notifications quote task titles and comments, so `userIds` keep them only while members. */
+export async function retractFromNonMembers(projectId, userIds) {
+  if (userIds.length === 0) return;
+  const project = await readRow(`projects/${projectId}`);
+  await Promise.all(
+    userIds
+      .filter((userId) => !project?.memberIds.includes(userId))
+      .map((userId) => retractNotifications({ userId, projectId }))
+  );
+}
+
 export async function expireNotifications(now) {
   const query = queryLiveNotifications().where('createdAt', '<', now - RETENTION_MS);
-  await softDeleteAll(query.limit(EXPIRY_BATCH_SIZE), now);
+  await softDeleteAll(query, now, { maxCount: MAX_WRITES_PER_SWEEP });
 }

@@ -4,12 +4,12 @@ import { describeTaskEvent } from '../../domain/notifications/messages.js';
 import { isLive } from '../../domain/tasks/states.js';
 import { db, readRow, readRows } from '../core/database.js';
 import { hashSecret } from '../core/secrets.js';
-import { retractNotifications } from './retractNotifications.js';
+import { retractFromNonMembers, retractNotifications } from './retractNotifications.js';
 import { sendNotification } from './sendNotification.js';
 
 async function buildNotification(event, task, project) {
   const timeZone = project.members[event.userId].timezone;
-  const recipient = await readRow(`users/${event.userId}`);
+  const { region, uses24HourClock } = (await readRow(`users/${event.userId}`)) ?? {};
   return {
     // Hashing bounds the length of an id that concatenates several other ids.
     id: hashSecret(event.id),
@@ -18,7 +18,7 @@ async function buildNotification(event, task, project) {
     taskId: task.id,
     projectId: project.id,
     commentId: event.comment?.id ?? null,
-    ...describeTaskEvent(event, { task, project, timeZone, region: recipient?.region }),
+    ...describeTaskEvent(event, { task, project, timeZone, region, uses24HourClock }),
   };
 }
 
@@ -35,6 +35,9 @@ export async function sendTaskEvents(push, events, task, now) {
         sendNotification(push, await buildNotification(event, task, project), now)
       )
   );
+  // The trigger of a concurrent member removal can have run before these notifications existed.
+  const recipientIds = events.map(({ userId }) => userId);
+  await retractFromNonMembers(project.id, recipientIds);
 }
 
 async function sendCommentEvents(push, { taskId, commentId }, now) {
@@ -55,6 +58,12 @@ async function sendCommentEvents(push, { taskId, commentId }, now) {
 export async function handleCommentWritten(push, { before, after }, now) {
   if (!after) return;
   const commentKey = { taskId: after.taskId, commentId: after.id };
-  if (after.deletedAt !== null) await retractNotifications(commentKey);
-  else if (!before && !after.importId) await sendCommentEvents(push, commentKey, now);
+  if (after.deletedAt !== null) {
+    await retractNotifications(commentKey);
+  } else if (!before && !after.importId) {
+    await sendCommentEvents(push, commentKey, now);
+    // The trigger of a concurrent deletion can have run before these notifications existed.
+    const comment = await readRow(`tasks/${after.taskId}/comments/${after.id}`);
+    if (!comment || !isLive(comment)) await retractNotifications(commentKey);
+  }
 }

@@ -133,12 +133,23 @@ test('onTeamUpdated copies the latest plan', async () => {
   expect(await readRow(`projects/${project.id}`)).toMatchObject({ plan: 'pro', proExpiresAt });
 });
 
-test('retractOnMemberRemoval spares a member who has rejoined', async () => {
-  const updates = [omitMembers(project, [ben.id]), project];
-  const events = await recordEvents(`projects/${project.id}`, updates);
-  const notification = { id: task.id, userId: ben.id, type: 'assigned', projectId: project.id };
-  await sendNotification(undefined, notification, Date.now());
-  await deliverEvents('retractOnMemberRemoval', events);
+describe('retractOnMemberRemoval', () => {
+  async function deliverMembershipChanges(updates) {
+    const events = await recordEvents(`projects/${project.id}`, updates);
+    const notification = { id: task.id, userId: ben.id, type: 'assigned', projectId: project.id };
+    await sendNotification(undefined, notification, Date.now());
+    await deliverEvents('retractOnMemberRemoval', events);
+  }
 
-  expect(await readNotificationTypes(ben)).toEqual(['assigned']);
+  test('removes the notifications of a former member', async () => {
+    await deliverMembershipChanges([omitMembers(project, [ben.id])]);
+
+    expect(await readNotificationTypes(ben)).toEqual([]);
+  });
+
+  test('spares a member who has rejoined', async () => {
+    await deliverMembershipChanges([omitMembers(project, [ben.id]), project]);
+
+    expect(await readNotificationTypes(ben)).toEqual(['assigned']);
+  });
 });
