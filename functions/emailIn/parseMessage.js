@@ -3,6 +3,8 @@ import { compile } from 'html-to-text';
 import iconv from 'iconv-lite';
 import PostalMime from 'postal-mime';
 
+import { removeMailAddresses } from '../../domain/text/removeMailAddresses.js';
+
 const MAX_FORWARD_DEPTH = 5;
 // Bounds the time and memory that converting HTML takes.
 const MAX_HTML_TAG_COUNT = 200_000;
@@ -36,11 +38,15 @@ function getHeader(email, name) {
   return email.headers.find((header) => header.key === name)?.value.toLowerCase() ?? '';
 }
 
-/** Exchange marks its out-of-office replies as it does the mail that a rule forwards. */
+/**
+ * Exchange gives the loop header and `Auto-Submitted: auto-generated` to all mail that a rule sends.
+ * A reply also suppresses responses. Redirected mail can too, but it has `Resent-From`.
+ */
 function isExchangeAutoReply(email) {
   return (
-    getHeader(email, 'auto-submitted').startsWith('auto-generated') &&
-    /^(automatic reply|out of office( autoreply)?):/i.test(email.subject ?? '')
+    getHeader(email, 'x-ms-exchange-inbox-rules-loop') !== '' &&
+    getHeader(email, 'x-auto-response-suppress') === 'all' &&
+    getHeader(email, 'resent-from') === ''
   );
 }
 
@@ -70,11 +76,6 @@ function restoreWindows1252(text) {
   return text.replace(/[\x80-\x9F]+/g, (controlCharacters) =>
     iconv.decode(Buffer.from(controlCharacters, 'latin1'), 'windows-1252')
   );
-}
-
-function formatSender({ from }) {
-  if (!from?.address) return '';
-  return from.name ? `${from.name} <${from.address}>` : from.address;
 }
 
 function getBodyText({ text = '', html = '' }) {
@@ -116,7 +117,7 @@ async function collectContent(email, depth = 0) {
 }
 
 function formatForwardHeader(email) {
-  const sender = formatSender(email);
+  const sender = removeMailAddresses(email.from?.name || email.from?.address || '');
   const date = email.headers.find((header) => header.key === 'date')?.value;
   return [
     '**Forwarded message**',

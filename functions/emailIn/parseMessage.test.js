@@ -61,9 +61,15 @@ describe('parseMessage', () => {
       const message = await parseMessage(
         buildForward([`Content-Disposition: ${disposition}`], original)
       );
-      expect(message.text).toBe(
-        '**Forwarded message**\nFrom: Kim <kim@example.org>\nSubject: Quote\n\nIt is 400.'
-      );
+      expect(message.text).toBe('**Forwarded message**\nFrom: Kim\nSubject: Quote\n\nIt is 400.');
+    }
+  );
+
+  test.each(['kim@example.org', '"kim@example.org" <kim@example.org>'])(
+    'writes no address for a forwarded message from %s',
+    async (sender) => {
+      const message = await parseMessage(buildForward([], buildMessage([`From: ${sender}`])));
+      expect(message.text).toBe('**Forwarded message**\nFrom: kim\n\nBody');
     }
   );
 
@@ -73,18 +79,27 @@ describe('parseMessage', () => {
     ['From: MAILER-DAEMON@example.org', true],
     ['X-Autoreply: yes', true],
     ['Auto-Submitted: auto-generated', false],
+    ['X-Auto-Response-Suppress: All', false],
     ['Precedence: bulk', false],
   ])('with "%s", isAutomaticResponse is %s', async (header, expected) => {
     expect((await parseMessage(buildMessage([header]))).isAutomaticResponse).toBe(expected);
   });
 
   test.each([
-    ['Automatic reply: Quote', true],
-    ['FW: Quote', false],
-  ])('for "%s" from Exchange, isAutomaticResponse is %s', async (subject, expected) => {
-    const rawMessage = buildMessage(['Auto-Submitted: auto-generated', `Subject: ${subject}`]);
-    expect((await parseMessage(rawMessage)).isAutomaticResponse).toBe(expected);
-  });
+    ['a reply', ['Subject: Réponse automatique : Devis', 'X-Auto-Response-Suppress: All'], true],
+    ['a forward', ['Subject: TR: Devis'], false],
+    ['a redirect', ['Resent-From: <kim@example.org>', 'X-Auto-Response-Suppress: All'], false],
+  ])(
+    'for %s by an Exchange rule, with %j, isAutomaticResponse is %s',
+    async (_kind, headers, expected) => {
+      const rawMessage = buildMessage([
+        'Auto-Submitted: auto-generated',
+        'X-MS-Exchange-Inbox-Rules-Loop: kim@example.org',
+        ...headers,
+      ]);
+      expect((await parseMessage(rawMessage)).isAutomaticResponse).toBe(expected);
+    }
+  );
 
   test('gives a retry without Message-ID the same fingerprint', async () => {
     const first = await parseMessage(buildMessage(['Received: from a', 'Subject: Hi']));
