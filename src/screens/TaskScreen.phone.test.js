@@ -4,6 +4,7 @@ import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { AppState, Linking, Modal, Platform } from 'react-native';
 
 import { RETENTION_MS } from '../../domain/limits';
+import RELEASED_VALUES from '../../test/releasedData/format1/device.json';
 import { PROJECT, USER, buildTestTask, renderScreen } from '../../test/support/phone/renderScreen';
 import { showToast } from '../services/toast';
 import { TaskScreen } from './TaskScreen';
@@ -187,4 +188,16 @@ test('says so when no app can open a link in the notes', async () => {
   await renderTask({ notes: '[Call the printer](tel:5550100)' });
   await fireAsyncEvent(screen.getByRole('link', { name: 'Call the printer' }), 'press');
   expect(showToast.mock.lastCall[0].message).toBe('No app on this device can open that.');
+});
+
+test('shows a task, its comment, its file and a draft that storage format 1 holds', async () => {
+  await renderScreen(TaskScreen, {
+    params: { taskId: 'release1-brief' },
+    account: JSON.parse(RELEASED_VALUES['v1/account']),
+    storedValues: RELEASED_VALUES,
+  });
+  expect(screen.getByDisplayValue('Write the brief')).toBeOnTheScreen();
+  expect(screen.getByText(/the draft is ready/)).toBeOnTheScreen();
+  expect(screen.getByText('draft.txt')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('One more thing')).toBeOnTheScreen();
 });

@@ -50,8 +50,7 @@ export function buildTestTask(fields) {
   return { ...buildTask(fields, { project: PROJECT, actorId: USER.id, now }), updatedAt: now };
 }
 
-/** The real engine on a stored copy of `rowsByEntity`. It never connects, so edits stay queued. */
-async function openTestEngine(rowsByEntity) {
+async function createStoreWithCopy(rowsByEntity) {
   const keyValueStore = createMemoryStore({ values: new Map() });
   const copy = createServerCopy();
   const copyStore = createCopyStore(createAccountStorage(keyValueStore, USER.id), copy);
@@ -59,9 +58,13 @@ async function openTestEngine(rowsByEntity) {
   copyStore.startWriting({ isTakeover: false });
   Object.entries(rowsByEntity).forEach(([entity, rows]) => copy.setRows(entity, rows));
   await copyStore.flush();
+  return keyValueStore;
+}
 
+/** The real engine. It never connects, so edits stay queued. */
+async function openTestEngine(userId, keyValueStore) {
   let idCount = 0;
-  const engine = await openEngine(USER.id, {
+  const engine = await openEngine(userId, {
     keyValueStore,
     clock,
     tabs: openTabChannel(),
@@ -75,11 +78,15 @@ async function openTestEngine(rowsByEntity) {
 /**
  * A session for USER, whose copy holds TEAM and PROJECT unless `rows` replaces them.
  * `operations` maps an operation's name to its implementation, and `liveRows` a path to its rows.
+ * `account` and `storedValues` open another account on an existing device storage instead.
  */
 export async function createTestSession(options) {
   const { rows, operations = {}, liveRows = {}, isSignedIn = true } = options;
-  const engine = await openTestEngine({ user: [USER], team: [TEAM], project: [PROJECT], ...rows });
-  const account = { userId: USER.id, email: USER.email };
+  const { account = { userId: USER.id, email: USER.email }, storedValues } = options;
+  const keyValueStore = storedValues
+    ? createMemoryStore({ values: new Map(Object.entries(storedValues)) })
+    : await createStoreWithCopy({ user: [USER], team: [TEAM], project: [PROJECT], ...rows });
+  const engine = await openTestEngine(account.userId, keyValueStore);
   const actions = {
     signIn: jest.fn(),
     signUp: jest.fn(),

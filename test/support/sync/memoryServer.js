@@ -66,6 +66,11 @@ export function createMemoryServer(getNow) {
       return { results, rows };
     },
 
+    /** Stores `[path, row]` entries with their own `updatedAt`, and notifies no listener. */
+    restoreRows(entries) {
+      entries.forEach(([path, row]) => documents.set(path, row));
+    },
+
     addUser(id) {
       const profile = {
         id,
