@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { addDaysToDay, toDay } from '../../domain/days';
+import { listRenderedComponents } from '../../test/support/phone/listRenderedComponents';
 import { buildTestTask, PROJECT, renderScreen, USER } from '../../test/support/phone/renderScreen';
+import { DragDetector } from '../components/Drag/DragDetector';
 import { MatrixRowContent } from '../components/Matrix/MatrixRowContent';
 import { runToastAction } from '../services/toast';
 import { useMatrixStore } from '../store/matrixStore';
@@ -12,6 +14,15 @@ jest.mock('../components/Matrix/MatrixRowContent', () => ({
   MatrixRowContent: jest.fn(
     jest.requireActual('../components/Matrix/MatrixRowContent').MatrixRowContent
   ),
+}));
+
+// Jest has no layout. Each quadrant is a column 100 points wide; any other view starts at 0.
+jest.mock('../components/Drag/geometry', () => ({
+  ...jest.requireActual('../components/Drag/geometry'),
+  measureRelativeRect: ({ props: { testID = '' } }) => {
+    const quadrant = Number(testID.split('quadrant-')[1] ?? 1);
+    return { x: (quadrant - 1) * 100, y: 0, width: 100, height: 844 };
+  },
 }));
 
 const TODAY = toDay(Date.now(), USER.timezone);
@@ -99,6 +110,32 @@ describe('the matrix', () => {
     MatrixRowContent.mockClear();
     await act(async () => engine.update('task', 'Task0', { title: 'Renamed' }));
     expect(MatrixRowContent.mock.calls.map(([props]) => props.task.title)).toEqual(['Renamed']);
+  });
+});
+
+describe('during a drag', () => {
+  let dragHandlers;
+
+  const listRendersOfMove = (translation) =>
+    listRenderedComponents(async () => {
+      dragHandlers.onMove(translation);
+      await new Promise(requestAnimationFrame);
+    });
+
+  beforeEach(async () => {
+    await renderProject(buildManyTasks(16));
+    dragHandlers = screen.UNSAFE_getAllByType(DragDetector)[0].props;
+    screen.getAllByTestId('matrix-row')[0].props.onStartShouldSetResponderCapture();
+    await act(async () => dragHandlers.onLift({ props: {} }, { x: 50, y: 0 }));
+    await listRendersOfMove({ x: 0, y: 110 });
+  });
+
+  test.each([
+    ['within one gap', { x: 10, y: 115 }, []],
+    ['to the next gap', { x: 0, y: 170 }, ['DropMarker']],
+    ['to another quadrant', { x: 100, y: 110 }, ['DropMarker', 'DropOutline']],
+  ])('a move %s, by %j, renders only %j', async (_target, translation, expectedNames) => {
+    expect(await listRendersOfMove(translation)).toEqual(expectedNames);
   });
 });
 
