@@ -1,14 +1,14 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 
 import { getDateLocale, getTimeOptions } from '../../domain/dateFormats';
 import { countDaysBetween, toDay, toTime } from '../../domain/days';
-import { getDeviceCalendar } from '../services/deviceCalendarSettings';
+import { getDeviceLocale } from './deviceLocale';
 import { i18n } from './i18n';
 import { numberFormatter } from './numberFormat';
 
 const [{ languageTag }] = getLocales();
-const deviceCalendar = getDeviceCalendar();
-const DATE_LOCALE = getDateLocale(deviceCalendar.region);
+const deviceLocale = getDeviceLocale();
+const DATE_LOCALE = getDateLocale(deviceLocale.region);
 
 const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },
@@ -20,7 +20,7 @@ const DATE_STYLES = {
   weekdayNarrow: { weekday: 'narrow' },
   month: { month: 'long', year: 'numeric' },
   monthShort: { month: 'short' },
-  time: getTimeOptions(deviceCalendar),
+  time: getTimeOptions(deviceLocale),
 };
 
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };

@@ -1,14 +1,10 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
+
+import { getDeviceLocale } from '../locales/deviceLocale';
 
 /** The device's time zone, region, clock and first weekday (0 is Sunday), named as in a profile. */
 export function getDeviceCalendar() {
-  const [{ timeZone, firstWeekday, uses24hourClock }] = getCalendars();
-  const [{ regionCode }] = getLocales();
-  return {
-    timezone: timeZone ?? 'UTC',
-    region: regionCode,
-    uses24HourClock: uses24hourClock,
-    // expo-localization counts from 1 for Sunday.
-    weekStart: (firstWeekday ?? 2) - 1,
-  };
+  const [{ timeZone, firstWeekday }] = getCalendars();
+  // expo-localization counts from 1 for Sunday.
+  return { ...getDeviceLocale(), timezone: timeZone ?? 'UTC', weekStart: (firstWeekday ?? 2) - 1 };
 }

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-import { getDeviceCalendar } from './deviceCalendarSettings.web';
+import { getDeviceLocale } from './deviceLocale.web';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
@@ -11,5 +11,5 @@ test.each([
   ['ja', { region: 'JP', uses24HourClock: true }],
 ])('the browser language %s gives %j', (languageTag, expected) => {
   getLocales.mockReturnValue([{ languageTag }]);
-  expect(getDeviceCalendar()).toMatchObject(expected);
+  expect(getDeviceLocale()).toMatchObject(expected);
 });
