@@ -46,6 +46,8 @@ module.exports = {
   },
   plugins: [
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 256 }],
+    './plugins/withSharedTextFiles',
+    './plugins/withShareExtensionName',
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
@@ -71,10 +73,12 @@ module.exports = {
       {
         ios: {
           enabled: true,
+          appGroupId: `group.${APP_IDENTIFIER}`,
           activationRule: {
             supportsText: true,
             supportsWebUrlWithMaxCount: 1,
             supportsImageWithMaxCount: 10,
+            supportsMovieWithMaxCount: 10,
             supportsFileWithMaxCount: 10,
           },
         },

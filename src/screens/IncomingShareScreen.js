@@ -11,7 +11,6 @@ export function IncomingShareScreen() {
   const { t } = useTranslation('integrations');
   const share = useIncomingShare();
   if (!share) return <LoadingScreen />;
-  // On Android, expo-sharing reports a single .txt file as an empty share.
   const isUnreadable = share.text === '' && share.files.length === 0;
   return (
     <AddTaskPrompt
