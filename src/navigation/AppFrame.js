@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QuickAddHost } from '../components/QuickAdd/QuickAddHost';
 import { AppLock } from '../components/AppLock/AppLock';
+import { RowFileDrop } from '../components/Attachments/RowFileDrop';
 import { PurchaseRecovery } from '../components/Billing/PurchaseRecovery';
 import { DesktopHost } from '../components/Desktop/DesktopHost';
 import { PushHost } from '../components/Notifications/PushHost';
@@ -34,6 +35,7 @@ export function AppFrame({ isSignedIn, children }) {
         <PurchaseRecovery />
         {showsAccount && <QuickAddHost />}
         {showsAccount && <TaskMenuHost />}
+        {showsAccount && <RowFileDrop />}
       </View>
     </OpenTaskContext>
   );

@@ -17,6 +17,7 @@ import { ToastHost } from '../components/ui/ToastHost';
 import { useSession } from '../hooks/data/useSession';
 import { useActiveTheme } from '../hooks/useActiveTheme';
 import { CrashScreen } from '../screens/CrashScreen';
+import { suppressUnmatchedMouseUp } from '../services/unmatchedMouseUp';
 import { FONT_ASSETS } from '../theme/fontAssets';
 import { ThemeContext } from '../theme/ThemeContext';
 import { RootNavigator } from './RootNavigator';
@@ -53,6 +54,7 @@ export function AppShell() {
   useEffect(() => {
     SystemUI.setBackgroundColorAsync(backgroundColor);
   }, [backgroundColor]);
+  useEffect(() => suppressUnmatchedMouseUp(), []);
 
   return (
     <GestureHandlerRootView

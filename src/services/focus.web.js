@@ -10,3 +10,22 @@ export function captureFocus() {
 export function hasKeyboardFocus() {
   return document.activeElement.matches(':focus-visible');
 }
+
+/** False for an element of a covered screen, which stays laid out with `visibility: hidden`. */
+export function isVisible(element) {
+  return Boolean(element?.isConnected) && getComputedStyle(element).visibility === 'visible';
+}
+
+/** If no visible element has the focus, gives it to `lastFocused`, or else to `scene`'s heading. */
+export function recoverFocus(scene, lastFocused) {
+  if (document.activeElement !== document.body && isVisible(document.activeElement)) return;
+  if (isVisible(lastFocused)) {
+    lastFocused.focus({ preventScroll: true });
+    return;
+  }
+  const heading = [...scene.querySelectorAll('h1')].find(isVisible);
+  if (!heading) return;
+  heading.tabIndex = -1;
+  heading.style.outline = 'none';
+  heading.focus({ preventScroll: true });
+}

@@ -1,3 +1,5 @@
+import { getKeyName } from './keyNames';
+
 const TEXT_ENTRY = 'input, textarea, select, [contenteditable]';
 
 /**
@@ -10,7 +12,7 @@ export function subscribeToKeyPresses(onKeyPress) {
     if (document.querySelector('[aria-modal="true"]')) return;
     const hasCommandKey = event.ctrlKey || event.metaKey;
     if (hasCommandKey && event.shiftKey) return;
-    if (onKeyPress({ key: event.key, hasCommandKey, isTyping: isTyping(event) })) {
+    if (onKeyPress({ key: getKeyName(event), hasCommandKey, isTyping: isTyping(event) })) {
       event.preventDefault();
     }
   }

@@ -2,18 +2,18 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useRescheduleTask } from '../../hooks/calendar/useRescheduleTask';
 import { useTaskActions } from '../../hooks/data/useTaskActions';
 import { useIsLoadingAccount } from '../../hooks/sync/useIsLoadingAccount';
 import { useOpenTask } from '../../hooks/useOpenTask';
 import { formatDay } from '../../locales/format';
 import { spacing, TOUCH_TARGET } from '../../theme/tokens';
 import { TaskFlashList } from '../Task/TaskFlashList';
-import { TaskListRow } from '../Task/TaskListRow';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Skeleton } from '../ui/Skeleton';
-import { DraggableTask } from './DraggableTask';
+import { AgendaRow } from './AgendaRow';
 
 function EmptyDay({ canAdd }) {
   const { t } = useTranslation('calendar');
@@ -33,15 +33,20 @@ export function DayAgenda({ day, today, tasks, header, onAdd }) {
   const { t } = useTranslation('calendar');
   const { toggleDone } = useTaskActions();
   const openTask = useOpenTask();
+  const rescheduleTask = useRescheduleTask();
   const handlePress = useCallback((task) => openTask(task.id), [openTask]);
 
   const renderItem = useCallback(
     ({ item }) => (
-      <DraggableTask task={item} style={styles.row}>
-        <TaskListRow isTimeOnly task={item} onPress={handlePress} onToggle={toggleDone} />
-      </DraggableTask>
+      <AgendaRow
+        task={item}
+        day={day}
+        onPress={handlePress}
+        onToggle={toggleDone}
+        onReschedule={rescheduleTask}
+      />
     ),
-    [handlePress, toggleDone]
+    [day, handlePress, toggleDone, rescheduleTask]
   );
 
   const addButton = onAdd && (
@@ -76,5 +81,4 @@ export function DayAgenda({ day, today, tasks, header, onAdd }) {
 
 const styles = StyleSheet.create({
   title: { minHeight: TOUCH_TARGET, marginTop: 0, marginBottom: spacing.md },
-  row: { marginBottom: spacing.md },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOpenTask } from '../../hooks/useOpenTask';
 import { describeSpan } from '../../locales/describeSpan';
+import { createContextMenuHandler } from '../../store/taskMenuStore';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
 import { Touchable } from '../ui/Touchable';
@@ -66,6 +67,7 @@ export const GanttBar = memo(function GanttBar({
         applyShift(shifts.find(({ name }) => name === nativeEvent.actionName))
       }
       onKeyDown={handleKeyDown}
+      onContextMenu={onShift ? createContextMenuHandler(task.id) : undefined}
       onPress={() => openTask(task.id)}
       style={[styles.bar, frame]}>
       <View style={[styles.shape, task.status === 'done' && styles.done]}>

@@ -2,10 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useOpenTask } from '../../hooks/useOpenTask';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { describeSpan } from '../../locales/describeSpan';
 import { formatNumber } from '../../locales/format';
+import { createContextMenuHandler } from '../../store/taskMenuStore';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
@@ -42,9 +44,12 @@ function QuadrantHeading({ row, project }) {
 const TaskTitle = memo(function TaskTitle({ task, rowIndex, x, hiddenSide, onReveal, ...span }) {
   const { t } = useTranslation('gantt');
   const openTask = useOpenTask();
+  const { canEdit } = useProjectAccess(task.projectId);
   const isDone = task.status === 'done';
   return (
-    <View style={getRowFrame(rowIndex)}>
+    <View
+      onContextMenu={canEdit ? createContextMenuHandler(task.id) : undefined}
+      style={getRowFrame(rowIndex)}>
       <Touchable onPress={() => openTask(task.id)} style={styles.title}>
         <Text
           {...TEXT_PROPS}

@@ -50,6 +50,7 @@ export const MatrixRow = memo(function MatrixRow({ task, isOneLine, onToggleDone
       item={task}
       isEnabled={canEdit && !isSelecting}
       testID="matrix-row"
+      dataSet={canEdit ? { dropTaskId: task.id } : undefined}
       onContextMenu={canEdit ? handleContextMenu : undefined}
       onKeyDown={(event) => handleRowKey(event, task, { actions, registry, canEdit })}
       style={[rowStyles.card, styles.row, { backgroundColor: colors.card }]}>

@@ -1,11 +1,13 @@
 import { findNeighbour } from '../../../domain/matrix/neighbours';
 import { QUADRANTS } from '../../../domain/tasks/quadrants';
+import { getKeyName } from '../../services/keyNames';
 
 const DIRECTIONS = { ArrowUp: 'up', ArrowDown: 'down', ArrowLeft: 'left', ArrowRight: 'right' };
 
 /** Returns `{ run, focusedTask }` for a key that edits `task`, or undefined for any other key. */
-function findEditCommand({ key, altKey }, task, { actions, registry }) {
-  if (altKey) {
+function findEditCommand(event, task, { actions, registry }) {
+  const key = getKeyName(event);
+  if (event.altKey) {
     const run = { ArrowUp: actions.moveUp, ArrowDown: actions.moveDown }[key];
     return run && { run, focusedTask: task };
   }

@@ -16,7 +16,7 @@ import { QuadrantChip } from './QuadrantChip';
 import { SelectionBox } from './SelectionBox';
 import { TaskCheckbox } from './TaskCheckbox';
 
-function TaskCaption({ task, project, isTimeOnly }) {
+function TaskCaption({ task, project, isTimeOnly, lineCount }) {
   const { timezone } = useProfile();
   const deadline = useDeadlineLabel(task);
 
@@ -28,7 +28,7 @@ function TaskCaption({ task, project, isTimeOnly }) {
 
   const deadlineText = getDeadlineText();
   return (
-    <Text variant="meta" color="muted" numberOfLines={1}>
+    <Text variant="meta" color="muted" numberOfLines={lineCount}>
       {deadlineText && (
         <Text variant="meta" color={deadline.tone === 'danger' ? 'danger' : 'muted'}>
           {deadlineText}
@@ -51,13 +51,15 @@ export const TaskListRow = memo(function TaskListRow({
   onPress,
   onLongPress,
   onToggle,
+  accessibilityActions,
+  onAccessibilityAction,
   style,
 }) {
   const { colors } = useTheme();
   const { project, canEdit } = useProjectAccess(task.projectId);
   const ownerName = project?.members[task.ownerId]?.displayName;
   const isDone = task.status === 'done';
-  const { isNarrow } = useLayout();
+  const { hasLargeText, isNarrow } = useLayout();
   const quadrantChip = (
     <QuadrantChip
       quadrant={task.quadrant}
@@ -72,6 +74,7 @@ export const TaskListRow = memo(function TaskListRow({
 
   return (
     <View
+      dataSet={canEdit ? { dropTaskId: task.id } : undefined}
       onContextMenu={canEdit ? createContextMenuHandler(task.id) : undefined}
       style={[styles.row, surfaceStyle, style]}>
       {isSelecting && canEdit ? (
@@ -83,17 +86,24 @@ export const TaskListRow = memo(function TaskListRow({
         testID="task-list-row"
         onPress={() => onPress(task)}
         onLongPress={onLongPress && (() => onLongPress(task))}
+        accessibilityActions={accessibilityActions}
+        onAccessibilityAction={onAccessibilityAction}
         style={styles.body}>
         <View style={styles.text}>
           <Text
             variant="row"
             color={isDone ? 'muted' : 'text'}
-            numberOfLines={2}
+            numberOfLines={hasLargeText ? 4 : 2}
             style={isDone && styles.done}>
             {title}
           </Text>
           {passage}
-          <TaskCaption task={task} project={project} isTimeOnly={isTimeOnly} />
+          <TaskCaption
+            task={task}
+            project={project}
+            isTimeOnly={isTimeOnly}
+            lineCount={hasLargeText ? 2 : 1}
+          />
           {isNarrow && quadrantChip}
         </View>
         {!isNarrow && quadrantChip}

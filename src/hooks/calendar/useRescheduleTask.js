@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getRescheduleFields } from '../../../domain/calendar/calendarDays';
@@ -11,9 +12,12 @@ export function useRescheduleTask() {
   const { t } = useTranslation('calendar');
   const { timezone } = useProfile();
   const { updateTasksWithUndo } = useTaskActions();
-  return (task, day) => {
-    if (getDueDay(task, timezone) === day) return;
-    const fields = getRescheduleFields(task, day, timezone);
-    updateTasksWithUndo([{ id: task.id, fields }], t('moved', { day: formatDay(day, 'medium') }));
-  };
+  return useCallback(
+    (task, day) => {
+      if (getDueDay(task, timezone) === day) return;
+      const fields = getRescheduleFields(task, day, timezone);
+      updateTasksWithUndo([{ id: task.id, fields }], t('moved', { day: formatDay(day, 'medium') }));
+    },
+    [t, timezone, updateTasksWithUndo]
+  );
 }

@@ -1,0 +1,4 @@
+/** Phones receive files through the pickers only. */
+export function RowFileDrop() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** Phones have no mouse events; see the web twin. */
+export function suppressUnmatchedMouseUp() {
+  return () => {};
+}
