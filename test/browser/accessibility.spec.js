@@ -96,7 +96,7 @@ test('the account, integration and coaching screens pass axe on a phone', async 
   ]);
 });
 
-test('the sign-in, mailed link and client screens pass axe', async ({ page }) => {
+test('the sign-in, first project, mailed link and client screens pass axe', async ({ page }) => {
   const { owner, project, task, clientLink } = workspace;
   const [newEmail, invitedEmail] = [createEmail(), createEmail()];
   const unverifiedUser = await createUser({ emailVerified: false });
@@ -108,6 +108,13 @@ test('the sign-in, mailed link and client screens pass axe', async ({ page }) =>
   await expectNoViolations(page, 'Forgot password?');
   await signIn(page, unverifiedUser);
   await expectNoViolations(page, 'Create your first project');
+  await page.getByRole('button', { name: 'Create your first project' }).click();
+  await page.getByRole('button', { name: /^Start from/ }).click();
+  await page.getByRole('dialog', { name: 'Start from' }).waitFor();
+  await expectNoViolations(page, 'Start from');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('dialog', { name: 'New project' }).waitFor();
+  await closeDialog(page);
 
   await auditScreens(page, [
     [await readMailedPath(newEmail), newEmail],

@@ -1,7 +1,10 @@
-import { useEffect, useRef } from 'react';
+import { createContext, use, useEffect, useRef, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 
 import { SheetPanel } from './SheetPanel';
+
+/** Holds the enclosing sheet's `setIsCovered`, or null outside a sheet. */
+const ParentSheetContext = createContext(null);
 
 /**
  * A bottom sheet on phones and a dialog on wide screens. `onHidden` runs once it has left the
@@ -9,6 +12,15 @@ import { SheetPanel } from './SheetPanel';
  */
 export function Sheet({ isVisible, onClose, onHidden, title, label, ...panelProps }) {
   const wasVisible = useRef(false);
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = use(ParentSheetContext);
+
+  // A browser would otherwise expose both modals to a screen reader.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isVisible || !setIsParentCovered) return undefined;
+    setIsParentCovered(true);
+    return () => setIsParentCovered(false);
+  }, [isVisible, setIsParentCovered]);
 
   // Android's Modal has no onDismiss event.
   useEffect(() => {
@@ -23,11 +35,14 @@ export function Sheet({ isVisible, onClose, onHidden, title, label, ...panelProp
       navigationBarTranslucent
       visible={Boolean(isVisible)}
       aria-label={label ?? title}
+      aria-hidden={isCovered}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
       onDismiss={onHidden}>
-      <SheetPanel title={title} onClose={onClose} {...panelProps} />
+      <ParentSheetContext value={setIsCovered}>
+        <SheetPanel title={title} onClose={onClose} {...panelProps} />
+      </ParentSheetContext>
     </Modal>
   );
 }
