@@ -9,6 +9,7 @@ import { THEMES } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { PinnedContent } from './PinnedContent';
 import { Text } from './Text';
 
 // The tab bar with the sync indicator above it.
@@ -33,10 +34,12 @@ function ToastMessage({ message, actionLabel, onAction, tone }) {
           { backgroundColor: inverseTheme.colors.card },
         ]}>
         {TONE_ICONS[tone] && <Icon name={TONE_ICONS[tone]} size={18} color={tone} />}
-        <Text variant="row" style={styles.message}>
-          {message}
-        </Text>
-        {onAction && <Button variant="link" label={actionLabel} onPress={handleAction} />}
+        <PinnedContent>
+          <Text variant="row" style={styles.message}>
+            {message}
+          </Text>
+          {onAction && <Button variant="link" label={actionLabel} onPress={handleAction} />}
+        </PinnedContent>
       </View>
     </ThemeContext>
   );
@@ -52,6 +55,8 @@ export function ToastHost({ position = 'bottom' }) {
   return (
     <Toast
       config={TOAST_CONFIG}
+      // The default type renders an invisible button before the first toast, which takes the focus.
+      type="message"
       position={position}
       topOffset={insets.top + spacing.gutter}
       bottomOffset={insets.bottom + (isWide ? spacing.xl : TAB_BAR_CLEARANCE)}
