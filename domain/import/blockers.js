@@ -1,6 +1,6 @@
 import { MAX_BLOCKERS } from '../gantt/dependencies.js';
 import { groupBy } from './groupBy.js';
-import { keepUnreadValue } from './items.js';
+import { joinTitles, keepUnreadValue } from './items.js';
 
 /** The indexes that wait on no cycle, by topological sort. */
 function findAcyclicIndexes(blockerLists) {
@@ -21,22 +21,30 @@ function findAcyclicIndexes(blockerLists) {
   return acyclicIndexes;
 }
 
+function moveLinksToNotes(item, reason, blockers) {
+  if (blockers.length > 0) keepUnreadValue(item, reason, 'Waits on', joinTitles(blockers));
+}
+
 /**
  * For each of one project's `items`, the indexes of the items that it waits on. Links that the
- * plan or the app's rules do not allow go to the notes.
+ * plan or the app's rules do not allow go to the notes, as do those to a blocker outside `items`.
  */
 export function resolveBlockers(items, { canLink }) {
-  const indexesByKey = new Map(items.map((item, index) => [item.key, index]));
+  const indexesByItem = new Map(items.map((item, index) => [item, index]));
   const blockerLists = items.map((item) =>
-    [...new Set(item.blockerKeys)].flatMap((key) => indexesByKey.get(key) ?? [])
+    [...item.blockers].flatMap((blocker) => indexesByItem.get(blocker) ?? [])
   );
   const acyclicIndexes = findAcyclicIndexes(blockerLists);
 
-  return blockerLists.map((blockers, index) => {
-    const isAllowed = canLink && acyclicIndexes.has(index) && blockers.length <= MAX_BLOCKERS;
-    if (isAllowed || blockers.length === 0) return blockers;
-    const titles = blockers.map((blocker) => items[blocker].title).join(', ');
-    keepUnreadValue(items[index], 'links_in_notes', 'Waits on', titles);
+  return items.map((item, index) => {
+    const isValid = acyclicIndexes.has(index) && blockerLists[index].length <= MAX_BLOCKERS;
+    const isLinkable = (blocker) => isValid && indexesByItem.has(blocker);
+    const linkableBlockers = [...item.blockers].filter(isLinkable);
+    const otherBlockers = [...item.blockers].filter((blocker) => !isLinkable(blocker));
+
+    moveLinksToNotes(item, 'links_in_notes', otherBlockers);
+    if (canLink) return linkableBlockers.map((blocker) => indexesByItem.get(blocker));
+    moveLinksToNotes(item, 'links_need_pro', linkableBlockers);
     return [];
   });
 }

@@ -1,6 +1,7 @@
 import { buildTask } from '../tasks/buildTask.js';
 import { splitIntoComments } from '../tasks/fitTaskText.js';
 import { getDefaultPosition } from '../tasks/positions.js';
+import { removeMailAddresses } from '../text/removeMailAddresses.js';
 
 /** A finished task without a completion time counts at its deadline, not in today's report. */
 function getTimes(plannedTask, deadline, now) {
@@ -17,7 +18,7 @@ function buildComments(comments, task, user) {
   return comments
     .flatMap(({ body, authorName, createdAt }) => {
       const isOwn = !authorName || authorName === user.displayName;
-      const parts = splitIntoComments(isOwn ? body : `${authorName}: ${body}`);
+      const parts = splitIntoComments(isOwn ? body : `${removeMailAddresses(authorName)}: ${body}`);
       return parts.map((part, index) => ({
         body: part,
         createdAt: index === 0 ? createdAt : null,

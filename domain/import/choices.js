@@ -23,6 +23,8 @@ export const COLUMN_FIELDS = [
   'createdAt',
   'key',
   'parent',
+  'blockedBy',
+  'blocking',
   'extra',
 ];
 

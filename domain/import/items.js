@@ -1,4 +1,5 @@
 import { DEFAULT_QUADRANT } from '../tasks/quadrants.js';
+import { removeMailAddresses } from '../text/removeMailAddresses.js';
 
 /** An item is a task as a reader found it, before the app's limits apply. */
 export function createItem(fields) {
@@ -8,7 +9,8 @@ export function createItem(fields) {
     // The file's own identifiers.
     key: '',
     parentKey: '',
-    blockerKeys: [],
+    // The items that this one waits on.
+    blockers: new Set(),
     // Empty for the project that is named after the file.
     projectKey: '',
     title: '',
@@ -42,6 +44,10 @@ export function addExtra(item, label, value) {
   if (value) item.extras.push(`${label}: ${value}`);
 }
 
+export function addPersonExtra(item, label, name) {
+  if (name) addExtra(item, label, removeMailAddresses(name));
+}
+
 export function addWarning(item, reason, value = '') {
   item.warnings.push({ reason, value });
 }
@@ -62,6 +68,10 @@ export function setSchedule(item, { start, due }) {
 
 export function createAssignee(name, email = '') {
   return name || email ? { name: name || email, email } : null;
+}
+
+export function joinTitles(items) {
+  return [...items].map(({ title }) => title).join(', ');
 }
 
 export function splitList(text) {

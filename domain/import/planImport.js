@@ -3,7 +3,7 @@ import { toSingleLine, truncateText } from '../tasks/fitTaskText.js';
 import { resolveBlockers } from './blockers.js';
 import { fitItem } from './fitItem.js';
 import { groupBy } from './groupBy.js';
-import { addExtra } from './items.js';
+import { addPersonExtra } from './items.js';
 import {
   assertRowCount,
   assertWithinLimit,
@@ -27,7 +27,7 @@ function planTasks(items, { priorities = [], people = [], canLink = false }) {
 
   return items.map((item, index) => {
     const ownerId = memberIds.get(item.assignee?.name) ?? null;
-    if (!ownerId) addExtra(item, 'Assigned to', item.assignee?.name);
+    if (!ownerId) addPersonExtra(item, 'Assigned to', item.assignee?.name);
     return {
       ...fitItem(item),
       quadrant: quadrants.get(item.priority) ?? item.quadrant,

@@ -1,6 +1,6 @@
 import { toSingleLine } from '../tasks/fitTaskText.js';
 import { groupBy } from './groupBy.js';
-import { addExtra, addWarning, keepUnreadValue } from './items.js';
+import { addExtra, addWarning, joinTitles, keepUnreadValue } from './items.js';
 
 /** Maps each sub-task to its parent, which is named by its key or, as in Asana, by its title. */
 function findParents(items) {
@@ -70,6 +70,7 @@ function mergeIntoChecklist(host, item) {
     item.priority && item.priority !== host.priority && item.priority,
     item.startDate && `Start: ${item.startDate}`,
     item.tags.length > 0 && `Tags: ${item.tags.join(', ')}`,
+    item.blockers.size > 0 && `Waits on: ${joinTitles(item.blockers)}`,
     ...item.extras.filter((extra) => !host.extras.includes(extra)),
   ];
   host.checklist.push({ text: title, done: item.status === 'done' }, ...item.checklist);

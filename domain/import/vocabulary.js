@@ -58,4 +58,6 @@ export const findColumnField = createLookup([
   ['repeat', 'repeat, repeats, recurrence'],
   ['key', 'id, task id, issue id, key'],
   ['parent', 'parent, parent task, parent id'],
+  ['blockedBy', 'blocked by, blocked by (dependencies), depends on, waits on'],
+  ['blocking', 'blocking (dependencies)'],
 ]);

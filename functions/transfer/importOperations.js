@@ -35,9 +35,10 @@ function omitUnavailableOwners(plannedProject, project, now) {
 }
 
 export async function previewFile(input, caller) {
-  const { userId } = caller;
+  const { user, userId, now } = caller;
   const source = await readUpload(input, caller);
-  const plan = planImport(source, { fileName: input.fileName });
+  // The team is chosen after the preview, so the plan of the user's own team stands in for it.
+  const plan = planImport(source, { fileName: input.fileName, canLink: isPro(user, now) });
   const importId = deriveId(userId, input.base64);
   const locations = await Promise.all(
     plan.projects.map(({ key }) => locateProject({ importId, projectKey: key, userId }))

@@ -41,6 +41,22 @@ async function importWithTeammate() {
   return { teammate, projectId };
 }
 
+describe('importing a dependency', () => {
+  const text = 'Title,Blocked By\nPlan,\nShip,Plan';
+
+  test('links the tasks on Pro', async () => {
+    const user = await createUser();
+    await makePro(user);
+    const [blocker, task] = await readTasks(await importProject(user, { text }));
+    expect(task).toMatchObject({ blockedBy: [blocker.id], notes: '' });
+  });
+
+  test('writes it in the notes on the free plan', async () => {
+    const [, task] = await readTasks(await importProject(await createUser(), { text }));
+    expect(task).toMatchObject({ blockedBy: [], notes: '- Waits on: Plan' });
+  });
+});
+
 describe('importing a file', () => {
   test('stores the importer’s tasks in the chosen quadrants', async () => {
     const user = await createUser();

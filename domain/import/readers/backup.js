@@ -52,12 +52,21 @@ function readTask({ id, ownerName, blockedBy, attachments, ...fields }, projectK
     ...fields,
     key: id,
     projectKey,
-    blockerKeys: blockedBy,
     priority: `Quadrant ${fields.quadrant}`,
     assignee: createAssignee(ownerName),
   });
   if (attachments.length > 0) addWarning(item, 'attachments_omitted');
   return item;
+}
+
+function readProjectTasks(tasks, projectKey) {
+  const items = tasks.map((task) => readTask(task, projectKey));
+  const itemsById = new Map(items.map((item) => [item.key, item]));
+  // A link to a task that is in the Trash or in another project was already inactive.
+  tasks.forEach(({ blockedBy }, index) => {
+    items[index].blockers = new Set(blockedBy.flatMap((id) => itemsById.get(id) ?? []));
+  });
+  return items;
 }
 
 /** Reads the app's own export. `backup` is the output of `backupSchema`. */
@@ -69,9 +78,7 @@ export function readBackup(backup) {
       ...fields,
       key: String(index),
     })),
-    items: backup.projects.flatMap(({ tasks }, index) =>
-      tasks.map((task) => readTask(task, String(index)))
-    ),
+    items: backup.projects.flatMap(({ tasks }, index) => readProjectTasks(tasks, String(index))),
     warnings: trashCount > 0 ? [{ reason: 'trash_omitted', value: String(trashCount) }] : [],
   };
 }

@@ -5,6 +5,7 @@ import { groupBy } from '../groupBy.js';
 import { readDate } from '../itemDates.js';
 import {
   addExtra,
+  addPersonExtra,
   addWarning,
   createAssignee,
   createItem,
@@ -65,12 +66,11 @@ function readDateProperty(item, todo, name, context) {
   return { ...date, timeZone };
 }
 
-function readAssignee(todo) {
-  const attendee = todo.getFirstProperty('attendee');
-  return createAssignee(
-    attendee?.getParameter('cn'),
-    getText(todo, 'attendee').replace(/^mailto:/i, '')
-  );
+function readPerson(property) {
+  const address = getRawValue(property)
+    .trim()
+    .replace(/^mailto:/i, '');
+  return createAssignee(property?.getParameter('cn'), address);
 }
 
 function addOtherProperties(item, todo) {
@@ -82,9 +82,11 @@ function addOtherProperties(item, todo) {
     if (CONSUMED_PROPERTY_PATTERN.test(name) || isRedundant || property === assigneeProperty)
       continue;
 
+    const label = name.charAt(0).toUpperCase() + name.slice(1);
     if (name === 'comment') item.comments.push({ body: value, authorName: '', createdAt: null });
     else if (type === 'binary') addWarning(item, 'attachments_omitted');
-    else addExtra(item, name.charAt(0).toUpperCase() + name.slice(1), value);
+    else if (type === 'cal-address') addPersonExtra(item, label, readPerson(property)?.name);
+    else addExtra(item, label, value);
   }
   for (const alarm of todo.getAllSubcomponents('valarm')) {
     addExtra(item, 'Reminder', getText(alarm, 'trigger'));
@@ -106,7 +108,7 @@ function readTodo(todo, line, context) {
     notes: getText(todo, 'description'),
     status: STATUSES[statusName] ?? (isComplete && !statusName ? 'done' : 'open'),
     tags: todo.getAllProperties('categories').flatMap((property) => property.getValues()),
-    assignee: readAssignee(todo),
+    assignee: readPerson(todo.getFirstProperty('attendee')),
     ...getPriority(Number(getText(todo, 'priority'))),
   });
   const readProperty = (name) => readDateProperty(item, todo, name, context);

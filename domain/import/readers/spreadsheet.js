@@ -13,6 +13,7 @@ import {
 import { setRepeat } from '../repeats.js';
 import { addOtherCells, listRecords } from '../tables.js';
 import { findQuadrant, findStatus } from '../vocabulary.js';
+import { readDependencyColumns } from './dependencyColumns.js';
 import { parseListLine } from './lines.js';
 
 const TASK_FIELDS = COLUMN_FIELDS.filter((field) => field !== 'extra');
@@ -103,6 +104,7 @@ export function readSpreadsheet(tables, options) {
   const records = sheets.flatMap((sheet) => sheet.records).map(clearEmptyDates);
   const context = resolveDateOrder(records, DATE_FIELDS, options);
   const items = records.map((record) => readTask(record, context));
+  readDependencyColumns(items, records);
   const isAsana = tables.every(isAsanaTable);
   if (isAsana) selectAsanaProjects(items);
   // People refer to a spreadsheet's tasks by their numbers, but not to Asana's.

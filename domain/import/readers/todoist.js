@@ -2,7 +2,14 @@ import { resolveSchedule } from '../../quickAdd/schedule.js';
 import { getDayOfMonth, getNextRepeatDay } from '../../repeats/repeatDays.js';
 import { parseDate, parseTimeZone, splitTime } from '../dates.js';
 import { parseOnce, readDate, readInstant, resolveDateOrder } from '../itemDates.js';
-import { addExtra, createAssignee, createItem, keepUnreadValue, setSchedule } from '../items.js';
+import {
+  addExtra,
+  addPersonExtra,
+  createAssignee,
+  createItem,
+  keepUnreadValue,
+  setSchedule,
+} from '../items.js';
 import { parseRepeatPhrase } from '../repeats.js';
 import { addOtherCells, hasColumns, listNamedRecords } from '../tables.js';
 import { toKeyword } from '../vocabulary.js';
@@ -128,7 +135,7 @@ export function readTodoist(table, options) {
       ancestors.push({ indent, key: item.key });
       if (type && type !== 'task') keepUnreadValue(item, 'unknown_value', 'Type', values.type);
       if (!item.parentKey) addExtra(item, 'Section', section);
-      if (authors.size > 1) addExtra(item, 'Created by', removeUserId(values.author));
+      if (authors.size > 1) addPersonExtra(item, 'Created by', removeUserId(values.author));
       addOtherCells(item, record);
       items.push(item);
     }
