@@ -5,6 +5,7 @@ const MEGABYTE = 1024 * 1024;
 export const MAX_IMPORT_BYTES = 20 * MEGABYTE;
 export const MAX_UNPACKED_BYTES = 200 * MEGABYTE;
 export const MAX_ROW_COUNT = 20_000;
+export const MAX_WORKBOOK_CELL_COUNT = 10_000_000;
 export const MAX_COMMENT_COUNT = 100_000;
 export const MAX_PROJECT_COUNT = 200;
 

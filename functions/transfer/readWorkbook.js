@@ -6,12 +6,18 @@ import { formatWallClock } from '../../domain/import/dates.js';
 import {
   assertRowCount,
   assertUnpackedSize,
+  assertWithinLimit,
   createFileRefusal,
+  MAX_WORKBOOK_CELL_COUNT,
 } from '../../domain/import/limits.js';
 import { createRow, HEADER_SEARCH_ROW_COUNT } from '../../domain/import/tables.js';
+import { measureSheet } from './measureSheet.js';
 
 // Only a row whose last cell has a value ends this way, so the count is a lower bound.
 const FILLED_ROW_END = '</c></row>';
+const EXCEL_ROW_LIMIT = 1_048_576;
+// The memory that an empty row takes.
+const ROW_OVERHEAD_IN_CELLS = 8;
 
 function listEntries(bytes) {
   const entries = [];
@@ -24,15 +30,13 @@ function listEntries(bytes) {
   return entries;
 }
 
-function countFilledRows(sheetBytes) {
-  const xml = Buffer.from(sheetBytes.buffer, sheetBytes.byteOffset, sheetBytes.length);
-  let rowCount = 0;
-  let index = xml.indexOf(FILLED_ROW_END);
-  while (index !== -1) {
-    rowCount += 1;
-    index = xml.indexOf(FILLED_ROW_END, index + 1);
-  }
-  return rowCount;
+const countFilledRows = (xml) => xml.split(FILLED_ROW_END).length - 1;
+
+/** The parser allocates every cell between A1 and a sheet's furthest value. */
+function countAllocatedCells(xml) {
+  const { lastRow, lastFilledRow, lastFilledColumn } = measureSheet(xml);
+  if (lastRow > EXCEL_ROW_LIMIT) throw createFileRefusal('damaged_workbook');
+  return lastFilledRow * (lastFilledColumn + ROW_OVERHEAD_IN_CELLS);
 }
 
 /** Checks the limits before any XML is parsed. fflate never exceeds an entry's declared size. */
@@ -43,10 +47,12 @@ function assertWorkbookLimits(bytes) {
   assertUnpackedSize(entries.reduce((sum, entry) => sum + entry.originalSize, 0));
 
   const sheets = unzipSync(bytes, { filter: ({ name }) => name.startsWith('xl/worksheets/') });
-  const rowCounts = Object.values(sheets).map(
-    (sheet) => countFilledRows(sheet) - HEADER_SEARCH_ROW_COUNT
+  const sheetXmls = Object.values(sheets).map(({ buffer, byteOffset, length }) =>
+    Buffer.from(buffer, byteOffset, length).toString('latin1')
   );
-  assertRowCount(rowCounts.reduce((sum, rowCount) => sum + rowCount, 0));
+  const sumSheets = (getCount) => sheetXmls.reduce((sum, xml) => sum + getCount(xml), 0);
+  assertRowCount(sumSheets((xml) => countFilledRows(xml) - HEADER_SEARCH_ROW_COUNT));
+  assertWithinLimit(sumSheets(countAllocatedCells), MAX_WORKBOOK_CELL_COUNT, 'too_many_cells');
 }
 
 function formatCell(value) {

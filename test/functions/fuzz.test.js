@@ -5,7 +5,14 @@ import fc from 'fast-check';
 import { BRIDGE_SECRET, getFunctionsUrl } from '../../dev/addresses.js';
 import { CHAT_PROVIDERS } from '../../domain/integrations/records.js';
 import { callOperation, createProject, createUser, readRow } from '../support/fixtures.js';
-import { assertProperty, chatText, generateText, quickAddText, rawMail } from '../support/fuzz.js';
+import {
+  assertProperty,
+  chatText,
+  generateText,
+  notesText,
+  quickAddText,
+  rawMail,
+} from '../support/fuzz.js';
 import {
   connectBot,
   enableIntegration,
@@ -55,6 +62,17 @@ test('half an emoji in a change is stored as a replacement character', async () 
   await sendTaskCreation({ title: `Aim ${HALF_EMOJI}`, tags: { [HALF_EMOJI]: true } }, taskId);
 
   expect(await readRow(`tasks/${taskId}`)).toMatchObject({ title: 'Aim \uFFFD', tags: ['\uFFFD'] });
+});
+
+test('an uploaded file is imported or refused', () => {
+  const csvText = fc
+    .tuple(quickAddText, quickAddText, notesText)
+    .map((cells) => `Title,Due,Notes,Tags,Project,Comments\n${cells.join()}`);
+  function sendFile(text) {
+    const file = { fileName: 'Tasks.csv', base64: Buffer.from(text).toString('base64') };
+    return callOperation(user, 'transfer.importFile', { ...file, teamId: user.teamId });
+  }
+  return assertStatuses(csvText, sendFile, [200, 400]);
 });
 
 test('a dictation makes a task or is refused as empty', async () => {

@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import writeExcelFile from 'write-excel-file/universal';
@@ -143,7 +143,22 @@ function buildOversizedWorkbook() {
   return bytes;
 }
 
+/** A workbook of one task, followed by the XML of one more row. */
+async function buildWorkbookWithRow(rowXml) {
+  const entries = unzipSync(new Uint8Array(await writeWorkbook([['Title'], ['Plan']])));
+  const name = 'xl/worksheets/sheet1.xml';
+  const xml = strFromU8(entries[name]).replace('</sheetData>', `${rowXml}</sheetData>`);
+  return zipSync({ ...entries, [name]: strToU8(xml) });
+}
+
+test('a distant cell that has only formatting is ignored', async () => {
+  const workbook = await buildWorkbookWithRow('<row r="9000"><c r="XFD9000" s="0"/></row>');
+  expect((await planFile(workbook)).tasks).toMatchObject([{ title: 'Plan' }]);
+});
+
 test.each([
+  ['too_many_cells', () => buildWorkbookWithRow('<row r="9000"><c r="XFD9000"><v>1</v></c></row>')],
+  ['damaged_workbook', () => buildWorkbookWithRow('<row r="999999999"/>')],
   ['import_too_large', () => Buffer.alloc(MAX_IMPORT_BYTES + 1)],
   ['workbook_too_large', buildOversizedWorkbook],
   ['too_many_rows', () => `Title\n${'Plan\n'.repeat(MAX_ROW_COUNT + 1)}`],
@@ -161,5 +176,5 @@ test.each([
   ['newer_export', () => '{"format":"fourmost","version":2}'],
   ['only_events', () => readFixture('tasks.ics').replaceAll('VTODO', 'VEVENT')],
 ])('a file is refused with the reason %s', async (reason, buildContent) => {
-  await expect(planFile(buildContent())).rejects.toMatchObject({ reason });
+  await expect(planFile(await buildContent())).rejects.toMatchObject({ reason });
 });
