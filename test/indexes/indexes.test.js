@@ -7,6 +7,8 @@ import { QUERIES_BY_FILE } from './queryShapes.js';
 // The capture groups hold the field's name, where it is a literal.
 const INDEXED_CLAUSE =
   /where\((?:'(\w+)'|\w+), '(?:[<>]=?|!=|not-in)'|orderBy(?:\(|: \[?)(?:'(\w+)')?|collectionGroup\(/g;
+const EQUALITY_CLAUSE = /where\('(\w+)', '(?:==|in|array-contains)'/g;
+const CHAIN_BOUNDARY = /;|\.collection\(/;
 const COMMENT = /\/\*[\s\S]*?\*\/|^\s*\/\/.*/gm;
 
 const sourceFiles = ['src', 'functions']
@@ -55,6 +57,19 @@ test('every range, order and collection group in the source is listed', () => {
       .filter((match) => !isListed(match[1] ?? match[2]))
       .map(([clause]) => `${file}: ${clause}`);
   });
+
+  expect(unlistedClauses).toEqual([]);
+});
+
+test('every equality filter that is chained to a range or an order is listed', () => {
+  const unlistedClauses = Object.entries(QUERIES_BY_FILE).flatMap(([file, queries]) =>
+    readCode(file)
+      .split(CHAIN_BOUNDARY)
+      .filter((chain) => chain.match(INDEXED_CLAUSE))
+      .flatMap((chain) => [...chain.matchAll(EQUALITY_CLAUSE)])
+      .filter(([, field]) => !queries.some((query) => query.equalFields.includes(field)))
+      .map(([clause]) => `${file}: ${clause}`)
+  );
 
   expect(unlistedClauses).toEqual([]);
 });
