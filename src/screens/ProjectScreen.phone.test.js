@@ -154,8 +154,9 @@ describe('a task that is becoming urgent', () => {
     expect(screen.queryByText('Becoming urgent')).toBeNull();
   });
 
-  test('has a mark without actions in a read-only project', async () => {
-    await renderProject(tasks, { project: { ...PROJECT, archived: true } });
+  test('has a mark without actions for a viewer', async () => {
+    const members = { [USER.id]: { ...PROJECT.members[USER.id], role: 'viewer' } };
+    await renderProject(tasks, { project: { ...PROJECT, members } });
     expect(screen.getByText('Becoming urgent')).toBeOnTheScreen();
     expect(screen.queryByText('Move to Do first')).toBeNull();
   });
