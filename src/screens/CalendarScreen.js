@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { CalendarBody } from '../components/Calendar/CalendarBody';
 import { PeriodButtons, TodayButton, UnitSwitch } from '../components/Calendar/CalendarControls';
 import { FilterButton } from '../components/Filters/FilterButton';
-import { QuickAddButton } from '../components/QuickAdd/QuickAddButton';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { useCalendar } from '../hooks/calendar/useCalendar';
@@ -41,7 +40,6 @@ export function CalendarScreen() {
   return (
     <Screen
       maxWidth={null}
-      overlay={<QuickAddButton defaults={{ dueDay: calendar.selectedDay }} />}
       header={
         <View onLayout={onHeaderLayout}>
           <ScreenHeader

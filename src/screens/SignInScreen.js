@@ -12,6 +12,7 @@ import { Notice } from '../components/ui/Notice';
 import { TextField } from '../components/ui/TextField';
 import { useCredentialsForm } from '../hooks/auth/useCredentialsForm';
 import { useSession } from '../hooks/data/useSession';
+import { spacing } from '../theme/tokens';
 
 export function SignInScreen() {
   const { t } = useTranslation('auth');
@@ -68,5 +69,10 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -spacing.md,
+  },
 });

@@ -66,6 +66,7 @@ export const DayCell = memo(function DayCell({
   day,
   tasks,
   lineCount,
+  hasDivider,
   isToday,
   isSelected,
   isOutside,
@@ -75,7 +76,10 @@ export const DayCell = memo(function DayCell({
   const restingInk = isOutside ? 'muted' : 'text';
   const ink = isToday ? 'link' : restingInk;
   return (
-    <DropZone zoneId={day} style={styles.zone} outlineStyle={styles.outline}>
+    <DropZone
+      zoneId={day}
+      style={[styles.zone, hasDivider && [styles.divided, { borderLeftColor: colors.border }]]}
+      outlineStyle={styles.outline}>
       <Touchable
         testID={`calendar-day-${day}`}
         label={i18n.t('calendar:dayLabel', { day: formatDay(day, 'long'), count: tasks.length })}
@@ -109,6 +113,7 @@ export const DayCell = memo(function DayCell({
 
 const styles = StyleSheet.create({
   zone: { flex: 1 },
+  divided: { borderLeftWidth: 1 },
   outline: { borderRadius: 12 },
   cell: {
     flexGrow: 1,

@@ -29,7 +29,11 @@ export function MatrixRowContent({ task, project, isOneLine }) {
       <View style={[styles.details, isOneLine && styles.oneLineDetails]}>
         <MatrixRowChips task={task} />
         {spansProjects && (
-          <Text variant="meta" color="muted" numberOfLines={1} style={styles.project}>
+          <Text
+            variant="meta"
+            color="muted"
+            numberOfLines={1}
+            style={[styles.project, isOneLine && styles.oneLineProject]}>
             {project?.name}
           </Text>
         )}
@@ -47,9 +51,10 @@ const styles = StyleSheet.create({
   stacked: { gap: 3, paddingTop: 11, paddingBottom: spacing.sm, pointerEvents: 'none' },
   oneLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, pointerEvents: 'none' },
   stackedTitle: { fontSize: 13, lineHeight: 17 },
-  oneLineTitle: { flex: 1 },
+  oneLineTitle: { flex: 1, minWidth: 0 },
   done: { textDecorationLine: 'line-through' },
   project: { flexShrink: 1, paddingLeft: 1 },
+  oneLineProject: { maxWidth: 150 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   oneLineDetails: {
     maxWidth: '60%',

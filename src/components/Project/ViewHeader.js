@@ -17,7 +17,7 @@ const INLINE_SWITCHER_MIN_WIDTH = 680;
 /** The header of a project or of My tasks. `switcher` holds the props of its SegmentedControl. */
 export function ViewHeader({ title, hasBack, switcher, filterProps, menuLabel, menuActions }) {
   const { t } = useTranslation('matrix');
-  const { isWide } = useLayout();
+  const { isNarrow, isWide } = useLayout();
   const [isSwitcherInline, onLayout] = useHasMinWidth(INLINE_SWITCHER_MIN_WIDTH);
   const { showsCompleted, toggleShowsCompleted } = useMatrixStore();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -52,6 +52,7 @@ export function ViewHeader({ title, hasBack, switcher, filterProps, menuLabel, m
       <ScreenHeader
         title={title}
         hasBack={hasBack}
+        isCompact={isNarrow && hasBack}
         actions={actions}
         style={!isWide && styles.phoneHeader}
       />

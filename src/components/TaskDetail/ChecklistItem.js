@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
-  input: { flex: 1, paddingTop: 11, paddingBottom: 11 },
+  input: { flex: 1, minHeight: TOUCH_TARGET, paddingTop: 11, paddingBottom: 11 },
   done: { textDecorationLine: 'line-through' },
 });

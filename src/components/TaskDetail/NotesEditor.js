@@ -27,11 +27,17 @@ export function NotesEditor({ task, onDone }) {
   );
   const { selection, setSelection, selectionProps } = useTextSelection(task.notes.length);
   const [enteredLength, setEnteredLength] = useState(0);
+  const [isFocused, setIsFocused] = useState(true);
 
   // `maxLength` would cut a long paste without a word; this refuses it whole and says why.
   function changeText(text) {
     setEnteredLength(text.length);
     if (text.length <= MAX_NOTES_LENGTH) notes.changeText(text);
+  }
+
+  function handleBlur() {
+    setIsFocused(false);
+    notes.endEditing();
   }
 
   function applyFormat(format) {
@@ -42,7 +48,9 @@ export function NotesEditor({ task, onDone }) {
   }
 
   return (
-    <FieldBox label={t('fields.notes')} style={[styles.box, { borderColor: colors.link }]}>
+    <FieldBox
+      label={t('fields.notes')}
+      style={[styles.box, isFocused && { borderColor: colors.link }]}>
       <GrowingInput
         ref={inputRef}
         autoFocus
@@ -51,7 +59,8 @@ export function NotesEditor({ task, onDone }) {
         placeholder={t('notes.placeholder')}
         value={notes.text}
         onChangeText={changeText}
-        onBlur={notes.endEditing}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
         style={styles.input}
         {...selectionProps}
       />

@@ -69,7 +69,6 @@ export function Chip({
         <Touchable
           label={removeLabel ?? i18n.t('removeNamed', { name: label })}
           disabled={disabled}
-          hitSlop={spacing.xs}
           onPress={onRemove}
           style={[styles.target, styles.remove]}>
           <Icon name="x" size={14} color={ink} />
@@ -101,6 +100,6 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   text: { fontSize: 13, lineHeight: 18 },
   smallText: { fontSize: 11, lineHeight: 16 },
-  remove: { position: 'absolute', right: 0, width: 36, alignItems: 'center' },
+  remove: { position: 'absolute', right: -spacing.xs, width: TOUCH_TARGET, alignItems: 'center' },
   disabled: { opacity: 0.6 },
 });

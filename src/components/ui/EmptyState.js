@@ -43,7 +43,7 @@ export function EmptyState({
           variant={isCompact ? 'soft' : 'gradient'}
           size={isCompact ? 'small' : 'regular'}
           onPress={() => onAction()}
-          style={styles.action}
+          style={[styles.action, !isCompact && styles.spaciousAction]}
         />
       )}
       {children}
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   text: { width: '100%', maxWidth: 340, textAlign: 'center' },
-  action: { marginTop: spacing.lg },
+  action: { minWidth: 120, marginTop: spacing.lg },
+  spaciousAction: { minWidth: 180 },
 });

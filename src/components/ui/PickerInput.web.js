@@ -2,12 +2,15 @@ import { useState } from 'react';
 
 import { daySchema } from '../../../domain/schemas';
 import { useTheme } from '../../theme/ThemeContext';
-import { fonts } from '../../theme/tokens';
+import { fonts, spacing, TOUCH_TARGET } from '../../theme/tokens';
 import { FieldBox } from './FieldBox';
 
 const INPUT_STYLE = {
   minWidth: 0,
-  minHeight: 28,
+  // The target extends over the box's label and padding, which keeps the box's height.
+  position: 'relative',
+  minHeight: TOUCH_TARGET,
+  marginBlock: -spacing.md,
   padding: 0,
   border: 0,
   background: 'none',
