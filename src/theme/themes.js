@@ -56,6 +56,17 @@ const DARK = {
   },
 };
 
+function replaceTints(palette, tints) {
+  const quadrants = Object.entries(palette.quadrants).map(([quadrant, { ink }]) => [
+    quadrant,
+    { ink, tint: tints[quadrant] },
+  ]);
+  return { ...palette, quadrants: Object.fromEntries(quadrants) };
+}
+
+const WARM = replaceTints(LIGHT, { 1: '#FAE3DC', 2: '#E2EAF7', 3: '#F9E6C2', 4: '#E9E7E2' });
+const MIDNIGHT = replaceTints(DARK, { 1: '#3D2133', 2: '#172F5E', 3: '#3B312B', 4: '#2B364D' });
+
 const SHADOWS = {
   card: { boxShadow: '0 1px 2px rgba(1, 31, 83, 0.04)' },
   raised: { boxShadow: '0 6px 18px rgba(1, 16, 44, 0.26)' },
@@ -90,13 +101,14 @@ function buildTheme(name, { isDark, colors: baseColors, quadrants }, colorOverri
 export const THEMES = {
   light: buildTheme('light', LIGHT),
   dark: buildTheme('dark', DARK),
-  warm: buildTheme('warm', LIGHT, {
+  warm: buildTheme('warm', WARM, {
     background: '#F8F4E8',
     card: '#FFFDF8',
     border: '#E5DCC7',
+    muted: '#655F54',
     neutral: '#F1EBDB',
   }),
-  midnight: buildTheme('midnight', DARK, {
+  midnight: buildTheme('midnight', MIDNIGHT, {
     background: '#0F172A',
     card: '#1E293B',
     border: '#334155',

@@ -9,6 +9,7 @@ import { usePreferencesStore } from '../../store/preferencesStore';
 import { THEME_PREFERENCES } from '../../theme/themes';
 import { SettingsGroup } from '../ui/SettingsGroup';
 import { OptionRow } from './OptionRow';
+import { ThemeSwatch } from './ThemeSwatch';
 import { TimeZoneRow } from './TimeZoneRow';
 
 const MONDAY = 1;
@@ -34,7 +35,11 @@ export function PreferencesSection() {
         icon="moon"
         label={t('preferences.theme')}
         description={t('preferences.themeHint')}
-        options={THEME_PREFERENCES.map((value) => ({ value, label: t(`themes.${value}`) }))}
+        options={THEME_PREFERENCES.map((value) => ({
+          value,
+          label: t(`themes.${value}`),
+          leading: <ThemeSwatch preference={value} />,
+        }))}
         value={themePreference}
         onChange={setThemePreference}
       />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getTimeZoneLabel, useTimeZoneSearch } from '../../hooks/settings/useTimeZoneSearch';
 import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
 import { MenuRow } from '../ui/MenuRow';
 import { SearchField } from '../ui/SearchField';
 import { SettingsRow } from '../ui/SettingsRow';
@@ -22,6 +23,7 @@ function TimeZoneList({ value, onSelect }) {
       isSelected={item.name === value}
       label={item.label}
       description={item.description}
+      trailing={item.name === value && <Icon name="check" color="link" />}
       onPress={() => onSelect(item.name)}
     />
   );
