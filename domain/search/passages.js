@@ -1,3 +1,4 @@
+import { removeMarkup } from '../text/removeMarkup.js';
 import { foldText } from './foldText.js';
 import { listTaskDetails } from './searchTasks.js';
 
@@ -55,6 +56,8 @@ function getExcerpt(text, term) {
 export function findPassage(task, comments, terms) {
   const title = foldText(task.title);
   const candidates = [
+    { source: 'notes', text: removeMarkup(task.notes) },
+    // These include the notes as typed, for a term that is only in a link's URL.
     ...listTaskDetails(task),
     ...comments.map(({ body }) => ({ source: 'comment', text: body })),
   ];

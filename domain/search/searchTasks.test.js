@@ -125,6 +125,16 @@ describe('findPassage', () => {
     });
   });
 
+  test('quotes notes without their markup', () => {
+    const task = createTask('Task', { notes: 'Ask for **500 flyers**' });
+    expect(findPassage(task, [], ['flyers']).text).toBe('Ask for 500 flyers');
+  });
+
+  test('quotes the URL of a link when only that matches', () => {
+    const task = createTask('Task', { notes: '[A](https://example.com)' });
+    expect(findPassage(task, [], ['example']).text).toBe(task.notes);
+  });
+
   test('quotes a matching comment', () => {
     const comments = [{ body: 'Thanks' }, { body: 'See the embargo' }];
     expect(findPassage(createTask('Task'), comments, ['embargo'])).toEqual({

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   row: { marginBottom: spacing.md },
   passage: { flexDirection: 'row', gap: spacing.xs },
   icon: { marginTop: 2 },
-  passageText: { flex: 1 },
+  passageText: { flex: 1, minWidth: 0 },
 });

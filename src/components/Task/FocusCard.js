@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { removeMarkup } from '../../../domain/text/removeMarkup';
 import { useOpenTask } from '../../hooks/useOpenTask';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../ui/Card';
@@ -12,12 +13,12 @@ export function FocusCard({ task, caption, children }) {
   const openTask = useOpenTask();
   return (
     <Card aria-live="polite" onPress={() => openTask(task.id)} style={styles.card}>
-      <Text role="none" variant="section">
+      <Text role="none" variant="section" numberOfLines={4}>
         {task.title}
       </Text>
       {task.notes !== '' && (
         <Text color="muted" numberOfLines={2}>
-          {task.notes}
+          {removeMarkup(task.notes)}
         </Text>
       )}
       <ChipRow style={styles.details}>
