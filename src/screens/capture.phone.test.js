@@ -11,6 +11,7 @@ import {
 import { NewProjectSheet } from '../components/Home/NewProjectSheet';
 import { QuickAddHost } from '../components/QuickAdd/QuickAddHost';
 import { RepeatField } from '../components/Repeat/RepeatField';
+import { ToastHost } from '../components/ui/ToastHost';
 import { closeQuickAdd, openQuickAdd } from '../store/quickAddStore';
 import { SortInboxScreen } from './SortInboxScreen';
 
@@ -71,6 +72,22 @@ test('Inbox sorting shows the next card after a skip', async () => {
   await renderScreen(SortInboxScreen, { rows: { project: [INBOX, PROJECT], task: tasks } });
   await pressText('Skip');
   expect(screen.getByText('Second')).toBeOnTheScreen();
+});
+
+test('completing a repeating task says that the next occurrence is added', async () => {
+  const repeat = { unit: 'week', interval: 1, from: 'deadline' };
+  const task = buildTestTask({ id: 'plants', title: 'Water plants', projectId: INBOX.id, repeat });
+  await renderScreen(
+    () => (
+      <>
+        <SortInboxScreen />
+        <ToastHost />
+      </>
+    ),
+    { rows: { project: [INBOX], task: [task] } }
+  );
+  await pressText('Complete');
+  expect(screen.getByText('Completed, and the next one is added')).toBeOnTheScreen();
 });
 
 test('the Repeat field saves chosen days, an interval and the origin', async () => {

@@ -1,8 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useQuickAdd } from '../../hooks/capture/useQuickAdd';
 import { closeQuickAdd } from '../../store/quickAddStore';
+import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
@@ -72,8 +74,15 @@ export function QuickAddForm({ text, onChangeText, defaults, staysOpen, onCreate
         </ChipRow>
       )}
       <DraftChips draft={draft} onOpenPicker={setPickerKind} onDismiss={form.dismissTokens} />
-      <Button label={t('quickAdd.submit')} disabled={!form.canSubmit} onPress={submitDraft} />
-      {staysOpen && <Button variant="link" label={t('common:done')} onPress={closeQuickAdd} />}
+      <View style={styles.actions}>
+        {staysOpen && <Button variant="soft" label={t('common:close')} onPress={closeQuickAdd} />}
+        <Button
+          label={t('quickAdd.submit')}
+          disabled={!form.canSubmit}
+          onPress={submitDraft}
+          style={styles.submit}
+        />
+      </View>
       {pickerKind && (
         <DraftPicker
           kind={pickerKind}
@@ -86,3 +95,8 @@ export function QuickAddForm({ text, onChangeText, defaults, staysOpen, onCreate
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  submit: { flexGrow: 1 },
+});

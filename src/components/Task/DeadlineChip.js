@@ -4,5 +4,13 @@ import { Chip } from '../ui/Chip';
 export function DeadlineChip({ task, tone, ...chipProps }) {
   const deadline = useDeadlineLabel(task);
   if (!deadline) return null;
-  return <Chip size="small" label={deadline.label} tone={tone ?? deadline.tone} {...chipProps} />;
+  return (
+    <Chip
+      size="small"
+      icon={task.repeat ? 'repeat' : undefined}
+      label={deadline.label}
+      tone={tone ?? deadline.tone}
+      {...chipProps}
+    />
+  );
 }

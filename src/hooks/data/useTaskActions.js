@@ -28,10 +28,11 @@ function createTaskActions(engine) {
     createTask: (fields) => engine.create('task', fields),
     restoreTask: (task) => updateTask(task.id, { deleted: false }),
 
-    toggleDone({ id, status }) {
+    toggleDone({ id, status, repeat }) {
       if (status === 'done') return updateTask(id, { status: 'open' });
       playHaptic('complete');
-      updateTasksWithUndo([{ id, fields: { status: 'done' } }], i18n.t('common:taskCompleted'));
+      const message = i18n.t(repeat ? 'common:occurrenceCompleted' : 'common:taskCompleted');
+      updateTasksWithUndo([{ id, fields: { status: 'done' } }], message);
     },
 
     deleteTask({ id }) {
