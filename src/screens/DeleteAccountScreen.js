@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isPro } from '../../domain/plans';
 import { ReauthenticationFields } from '../components/Account/ReauthenticationFields';
 import { SuccessorSection } from '../components/Account/SuccessorSection';
+import { ExportAccountRow } from '../components/Transfer/ExportAccountRow';
 import { Button } from '../components/ui/Button';
 import { ConfirmSheet } from '../components/ui/ConfirmSheet';
 import { Notice } from '../components/ui/Notice';
@@ -39,6 +40,9 @@ export function DeleteAccountScreen() {
             description={t(`deletion.effects.${effect}.hint`)}
           />
         ))}
+      </SettingsGroup>
+      <SettingsGroup title={t('deletion.keepCopy')}>
+        <ExportAccountRow />
       </SettingsGroup>
       <SuccessorSection transfers={transfers} onSelect={selectSuccessor} />
       {isPro(profile, now) && <Notice tone="warning" message={t('deletion.subscription')} />}

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { renderScreen, USER } from '../../test/support/phone/renderScreen';
 import { AppLock } from '../components/AppLock/AppLock';
+import { ToastHost } from '../components/ui/ToastHost';
 import { LOCK_TIMEOUT_MS } from '../hooks/settings/useAppLock';
 import { useAppLockStore } from '../store/appLockStore';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
@@ -131,6 +132,26 @@ describe('mailed links', () => {
     await pressControl('Sign in');
     expect(onNavigate).toHaveBeenCalledWith('SignIn', undefined);
   });
+});
+
+test('Delete account offers an export, with Retry after a network failure', async () => {
+  const exportAccount = jest.fn().mockRejectedValue({ reason: 'network' });
+  await renderScreen(
+    () => (
+      <>
+        <DeleteAccountScreen />
+        <ToastHost />
+      </>
+    ),
+    {
+      operations: { 'transfer.exportAccount': exportAccount },
+    }
+  );
+  await pressControl(/Export my data/);
+  await screen.findByRole('button', { name: 'Retry' });
+  await pressControl('Retry');
+  await screen.findByRole('button', { name: /Export my data/, disabled: false });
+  expect(exportAccount).toHaveBeenCalledTimes(2);
 });
 
 test('Delete account asks for the password when the session is too old', async () => {

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountExport } from '../../hooks/transfer/useAccountExport';
 import { SettingsGroup } from '../ui/SettingsGroup';
 import { SettingsRow } from '../ui/SettingsRow';
+import { ExportAccountRow } from './ExportAccountRow';
 
 export function DataSection() {
   const { t } = useTranslation('transfer');
   const navigation = useNavigation();
-  const { mutate: exportAccount, isPending } = useAccountExport();
   return (
     <SettingsGroup title={t('settings.title')}>
       <SettingsRow
@@ -17,13 +16,7 @@ export function DataSection() {
         description={t('settings.importHint')}
         onPress={() => navigation.navigate('Import')}
       />
-      <SettingsRow
-        icon="download"
-        label={t('settings.export')}
-        description={t(isPending ? 'settings.exporting' : 'settings.exportHint')}
-        disabled={isPending}
-        onPress={() => exportAccount()}
-      />
+      <ExportAccountRow />
     </SettingsGroup>
   );
 }

@@ -13,7 +13,13 @@ export function ImportStart({ error, isReading, onChooseFile }) {
   const { t } = useTranslation('transfer');
   const footer = (
     <>
-      {error && <Notice tone="danger" title={t('start.failed')} message={describeError(error)} />}
+      {error && (
+        <Notice
+          tone="danger"
+          title={error.reason !== 'network' && t('start.failed')}
+          message={describeError(error)}
+        />
+      )}
       <Button
         icon="upload"
         label={t(isReading ? 'start.reading' : 'start.choose')}

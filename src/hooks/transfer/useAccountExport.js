@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { describeError } from '../../locales/describeError';
-import { showToast } from '../../services/toast';
+import { showOperationError } from '../data/showOperationError';
 import { useCallOperation } from '../data/useCallOperation';
 import { useToday } from '../useToday';
 import { saveExport } from './saveExport';
@@ -10,7 +9,7 @@ export function useAccountExport() {
   const callOperation = useCallOperation();
   const today = useToday();
 
-  return useMutation({
+  const mutation = useMutation({
     async mutationFn() {
       const { account, projectIds } = await callOperation('transfer.exportAccount');
       // One call for each project keeps a large account within the size limit of a response.
@@ -21,6 +20,7 @@ export function useAccountExport() {
     },
     onSuccess: (text) =>
       saveExport({ fileName: `fourmost-${today}.json`, mimeType: 'application/json', text }),
-    onError: (error) => showToast({ tone: 'danger', message: describeError(error) }),
+    onError: (error) => showOperationError(error, () => mutation.mutate()),
   });
+  return mutation;
 }
