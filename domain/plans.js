@@ -18,6 +18,10 @@ function listOverLimitIds(team) {
     .map(([userId]) => userId);
 }
 
+export function listReadOnlyMemberIds(team, now) {
+  return isPro(team, now) ? [] : listOverLimitIds(team);
+}
+
 /** The fields that a project copies from its team, so that rules need one read. */
 export function getProjectPlanFields(team) {
   return { plan: team.plan, proExpiresAt: team.proExpiresAt, overLimitIds: listOverLimitIds(team) };

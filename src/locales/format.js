@@ -89,7 +89,7 @@ export function formatPercent(ratio) {
 export function formatFileSize(byteCount) {
   let size = byteCount;
   let unitIndex = 0;
-  while (size >= FILE_SIZE_BASE && unitIndex < FILE_SIZE_UNITS.length - 1) {
+  while (Math.round(size) >= FILE_SIZE_BASE && unitIndex < FILE_SIZE_UNITS.length - 1) {
     size /= FILE_SIZE_BASE;
     unitIndex += 1;
   }

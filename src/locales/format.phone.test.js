@@ -45,6 +45,7 @@ test.each([
   [0, '0 B'],
   [421_888, '412 KB'],
   [1.5 * 1024 ** 2, '1.5 MB'],
+  [1024 ** 3 - 50_000, '1 GB'],
   [100 * 1024 ** 3, '100 GB'],
 ])('%i bytes read as %s', (byteCount, expected) => {
   expect(formatFileSize(byteCount)).toBe(expected);

@@ -11,6 +11,7 @@ import { TodayBanner } from '../components/Home/TodayBanner';
 import { InboxNotice } from '../components/Inbox/InboxNotice';
 import { ReceivedInvitations } from '../components/Invitations/ReceivedInvitations';
 import { QuickAddButton } from '../components/QuickAdd/QuickAddButton';
+import { OverLimitNotices } from '../components/Team/OverLimitNotice';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
@@ -36,6 +37,7 @@ export function HomeScreen() {
   return (
     <Screen isScrollable header={<HomeHeader />} overlay={<QuickAddButton />}>
       <ReceivedInvitations />
+      <OverLimitNotices />
       {hasProjects && (
         <>
           <TodayBanner />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DestructiveRow } from '../components/Settings/DestructiveRow';
+import { OverLimitNotice } from '../components/Team/OverLimitNotice';
 import { RosterSection } from '../components/Team/RosterSection';
 import { TeamDetailsSection } from '../components/Team/TeamDetailsSection';
 import { TeamUsage } from '../components/Team/TeamUsage';
@@ -18,6 +19,7 @@ function TeamSections({ team }) {
   const isOwner = team.ownerId === userId;
   return (
     <>
+      <OverLimitNotice team={team} />
       <TeamUsage team={team} />
       <TeamDetailsSection team={team} isOwner={isOwner} />
       <RosterSection team={team} isOwner={isOwner} />

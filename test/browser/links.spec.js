@@ -68,6 +68,29 @@ test('a client with no account reads live tasks, without comments, until revocat
   await expect(page.getByText('This link is no longer active')).toBeVisible();
 });
 
+test('a client goes back from a reloaded task to its project', async ({ page }) => {
+  const { link } = await createSharedProject();
+  await page.goto(`/client/${link.token}`);
+  await getRow(page, 'Approve the logo').click();
+  await page.waitForURL(/\/tasks\//);
+  await page.reload();
+  await page.getByText('Status', { exact: true }).waitFor();
+
+  await page.goBack();
+
+  await expect(getRow(page, 'Approve the logo')).toBeVisible();
+});
+
+test('a client is told when the connection is lost', async ({ page, context }) => {
+  const { link } = await createSharedProject();
+  await page.goto(`/client/${link.token}`);
+  await getRow(page, 'Approve the logo').waitFor();
+
+  await context.setOffline(true);
+
+  await expect(page.getByText('You’re offline')).toBeVisible();
+});
+
 test('a signed-in user reads a client link until a lapse, and stays signed in', async ({
   page,
 }) => {

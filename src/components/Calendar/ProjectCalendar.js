@@ -6,12 +6,12 @@ import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 import { CalendarBody } from './CalendarBody';
-import { PeriodButtons, UnitSwitch } from './CalendarControls';
+import { PeriodButtons, TodayButton, UnitSwitch } from './CalendarControls';
 
 export function ProjectCalendar({ project, filter }) {
   const calendar = useCalendar();
   const { canEdit } = useProjectAccess(project.id);
-  const { hasLargeText } = useLayout();
+  const { isNarrow, isWide } = useLayout();
   return (
     <>
       <View style={styles.controls}>
@@ -23,11 +23,12 @@ export function ProjectCalendar({ project, filter }) {
           style={styles.title}>
           {calendar.title}
         </Text>
+        {isWide && <TodayButton calendar={calendar} />}
         <PeriodButtons calendar={calendar} />
         <UnitSwitch
-          isCompact={!hasLargeText}
+          isCompact={!isNarrow}
           calendar={calendar}
-          style={hasLargeText && styles.fullWidth}
+          style={isNarrow && styles.fullWidth}
         />
       </View>
       <CalendarBody calendar={calendar} filter={filter} projectId={project.id} canAdd={canEdit} />

@@ -10,7 +10,7 @@ export function ClientFooter() {
   return (
     <View style={styles.footer}>
       <Logo size={16} />
-      <Text variant="meta" color="muted" style={styles.text}>
+      <Text variant="meta" color="muted" maxFontSizeMultiplier={1.2} style={styles.text}>
         {t('footer')}
       </Text>
     </View>

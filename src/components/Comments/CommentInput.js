@@ -14,7 +14,6 @@ import { GrowingInput } from '../ui/GrowingInput';
 import { IconButton } from '../ui/IconButton';
 import { LengthError } from '../ui/LengthError';
 import { MenuRow } from '../ui/MenuRow';
-import { PinnedContent } from '../ui/PinnedContent';
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -73,7 +72,7 @@ export function CommentInput({
   }
 
   return (
-    <PinnedContent>
+    <>
       <MentionSuggestions displayNames={suggestions} onSelect={insertMention} />
       <LengthError length={body.length} maxLength={MAX_COMMENT_LENGTH} />
       <View style={styles.row}>
@@ -101,7 +100,7 @@ export function CommentInput({
           onPress={() => onSubmit(body)}
         />
       </View>
-    </PinnedContent>
+    </>
   );
 }
 

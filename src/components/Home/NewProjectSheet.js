@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
+import { listReadOnlyMemberIds } from '../../../domain/plans';
 import { nameSchema } from '../../../domain/schemas';
 import { useProjectStarter } from '../../hooks/capture/useProjectStarter';
+import { useNow } from '../../hooks/data/useNow';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useTeams } from '../../hooks/teams/useTeams';
 import { getProjectIcon } from '../Project/projectIcon';
@@ -23,7 +25,8 @@ function NewProjectForm({ name, onNameChange, onCreated }) {
   const { t } = useTranslation('home');
   const starter = useProjectStarter();
   const profile = useProfile();
-  const teams = useTeams();
+  const now = useNow();
+  const teams = useTeams().filter((team) => !listReadOnlyMemberIds(team, now).includes(profile.id));
   const [visibility, setVisibility] = useState('private');
   const [teamId, setTeamId] = useState(profile.teamId);
   const [wasRejected, setWasRejected] = useState(false);

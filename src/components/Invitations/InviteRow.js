@@ -37,6 +37,11 @@ export function InviteRow({ project }) {
     setIsInviting(true);
   }
 
+  function getDescription() {
+    if (project.archived) return t('invite.archivedHint');
+    return readOnlyReason ? describeError({ reason: readOnlyReason }) : t('invite.hint');
+  }
+
   const footer = isAtLimit ? (
     <Button
       variant="link"
@@ -52,7 +57,7 @@ export function InviteRow({ project }) {
       <SettingsRow
         icon="user-plus"
         label={t('invite.title')}
-        description={readOnlyReason ? describeError({ reason: readOnlyReason }) : t('invite.hint')}
+        description={getDescription()}
         disabled={Boolean(readOnlyReason)}
         onPress={openSheet}
       />

@@ -30,7 +30,7 @@ const ONE_LINE_MIN_WIDTH = 720;
  * `filter` and `onAddTask(quadrant)` must be stable. `emptyReason` is what an empty cell means:
  * 'loading', 'filtered' or 'noTasks'.
  */
-export function Matrix({ filter, project, onAddTask, selectionScope, emptyReason = 'filtered' }) {
+export function Matrix({ filter, project, onAddTask, selectionScope, emptyReason = 'noTasks' }) {
   const { isWide } = useLayout();
   const [registry] = useState(createCellRegistry);
   const [isOneLine, onLayout] = useHasMinWidth(ONE_LINE_MIN_WIDTH);

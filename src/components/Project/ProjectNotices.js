@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isInboxId } from '../../../domain/projects';
-import { useEngine } from '../../hooks/data/useEngine';
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
@@ -12,27 +11,24 @@ import { spacing } from '../../theme/tokens';
 import { InboxNotice } from '../Inbox/InboxNotice';
 import { Notice } from '../ui/Notice';
 import { PinnedContent } from '../ui/PinnedContent';
+import { ReadOnlyNotice } from './ReadOnlyNotice';
 
 /** Says why a project is read-only, and when the device holds only part of it. */
 export function ProjectNotices({ projectId }) {
   const { t } = useTranslation('matrix');
   const { isWide } = useLayout();
-  const engine = useEngine();
-  const { readOnlyReason, isOwner } = useProjectAccess(projectId);
+  const { readOnlyReason } = useProjectAccess(projectId);
   const loadedCount = useSyncStatus((status) => status.loadingProjects[projectId]);
   const isOnline = useIsOnline();
-  const isArchived = readOnlyReason === 'project_archived';
 
   return (
     <PinnedContent>
       <View style={{ paddingHorizontal: isWide ? spacing.gutter : spacing.md }}>
         {isInboxId(projectId) && <InboxNotice style={styles.notice} />}
         {readOnlyReason && (
-          <Notice
-            icon={isArchived ? 'archive' : 'eye'}
+          <ReadOnlyNotice
+            projectId={projectId}
             message={t(`readOnly.${readOnlyReason}`)}
-            actionLabel={isArchived && isOwner ? t('unarchive') : undefined}
-            onAction={() => engine.update('project', projectId, { archived: false })}
             style={styles.notice}
           />
         )}

@@ -72,6 +72,9 @@ export function MemberTable({ byMember, projects, onOpenFigure }) {
   const rows = Object.entries(byMember)
     .map(([memberId, counts]) => ({ memberId, counts, ...getMember(memberId) }))
     .sort(compareRows);
+  const hasUnlistedMembers = projects.some(({ memberIds }) =>
+    memberIds.some((id) => !(id in byMember))
+  );
 
   return (
     <Card style={styles.card}>
@@ -100,6 +103,11 @@ export function MemberTable({ byMember, projects, onOpenFigure }) {
           onOpenFigure={onOpenFigure}
         />
       ))}
+      {hasUnlistedMembers && (
+        <Text variant="meta" color="muted" style={styles.footnote}>
+          {t('unlistedMembers')}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -114,11 +122,12 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     borderRadius: radius.chip,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   fullLine: { width: '100%' },
   column: { paddingRight: spacing.xs },
   thirdColumn: { width: '33%' },
   regularColumn: { width: 58 },
   wideColumn: { width: 104 },
+  footnote: { paddingVertical: spacing.xs },
   figure: { minHeight: TOUCH_TARGET, justifyContent: 'center', borderRadius: radius.chip },
 });

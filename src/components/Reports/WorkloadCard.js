@@ -6,6 +6,7 @@ import { QUADRANTS } from '../../../domain/tasks/quadrants';
 import { useMemberLookup } from '../../hooks/reports/useMemberLookup';
 import { useWorkloads } from '../../hooks/reports/useWorkloads';
 import { useIsLoadingAccount } from '../../hooks/sync/useIsLoadingAccount';
+import { useLayout } from '../../hooks/useLayout';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
@@ -20,6 +21,7 @@ import { ReportCard } from './ReportCard';
 function WorkloadRow({ workload, member, project, maxOpenCount }) {
   const { t } = useTranslation('reports');
   const { quadrants } = useTheme();
+  const { hasLargeText } = useLayout();
   const navigation = useNavigation();
   const getQuadrantName = useQuadrantName(project);
   const { memberId, openCount, byQuadrant } = workload;
@@ -37,11 +39,11 @@ function WorkloadRow({ workload, member, project, maxOpenCount }) {
       style={styles.row}>
       <Avatar name={member.displayName} />
       <View style={styles.chart}>
-        <View style={styles.caption}>
-          <Text variant="row" numberOfLines={1} style={styles.name}>
+        <View style={!hasLargeText && styles.caption}>
+          <Text variant="row" numberOfLines={1} style={!hasLargeText && styles.name}>
             {member.label}
           </Text>
-          <Text variant="meta" color="muted" align="right" style={styles.summary}>
+          <Text variant="meta" color="muted" style={!hasLargeText && styles.summary}>
             {t('workload.summary', {
               urgentCount: byQuadrant[1],
               urgentName: getQuadrantName(1),
@@ -98,6 +100,6 @@ const styles = StyleSheet.create({
   chart: { flex: 1, gap: spacing.xs },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flex: 1 },
-  summary: { maxWidth: '65%' },
+  summary: { maxWidth: '65%', textAlign: 'right' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

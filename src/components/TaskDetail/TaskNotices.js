@@ -7,6 +7,7 @@ import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { useTaskActions } from '../../hooks/data/useTaskActions';
 import { describeError } from '../../locales/describeError';
 import { ClientOfflineNotice } from '../ClientLinks/ClientOfflineNotice';
+import { ReadOnlyNotice } from '../Project/ReadOnlyNotice';
 import { Notice } from '../ui/Notice';
 
 export function TaskNotices({ task }) {
@@ -30,7 +31,11 @@ export function TaskNotices({ task }) {
         />
       )}
       {readOnlyReason && (
-        <Notice tone="neutral" icon="eye" message={describeError({ reason: readOnlyReason })} />
+        <ReadOnlyNotice
+          projectId={task.projectId}
+          tone="neutral"
+          message={describeError({ reason: readOnlyReason })}
+        />
       )}
       {role === 'client' && <ClientOfflineNotice />}
       {wasMerged && (

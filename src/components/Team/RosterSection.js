@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getProjectPlanFields, isPro } from '../../../domain/plans';
+import { listReadOnlyMemberIds } from '../../../domain/plans';
 import { listMembersByRole } from '../../../domain/teams/membership';
 import { useNow } from '../../hooks/data/useNow';
 import { OperationSheet } from '../Settings/OperationSheet';
@@ -38,7 +38,7 @@ function RosterRow({ teamId, member, isOverLimit, canRemove }) {
 
 export function RosterSection({ team, isOwner }) {
   const { t } = useTranslation('teams');
-  const overLimitIds = isPro(team, useNow()) ? [] : getProjectPlanFields(team).overLimitIds;
+  const overLimitIds = listReadOnlyMemberIds(team, useNow());
   return (
     <SettingsGroup title={t('members.title')} footer={t('team.rosterHint')}>
       {listMembersByRole(team).map((member) => (

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
+import { PinnedContent } from './PinnedContent';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,6 +23,7 @@ export function MenuRow({
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const restingInk = isDestructive ? 'danger' : 'text';
   const ink = isSelected ? 'link' : restingInk;
   return (
@@ -38,7 +41,11 @@ export function MenuRow({
       {leading}
       {icon && <Icon name={icon} size={19} color={ink} />}
       <View style={styles.text}>
-        <Text variant="row" color={ink} numberOfLines={numberOfLines} style={styles.label}>
+        <Text
+          variant="row"
+          color={ink}
+          numberOfLines={hasLargeText ? 2 * numberOfLines : numberOfLines}
+          style={styles.label}>
           {label}
         </Text>
         {Boolean(description) && (
@@ -47,7 +54,7 @@ export function MenuRow({
           </Text>
         )}
       </View>
-      {trailing}
+      <PinnedContent>{trailing}</PinnedContent>
     </Touchable>
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/ThemeContext';
 import { CONTENT_MAX_WIDTH, FLOATING_BUTTON_CLEARANCE, spacing } from '../../theme/tokens';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
+import { PinnedContent } from './PinnedContent';
 
 const KEYBOARD_CLEARANCE = 96;
 
@@ -57,7 +58,11 @@ export function Screen({
           )}
           {overlay}
         </View>
-        {footer && <View style={columnStyle}>{footer}</View>}
+        {footer && (
+          <View style={columnStyle}>
+            <PinnedContent>{footer}</PinnedContent>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

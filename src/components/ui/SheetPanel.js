@@ -11,6 +11,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import { motion, radius, spacing } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
+import { PinnedContent } from './PinnedContent';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -79,9 +80,11 @@ export function SheetPanel({ title, onClose, footer, isScrollable = true, style,
           ]}>
           {Boolean(title) && (
             <View style={styles.header}>
-              <Text variant="section" numberOfLines={3} style={styles.fill}>
-                {title}
-              </Text>
+              <PinnedContent>
+                <Text variant="section" numberOfLines={3} style={styles.title}>
+                  {title}
+                </Text>
+              </PinnedContent>
               <IconButton icon="x" color="muted" label={t('close')} onPress={closeSheet} />
             </View>
           )}
@@ -95,7 +98,11 @@ export function SheetPanel({ title, onClose, footer, isScrollable = true, style,
           ) : (
             <View style={[styles.body, styles.content]}>{children}</View>
           )}
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && (
+            <View style={styles.content}>
+              <PinnedContent>{footer}</PinnedContent>
+            </View>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastHost position="top" />
@@ -121,6 +128,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
   },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 20, paddingRight: spacing.md },
+  title: { flex: 1, minWidth: 0 },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.md },
 });

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useMemo } from 'react';
 
 import { compareByName } from '../../../domain/compareByName';
 import { isPro } from '../../../domain/plans';
@@ -12,10 +13,17 @@ import { useToday } from '../useToday';
 
 const compareProjects = (a, b) => Number(a.archived) - Number(b.archived) || compareByName(a, b);
 
-/** The period and the projects on display. `offset` counts periods from the current one. */
+const parseOffset = (param) => (/^-\d{1,4}$/.test(param) ? Number(param) : 0);
+
+/**
+ * The period and the projects on display. `offset` counts periods from the current one, and is a
+ * route parameter so that a reload keeps it.
+ */
 export function useReportSelection() {
   const { unit, projectId, setUnit, setProjectId } = useReportStore();
-  const [offset, setOffset] = useState(0);
+  const navigation = useNavigation();
+  const offset = parseOffset(useRoute().params?.offset);
+  const setOffset = (nextOffset) => navigation.setParams({ offset: nextOffset || undefined });
   const { timezone, weekStart } = useProfile();
   const today = useToday();
   const now = useNow();

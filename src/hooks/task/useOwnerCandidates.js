@@ -31,5 +31,7 @@ export function useOwnerCandidates(project) {
       isAssignable: canBeAssigned(project, id, now),
       urgentCount: urgentCounts[id] ?? 0,
     }))
-    .sort((a, b) => b.isSelf - a.isSelf || compareByDisplayName(a, b));
+    .sort(
+      (a, b) => b.isSelf - a.isSelf || b.isAssignable - a.isAssignable || compareByDisplayName(a, b)
+    );
 }

@@ -1,0 +1,37 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { PROJECT, renderScreen } from '../../test/support/phone/renderScreen';
+import { ProjectScreen } from './ProjectScreen';
+
+const listQuadrantIds = () =>
+  screen.getAllByTestId(/^quadrant-\d$/).map(({ props }) => props.testID);
+const pressButton = (name) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+function renderProject(project = PROJECT) {
+  return renderScreen(ProjectScreen, {
+    params: { projectId: project.id },
+    rows: { project: [project] },
+  });
+}
+
+describe('at 200% text size', () => {
+  beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 2 } }));
+
+  test('the matrix opens on its first quadrant', async () => {
+    await renderProject();
+    expect(listQuadrantIds()).toEqual(['quadrant-1']);
+  });
+
+  test('the quadrant’s header shows all four', async () => {
+    await renderProject();
+    await pressButton(/^Do first/);
+    expect(listQuadrantIds()).toHaveLength(4);
+  });
+
+  test('a notice above the matrix has a limited font scale', async () => {
+    await renderProject({ ...PROJECT, archived: true });
+    expect(screen.getByText(/is archived/)).toHaveProp('maxFontSizeMultiplier', 1.4);
+  });
+});
