@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
 
+import { navigationRef } from '../../services/navigationRef';
 import { showOperationError } from './showOperationError';
 import { useCallOperation } from './useCallOperation';
 
