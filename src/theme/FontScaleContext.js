@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 // As in iOS and Android, headings grow less than body text, so that their words fit on a line.
 const HEADING_MAX_FONT_SCALES = { display: 1.3, title: 1.6, section: 1.8 };
 

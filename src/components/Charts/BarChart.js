@@ -11,7 +11,7 @@ import { Touchable } from '../ui/Touchable';
 const DENSE_BAR_COUNT = 7;
 const EMPTY_BAR_HEIGHT = 2;
 const MIN_BAR_HEIGHT = 6;
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.2;
 
 function BarColumn({ bar, barHeight, plotHeight, isDense, onPress }) {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import { useNow } from '../../hooks/data/useNow';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useDiffSentences } from '../../hooks/history/useDiffSentences';
 import { useMemberName } from '../../hooks/task/useMemberName';
+import { useLayout } from '../../hooks/useLayout';
 import { formatDateTime } from '../../locales/format';
 import { Avatar } from '../ui/Avatar';
 import { Chip } from '../ui/Chip';
@@ -32,10 +33,19 @@ function NotesComparison({ from, to }) {
 export function HistoryEntry({ entry: { changedBy, changedAt, diff }, project, onRestore }) {
   const { t } = useTranslation('history');
   const { timezone } = useProfile();
+  const { hasLargeText } = useLayout();
   const now = useNow();
   const name = useMemberName(project)(changedBy);
   const sentences = useDiffSentences(diff, project);
   const time = formatDateTime(changedAt, timezone, now);
+  const restoreChip = onRestore && (
+    <Chip
+      tone="primary"
+      label={t('restore')}
+      accessibilityLabel={t('restoreVersion', { time })}
+      onPress={onRestore}
+    />
+  );
 
   return (
     <View role="listitem" style={styles.entry}>
@@ -46,15 +56,9 @@ export function HistoryEntry({ entry: { changedBy, changedAt, diff }, project, o
         </Text>
         <Text>{sentences.join('\n') || t('created')}</Text>
         {diff.notes && <NotesComparison {...diff.notes} />}
+        {hasLargeText && <ChipRow>{restoreChip}</ChipRow>}
       </View>
-      {onRestore && (
-        <Chip
-          tone="primary"
-          label={t('restore')}
-          accessibilityLabel={t('restoreVersion', { time })}
-          onPress={onRestore}
-        />
-      )}
+      {!hasLargeText && restoreChip}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { useHasMinWidth } from '../../hooks/useHasMinWidth';
 import { useLayout } from '../../hooks/useLayout';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { useSelectionStore } from '../../store/selectionStore';
+import { FontScaleContext, MAX_FONT_SCALE } from '../../theme/FontScaleContext';
 import { spacing } from '../../theme/tokens';
 import { DragArea } from '../Drag/DragArea';
 import { SelectionBar } from '../Selection/SelectionBar';
@@ -24,6 +25,8 @@ const GRID = [
 ];
 // Narrower than this, as beside the detail pane, a one-line row has no room for its title.
 const ONE_LINE_MIN_WIDTH = 720;
+// Above this, words break in a cell that is half a phone wide.
+const GRID_MAX_FONT_SCALE = 1.3;
 
 /**
  * The four quadrants of the tasks that pass `filter`. Without `project` it spans projects.
@@ -31,11 +34,12 @@ const ONE_LINE_MIN_WIDTH = 720;
  * 'loading', 'filtered' or 'noTasks'.
  */
 export function Matrix({ filter, project, onAddTask, selectionScope, emptyReason = 'noTasks' }) {
-  const { isWide } = useLayout();
+  const { hasLargeText, isWide } = useLayout();
   const [registry] = useState(createCellRegistry);
   const [isOneLine, onLayout] = useHasMinWidth(ONE_LINE_MIN_WIDTH);
   const [menu, setMenu] = useState(null);
   const { expandedQuadrant, toggleExpanded } = useExpandedQuadrant();
+  const maxFontScale = hasLargeText && !expandedQuadrant ? GRID_MAX_FONT_SCALE : MAX_FONT_SCALE;
   const cellEmptyReason = emptyReason === 'noTasks' && !onAddTask ? 'readOnly' : emptyReason;
 
   const openMenu = useCallback((task) => setMenu({ taskId: task.id, isVisible: true }), []);
@@ -59,31 +63,33 @@ export function Matrix({ filter, project, onAddTask, selectionScope, emptyReason
         onDrop={(task, { zoneId, index }) => actions.insertTask(task, zoneId, index ?? 0)}
         onHold={openMenu}
         style={styles.area}>
-        <View onLayout={onLayout} style={[styles.grid, isWide && styles.wideGrid]}>
-          {(expandedQuadrant ? [[expandedQuadrant]] : GRID).map((quadrants) => (
-            <View key={quadrants[0]} style={styles.gridRow}>
-              {quadrants.map((quadrant) => (
-                <MatrixCell
-                  key={quadrant}
-                  quadrant={quadrant}
-                  filter={filter}
-                  emptyReason={cellEmptyReason}
-                  isOneLine={isOneLine}
-                  isExpanded={quadrant === expandedQuadrant}
-                  onToggleExpanded={toggleExpanded}
-                  onAddTask={onAddTask}
-                />
-              ))}
-            </View>
-          ))}
-          {expandedQuadrant && (
-            <CollapsedCells
-              expandedQuadrant={expandedQuadrant}
-              filter={filter}
-              onExpand={toggleExpanded}
-            />
-          )}
-        </View>
+        <FontScaleContext value={maxFontScale}>
+          <View onLayout={onLayout} style={[styles.grid, isWide && styles.wideGrid]}>
+            {(expandedQuadrant ? [[expandedQuadrant]] : GRID).map((quadrants) => (
+              <View key={quadrants[0]} style={styles.gridRow}>
+                {quadrants.map((quadrant) => (
+                  <MatrixCell
+                    key={quadrant}
+                    quadrant={quadrant}
+                    filter={filter}
+                    emptyReason={cellEmptyReason}
+                    isOneLine={isOneLine}
+                    isExpanded={quadrant === expandedQuadrant}
+                    onToggleExpanded={toggleExpanded}
+                    onAddTask={onAddTask}
+                  />
+                ))}
+              </View>
+            ))}
+            {expandedQuadrant && (
+              <CollapsedCells
+                expandedQuadrant={expandedQuadrant}
+                filter={filter}
+                onExpand={toggleExpanded}
+              />
+            )}
+          </View>
+        </FontScaleContext>
       </DragArea>
       <MatrixShortcuts />
       <SelectionBar scope={selectionScope} getTaskIds={registry.listTaskIds} />

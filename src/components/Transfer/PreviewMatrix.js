@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QUADRANTS } from '../../../domain/tasks/quadrants';
+import { useLayout } from '../../hooks/useLayout';
 import { formatNumber } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
@@ -12,13 +13,16 @@ const MAX_TITLE_COUNT = 3;
 function PreviewCell({ quadrant, priorities }) {
   const { t } = useTranslation('transfer');
   const { colors, quadrants } = useTheme();
+  const { hasLargeText } = useLayout();
   const { ink, tint } = quadrants[quadrant];
   const openCount = priorities.reduce((sum, priority) => sum + priority.openCount, 0);
   const titles = priorities.flatMap((priority) => priority.titles).slice(0, MAX_TITLE_COUNT);
   const hiddenCount = openCount - titles.length;
 
   return (
-    <View testID={`preview-cell-${quadrant}`} style={[styles.cell, { backgroundColor: tint }]}>
+    <View
+      testID={`preview-cell-${quadrant}`}
+      style={[styles.cell, hasLargeText && styles.fullWidth, { backgroundColor: tint }]}>
       <Text variant="row" weight="bold" color={ink} style={styles.caption}>
         {t(`quadrants.${quadrant}.name`)} <Text color={ink}>{formatNumber(openCount)}</Text>
       </Text>
@@ -63,6 +67,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.task,
   },
+  fullWidth: { width: '100%' },
   caption: { paddingHorizontal: spacing.sm, paddingVertical: 2 },
   task: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radius.chip },
 });

@@ -4,6 +4,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
+import { PinnedContent } from './PinnedContent';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -69,7 +70,7 @@ export function SettingsRow({
         )}
       </View>
       {!isNarrow && value}
-      {trailing}
+      <PinnedContent>{trailing}</PinnedContent>
     </>
   );
 
