@@ -2,7 +2,7 @@ import { getRole } from './access.js';
 import { Refusal } from './errors.js';
 import { MAX_FILE_BYTES } from './limits.js';
 import { getPlanLimits } from './plans.js';
-import { toSingleLine, truncateText } from './tasks/fitTaskText.js';
+import { toSingleLine, truncateText } from './text/plainText.js';
 
 const MAX_FILE_NAME_LENGTH = 200;
 const FILE_EXTENSION = /\.\w{1,10}$/;

@@ -1,5 +1,5 @@
 import { compareByCreation } from '../compareByCreation.js';
-import { groupBy } from '../import/groupBy.js';
+import { groupBy } from '../groupBy.js';
 import { listChecklistItems } from '../tasks/checklist.js';
 import { compareByPosition } from '../tasks/positions.js';
 import { isLive, isRestorable } from '../tasks/states.js';

@@ -1,5 +1,5 @@
 import { MAX_BLOCKERS } from '../gantt/dependencies.js';
-import { groupBy } from './groupBy.js';
+import { groupBy } from '../groupBy.js';
 import { joinTitles, keepUnreadValue } from './items.js';
 
 /** The indexes that wait on no cycle, by topological sort. */

@@ -1,6 +1,7 @@
 import { taskFieldsSchema } from '../changes/changeSchema.js';
 import { MAX_CHECKLIST_ITEM_COUNT, MAX_TAG_COUNT, MAX_TITLE_LENGTH } from '../limits.js';
-import { fitTaskText, toSingleLine, truncateText } from '../tasks/fitTaskText.js';
+import { fitTaskText } from '../tasks/fitTaskText.js';
+import { toSingleLine, truncateText } from '../text/plainText.js';
 import { addExtra, addWarning, keepUnreadValue } from './items.js';
 
 const isValidTag = (tag) => taskFieldsSchema.shape.tags.safeParse({ [tag]: true }).success;

@@ -1,8 +1,8 @@
+import { groupBy } from '../groupBy.js';
 import { MAX_NAME_LENGTH } from '../limits.js';
-import { toSingleLine, truncateText } from '../tasks/fitTaskText.js';
+import { toSingleLine, truncateText } from '../text/plainText.js';
 import { resolveBlockers } from './blockers.js';
 import { fitItem } from './fitItem.js';
-import { groupBy } from './groupBy.js';
 import { addPersonExtra } from './items.js';
 import {
   assertRowCount,

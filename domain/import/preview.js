@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy.js';
+import { groupBy } from '../groupBy.js';
 import { shortenText } from './planImport.js';
 
 const SAMPLE_TITLE_COUNT = 3;

@@ -1,5 +1,5 @@
-import { toSingleLine } from '../tasks/fitTaskText.js';
-import { groupBy } from './groupBy.js';
+import { groupBy } from '../groupBy.js';
+import { toSingleLine } from '../text/plainText.js';
 import { addExtra, addWarning, joinTitles, keepUnreadValue } from './items.js';
 
 /** Maps each sub-task to its parent, which is named by its key or, as in Asana, by its title. */

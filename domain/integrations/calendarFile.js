@@ -1,7 +1,7 @@
 import ical from 'ical-generator';
 
 import { addDaysToDay } from '../days.js';
-import { toSingleLine } from '../tasks/fitTaskText.js';
+import { toSingleLine } from '../text/plainText.js';
 import { getAlarmOffsetMs } from './deviceEntries.js';
 import { getTaskUrl } from './taskLinks.js';
 

@@ -1,5 +1,5 @@
 import { foldText } from '../search/foldText.js';
-import { toSingleLine } from '../tasks/fitTaskText.js';
+import { toSingleLine } from '../text/plainText.js';
 
 const VERBS_WITH_ARGUMENT = ['add', 'done', 'link'];
 // Other scripts, such as Chinese, have no spaces that mark the start of a word.

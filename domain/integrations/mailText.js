@@ -1,6 +1,6 @@
 import { MAX_TITLE_LENGTH } from '../limits.js';
-import { toSingleLine, truncateText } from '../tasks/fitTaskText.js';
 import { escapeMarkdown } from '../text/escapeMarkdown.js';
+import { toSingleLine, truncateText } from '../text/plainText.js';
 
 const FILE_REFUSAL_TEXTS = {
   storage_full: 'storage is full',

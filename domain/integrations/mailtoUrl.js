@@ -1,4 +1,4 @@
-import { toSingleLine, truncateText } from '../tasks/fitTaskText.js';
+import { toSingleLine, truncateText } from '../text/plainText.js';
 
 // Outlook and Windows drop a longer URL.
 const MAX_MAILTO_LENGTH = 2_000;

@@ -1,5 +1,5 @@
-import { toSingleLine } from '../tasks/fitTaskText.js';
 import { escapeMarkdown } from '../text/escapeMarkdown.js';
+import { toSingleLine } from '../text/plainText.js';
 
 const toLiteral = (text) => escapeMarkdown(toSingleLine(text));
 

@@ -1,20 +1,7 @@
 import { MAX_COMMENT_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../limits.js';
+import { takePrefix, toSingleLine, truncateText } from '../text/plainText.js';
 
-const ELLIPSIS = '…';
 const WORD_BOUNDARY_SEARCH_LENGTH = 80;
-
-export function toSingleLine(text) {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
-/** The first `length` UTF-16 units of `text`, less one if that would split a surrogate pair. */
-function takePrefix(text, length) {
-  return text.slice(0, length).replace(/[\uD800-\uDBFF]$/, '');
-}
-
-export function truncateText(text, maxLength) {
-  return text.length <= maxLength ? text : takePrefix(text, maxLength - 1) + ELLIPSIS;
-}
 
 /** The longest prefix within `maxLength` that ends at whitespace, if any is near the limit. */
 function takeChunk(text, maxLength) {

@@ -1,8 +1,8 @@
 import * as logger from 'firebase-functions/logger';
 
 import { describeInvite } from '../../domain/notifications/messages.js';
-import { toSingleLine } from '../../domain/tasks/fitTaskText.js';
 import { INVITATION_LIFETIME_DAYS } from '../../domain/teams/invitations.js';
+import { toSingleLine } from '../../domain/text/plainText.js';
 import { findAuthUser } from '../auth/authUsers.js';
 import { sendMail } from '../core/mail.js';
 import { retractNotifications } from '../notifications/retractNotifications.js';

@@ -1,4 +1,4 @@
-import { AddTaskPrompt } from '../components/Documents/AddTaskPrompt';
+import { AddTaskPrompt } from '../components/QuickAdd/AddTaskPrompt';
 
 /** `fourmost://add?text=…`. A browser's share sheet also passes `title` and `url`. */
 export function AddTaskScreen({ route }) {

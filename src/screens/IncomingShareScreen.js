@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AddTaskPrompt } from '../components/Documents/AddTaskPrompt';
+import { AddTaskPrompt } from '../components/QuickAdd/AddTaskPrompt';
 import { Notice } from '../components/ui/Notice';
 import { useIncomingShare } from '../hooks/integrations/useIncomingShare';
 import { clearIncomingShare } from '../services/incomingShare';

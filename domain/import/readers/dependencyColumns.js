@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../groupBy.js';
 import { keepUnreadValue, splitList } from '../items.js';
 
 // Bounds the search for a title that itself contains separators.

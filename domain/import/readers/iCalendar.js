@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 
+import { groupBy } from '../../groupBy.js';
 import { parseTimeZone } from '../dates.js';
-import { groupBy } from '../groupBy.js';
 import { readDate } from '../itemDates.js';
 import {
   addExtra,

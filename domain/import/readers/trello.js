@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { toDay } from '../../days.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../groupBy.js';
 import { readDate, readInstant } from '../itemDates.js';
 import { addExtra, addWarning, createAssignee, createItem, setSchedule } from '../items.js';
 import { findQuadrant } from '../vocabulary.js';

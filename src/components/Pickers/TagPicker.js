@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from '../../../domain/limits';
-import { toSingleLine } from '../../../domain/tasks/fitTaskText';
+import { toSingleLine } from '../../../domain/text/plainText';
 import { useProjectTags } from '../../hooks/task/useProjectTags';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';

@@ -1,4 +1,4 @@
-import { toSingleLine } from '../../../domain/tasks/fitTaskText';
+import { toSingleLine } from '../../../domain/text/plainText';
 import { useAutosavedText } from './useAutosavedText';
 
 /** `useAutosavedText` for a required one-line text. A blank draft is never saved. */

@@ -10,12 +10,12 @@ import { useEngine } from '../../hooks/data/useEngine';
 import { useDefaultProject } from '../../hooks/integrations/useDefaultProject';
 import { formatFileSize } from '../../locales/format';
 import { spacing } from '../../theme/tokens';
-import { LazyQuickAddForm } from '../QuickAdd/LazyQuickAddForm';
 import { Card } from '../ui/Card';
 import { FieldBox } from '../ui/FieldBox';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
+import { LazyQuickAddForm } from './LazyQuickAddForm';
 
 const PREVIEW_LINE_COUNT = 8;
 
