@@ -11,6 +11,7 @@ import { TodayBanner } from '../components/Home/TodayBanner';
 import { InboxNotice } from '../components/Inbox/InboxNotice';
 import { ReceivedInvitations } from '../components/Invitations/ReceivedInvitations';
 import { QuickAddButton } from '../components/QuickAdd/QuickAddButton';
+import { FirstSyncGate } from '../components/Sync/FirstSyncGate';
 import { OverLimitNotices } from '../components/Team/OverLimitNotice';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -61,18 +62,20 @@ export function HomeScreen() {
       )}
       {!hasProjects && isLoading && <Skeleton count={4} height={88} />}
       {!hasProjects && !isLoading && (
-        <EmptyState
-          icon="grid"
-          title={t('empty.title')}
-          message={t('empty.message')}
-          actionLabel={t('empty.action')}
-          onAction={startCreating}>
-          <Button
-            variant="link"
-            label={t('transfer:homeAction')}
-            onPress={() => navigation.navigate('Import')}
-          />
-        </EmptyState>
+        <FirstSyncGate>
+          <EmptyState
+            icon="grid"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            actionLabel={t('empty.action')}
+            onAction={startCreating}>
+            <Button
+              variant="link"
+              label={t('transfer:homeAction')}
+              onPress={() => navigation.navigate('Import')}
+            />
+          </EmptyState>
+        </FirstSyncGate>
       )}
       <ArchivedProjectsButton onOpen={openProject} />
       <NewProjectSheet
