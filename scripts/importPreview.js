@@ -8,7 +8,7 @@ import { createInstance } from 'i18next';
 import { isValidTimeZone } from '../domain/days.js';
 import { Refusal } from '../domain/errors.js';
 import { DATE_ORDERS } from '../domain/import/choices.js';
-import { assertFileSize } from '../domain/import/limits.js';
+import { assertImportSize } from '../domain/import/limits.js';
 import { planImport } from '../domain/import/planImport.js';
 import { readFile } from '../functions/transfer/readFile.js';
 
@@ -40,7 +40,7 @@ function parseCommandLine() {
 }
 
 async function previewFile({ filePath, dateOrder, timeZone }) {
-  assertFileSize((await fs.stat(filePath)).size);
+  assertImportSize((await fs.stat(filePath)).size);
   const source = await readFile(await fs.readFile(filePath), {
     dateOrder,
     timeZone,

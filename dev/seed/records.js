@@ -10,7 +10,7 @@ import { buildProject, buildProjectMember } from '../../domain/projects.js';
 import { buildTask } from '../../domain/tasks/buildTask.js';
 import { buildOwnTeam, buildUser } from '../../domain/users.js';
 import { copyTeamPlan } from '../../functions/account/copyTeamPlan.js';
-import { db, readRow, stamp } from '../../functions/core/database.js';
+import { db, readRow, stampFields } from '../../functions/core/database.js';
 import { TEST_PASSWORD } from './logins.js';
 
 const BATCH_SIZE = 500;
@@ -19,7 +19,9 @@ let lastPosition = 0;
 
 /** A row whose `updatedAt` is a Date keeps it, so that it does not count as a recent change. */
 function toDocument(row) {
-  return row.updatedAt instanceof Date ? { ...stamp(row), updatedAt: row.updatedAt } : stamp(row);
+  return row.updatedAt instanceof Date
+    ? { ...stampFields(row), updatedAt: row.updatedAt }
+    : stampFields(row);
 }
 
 async function writeRows(collectionPath, rows) {
@@ -68,7 +70,7 @@ export async function addTeamMembers(owner, users) {
       row.members[id] = { role: 'member', email, displayName, joinedAt };
       row.memberIds.push(id);
     }
-    if (newUsers.length > 0) transaction.set(db.doc(`teams/${row.id}`), stamp(row));
+    if (newUsers.length > 0) transaction.set(db.doc(`teams/${row.id}`), stampFields(row));
     return row;
   });
   await copyTeamPlan(team.id);
@@ -77,7 +79,7 @@ export async function addTeamMembers(owner, users) {
 
 /** Puts `user`, their team and its projects on Pro. A past `proExpiresAt` makes it lapsed. */
 export async function makePro(user, { proExpiresAt = Date.now() + 30 * DAY_MS } = {}) {
-  const planFields = stamp({ plan: 'pro', proExpiresAt });
+  const planFields = stampFields({ plan: 'pro', proExpiresAt });
   await db.doc(`users/${user.id}`).update(planFields);
   await db.doc(`teams/${user.teamId}`).update(planFields);
   await copyTeamPlan(user.teamId);

@@ -1,4 +1,4 @@
-import { getProjectPlanFields, isPro } from '../plans.js';
+import { listReadOnlyMemberIds } from '../plans.js';
 import { foldText } from '../search/foldText.js';
 import { listMembersByRole } from '../teams/membership.js';
 
@@ -49,6 +49,6 @@ export function findMemberId(person, members) {
 
 /** The members of `team` who are within its plan's member limit, and so can be given tasks. */
 export function listAvailableMembers(team, now) {
-  const excludedIds = isPro(team, now) ? [] : getProjectPlanFields(team).overLimitIds;
+  const excludedIds = listReadOnlyMemberIds(team, now);
   return listMembersByRole(team).filter(({ id }) => !excludedIds.includes(id));
 }

@@ -17,7 +17,7 @@ export function assertWithinLimit(value, limit, reason) {
   if (value > limit) throw createFileRefusal(reason, { limit });
 }
 
-export function assertFileSize(byteCount) {
+export function assertImportSize(byteCount) {
   assertWithinLimit(byteCount / MEGABYTE, MAX_IMPORT_BYTES / MEGABYTE, 'import_too_large');
 }
 

@@ -1,4 +1,5 @@
 import { BACKUP_FORMAT, BACKUP_VERSION } from '../export/backup.js';
+import { parseDelimitedText } from './delimitedText.js';
 import { assertRowCount, createFileRefusal } from './limits.js';
 import { backupSchema, readBackup } from './readers/backup.js';
 import { readICalendar } from './readers/iCalendar.js';
@@ -6,7 +7,7 @@ import { readSpreadsheet } from './readers/spreadsheet.js';
 import { isTickTickPreamble, isTickTickTable, readTickTick } from './readers/tickTick.js';
 import { isTodoistTable, readTodoist } from './readers/todoist.js';
 import { readTrello, trelloBoardSchema } from './readers/trello.js';
-import { buildTable, parseDelimitedText } from './tables.js';
+import { buildTable } from './tables.js';
 import { findColumnField } from './vocabulary.js';
 
 // A source is `{ format, items }`, with any of `projects`, `warnings`, `columns`, `hasHeader` and

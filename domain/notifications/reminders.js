@@ -39,7 +39,6 @@ export function planReminderCheck(before, after) {
   return {
     id: `${after.id}-${after.deadline}`,
     taskId: after.id,
-    taskVersion: after.version,
     deadline: after.deadline,
     checkAt: getCheckpoints(after.deadline)[0],
   };

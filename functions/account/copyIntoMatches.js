@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { db, readRow, stamp, toRow } from '../core/database.js';
+import { db, readRow, stampFields, toRow } from '../core/database.js';
 
 /**
  * Writes `getFields(source, target)` to each match of `query` that differs from it.
@@ -19,7 +19,7 @@ export async function copyIntoMatches(sourcePath, query, getFields) {
     await db.runTransaction(async (transaction) => {
       const rows = (await transaction.getAll(db.doc(sourcePath), ref)).map(toRow);
       const fields = findOutdatedFields(...rows);
-      if (fields) transaction.update(ref, stamp(fields));
+      if (fields) transaction.update(ref, stampFields(fields));
     });
   }
 }

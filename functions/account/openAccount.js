@@ -5,7 +5,7 @@ import { Refusal } from '../../domain/errors.js';
 import { nameSchema, timeZoneSchema } from '../../domain/schemas.js';
 import { buildOwnTeam, buildUser, getDefaultDisplayName } from '../../domain/users.js';
 import { findAuthUser } from '../auth/authUsers.js';
-import { db, readRow, stamp } from '../core/database.js';
+import { db, readRow, stampFields } from '../core/database.js';
 
 const LOCALE_FIELDS = ['region', 'uses24HourClock'];
 
@@ -21,8 +21,8 @@ async function createAccount(profile, { userId, now }) {
   const sessionsValidFrom = new Date(authUser.tokensValidAfterTime ?? 0).getTime() / 1000;
   await db.runTransaction(async (transaction) => {
     if (await readRow(`users/${userId}`, transaction)) return;
-    transaction.set(db.doc(`users/${userId}`), stamp({ ...user, sessionsValidFrom }));
-    transaction.set(db.doc(`teams/${user.teamId}`), stamp(buildOwnTeam(user, now)));
+    transaction.set(db.doc(`users/${userId}`), stampFields({ ...user, sessionsValidFrom }));
+    transaction.set(db.doc(`teams/${user.teamId}`), stampFields(buildOwnTeam(user, now)));
   });
 }
 
@@ -33,7 +33,7 @@ async function updateLocale(user, profile) {
   );
   if (changedEntries.length === 0) return;
   const fields = { ...Object.fromEntries(changedEntries), version: FieldValue.increment(1) };
-  await db.doc(`users/${user.id}`).update(stamp(fields));
+  await db.doc(`users/${user.id}`).update(stampFields(fields));
 }
 
 /** A device's first call on each connection: creates a new account, and tells the server's time. */

@@ -2,7 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { removeAttachments } from '../attachments/removeAttachments.js';
 import { revokeIssuedSecrets } from '../auth/secureAccount.js';
-import { db, stamp } from '../core/database.js';
+import { db, stampFields } from '../core/database.js';
 import { deleteMatches } from '../core/deleteMatches.js';
 import { forEachDocument } from '../core/forEachDocument.js';
 import { deleteInvitations } from '../teams/invitationRecords.js';
@@ -23,7 +23,7 @@ function eraseComments(userId, now) {
   const query = db.collectionGroup('comments').where('authorId', '==', userId);
   const tombstone = { body: '', mentionIds: [], deletedAt: now, version: FieldValue.increment(1) };
   return forEachDocument(query, async (comment) => {
-    if (!comment.get('deletedAt')) await comment.ref.update(stamp(tombstone));
+    if (!comment.get('deletedAt')) await comment.ref.update(stampFields(tombstone));
   });
 }
 

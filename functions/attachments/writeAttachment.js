@@ -1,6 +1,6 @@
 import { getChargedBytes, hasStorageFor } from '../../domain/attachments.js';
 import { Refusal } from '../../domain/errors.js';
-import { db, readRow, stamp } from '../core/database.js';
+import { db, readRow, stampFields } from '../core/database.js';
 
 /**
  * Writes `after`, and adjusts `storageUsedBytes` of the teams that it and `before` are charged to.
@@ -19,10 +19,10 @@ export async function writeAttachment(transaction, { before, after }, now) {
       throw new Refusal('resource-exhausted', 'storage_full');
     }
     const storageUsedBytes = team.storageUsedBytes + addedBytes;
-    transaction.update(db.doc(`teams/${team.id}`), stamp({ storageUsedBytes }));
+    transaction.update(db.doc(`teams/${team.id}`), stampFields({ storageUsedBytes }));
   }
   const attachment = { ...after, version: (before?.version ?? 0) + 1 };
-  transaction.set(db.doc(`attachments/${after.id}`), stamp(attachment));
+  transaction.set(db.doc(`attachments/${after.id}`), stampFields(attachment));
   return attachment;
 }
 

@@ -4,7 +4,7 @@ import { getAuth } from 'firebase-admin/auth';
 import * as logger from 'firebase-functions/logger';
 
 import { revokeClientLinks } from '../clientLinks/revokeClientLinks.js';
-import { db, readRow, stamp } from '../core/database.js';
+import { db, readRow, stampFields } from '../core/database.js';
 import { deleteMatches } from '../core/deleteMatches.js';
 import { sendMail } from '../core/mail.js';
 import { removeUserIntegrations } from '../integrations/cleanup.js';
@@ -16,7 +16,7 @@ async function revokeSessions(userId) {
   // token passes it, and the delay makes the caller's new session begin after it.
   const sessionsValidFrom = Math.floor(Date.now() / 1000) + 1;
   if (await readRow(`users/${userId}`)) {
-    await db.doc(`users/${userId}`).update(stamp({ sessionsValidFrom }));
+    await db.doc(`users/${userId}`).update(stampFields({ sessionsValidFrom }));
   }
   await delay(Math.max(0, sessionsValidFrom * 1000 - Date.now()) + 1);
   await getAuth().revokeRefreshTokens(userId);

@@ -1,5 +1,5 @@
 import { isPro } from '../../domain/plans.js';
-import { db, readRow, stamp } from '../core/database.js';
+import { db, readRow, stampFields } from '../core/database.js';
 import { forEachDocument } from '../core/forEachDocument.js';
 import { recordPurchase } from './subscriptions.js';
 
@@ -23,7 +23,7 @@ export async function refreshDueSubscriptions(billing, now) {
 function writeLapse(ref, now) {
   return db.runTransaction(async (transaction) => {
     const holder = await readRow(ref.path, transaction);
-    if (holder && !isPro(holder, now)) transaction.update(ref, stamp({ plan: 'free' }));
+    if (holder && !isPro(holder, now)) transaction.update(ref, stampFields({ plan: 'free' }));
   });
 }
 

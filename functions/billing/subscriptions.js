@@ -1,14 +1,14 @@
 import { derivePlan, getNextVerificationTime } from '../../domain/billing/subscriptions.js';
 import { Refusal } from '../../domain/errors.js';
 import { copyTeamPlan } from '../account/copyTeamPlan.js';
-import { db, readRow, readRows, stamp } from '../core/database.js';
+import { db, readRow, readRows, stampFields } from '../core/database.js';
 import { hashSecret } from '../core/secrets.js';
 
 // An unchanged team is skipped, because each write triggers a copy to all of its projects.
 function writeTeamPlans(transaction, teams, { plan, proExpiresAt }) {
   for (const team of teams) {
     if (team.plan === plan && team.proExpiresAt === proExpiresAt) continue;
-    transaction.update(db.doc(`teams/${team.id}`), stamp({ plan, proExpiresAt }));
+    transaction.update(db.doc(`teams/${team.id}`), stampFields({ plan, proExpiresAt }));
   }
 }
 
@@ -35,7 +35,7 @@ export async function recordPurchase({ userId, receipt, purchase }, now) {
     const userPlan = derivePlan([purchase, ...subscriptions.filter((row) => row.id !== id)], now);
     const ownedTeams = teams.filter((team) => team?.ownerId === userId);
     transaction.set(db.doc(`subscriptions/${id}`), subscription);
-    transaction.update(db.doc(`users/${userId}`), stamp(userPlan));
+    transaction.update(db.doc(`users/${userId}`), stampFields(userPlan));
     writeTeamPlans(transaction, ownedTeams, userPlan);
     return userPlan;
   });

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../../domain/days.js';
 import { Refusal } from '../../domain/errors.js';
 import { LINK_CODE_LIFETIME_MINUTES } from '../../domain/integrations/limits.js';
 import { getIntegrationId } from '../../domain/integrations/records.js';
-import { db, readRow, readRows, stamp } from '../core/database.js';
+import { db, readRow, readRows, stampFields } from '../core/database.js';
 import { deleteMatches } from '../core/deleteMatches.js';
 import { createSecret, hashSecret } from '../core/secrets.js';
 import { findBySecret, queryBySecret } from '../integrations/records.js';
@@ -16,7 +16,7 @@ export function getLinkReference(userId, botId) {
 export async function updateLink(userId, botId, fields) {
   const reference = getLinkReference(userId, botId);
   if (!(await reference.get()).exists) throw new Refusal('not-found', 'not_found');
-  await reference.update(stamp(fields));
+  await reference.update(stampFields(fields));
 }
 
 function getSenderKey({ bot, senderId }) {
@@ -54,7 +54,7 @@ export async function redeemLinkCode(code, command) {
   const userId = await consumeLinkCode(code, command);
   await deleteMatches(queryBySecret('chat_bot', getSenderKey(command)));
   await getLinkReference(userId, bot.id).set(
-    stamp({
+    stampFields({
       userId,
       kind: 'chat_bot',
       // Anyone in a channel can copy a code posted there, so its user confirms the link in the app.

@@ -1,7 +1,8 @@
+import { compareByCreation } from '../../domain/compareByCreation.js';
 import { MAX_CLIENT_LINK_COUNT } from '../../domain/teams/clientLinks.js';
 import { Refusal } from '../../domain/errors.js';
 import { requireProject } from '../core/access.js';
-import { db, readRow, readRows, stamp } from '../core/database.js';
+import { db, readRow, readRows, stampFields } from '../core/database.js';
 import { createSecret, deriveSecret, hashSecret } from '../core/secrets.js';
 import { markShared, requireOwnedProject } from '../projects/ownedProject.js';
 import { queryActiveClientLinks, revokeClientLink } from './revokeClientLinks.js';
@@ -36,7 +37,7 @@ export function createLink({ projectId, name, includesDiscussion }, context) {
       createdAt: now,
       revokedAt: null,
     };
-    transaction.create(reference, stamp(link));
+    transaction.create(reference, stampFields(link));
     markShared(transaction, project);
     return toLinkSummary(link, config);
   });
@@ -45,9 +46,7 @@ export function createLink({ projectId, name, includesDiscussion }, context) {
 export async function listLinks({ projectId }, context) {
   await requireProject(projectId, context, { role: 'owner' });
   const links = await readRows(queryActiveClientLinks('projectId', projectId));
-  return links
-    .sort((a, b) => a.createdAt - b.createdAt)
-    .map((link) => toLinkSummary(link, context.config));
+  return links.sort(compareByCreation).map((link) => toLinkSummary(link, context.config));
 }
 
 export async function revokeLink({ projectId, linkId }, context) {

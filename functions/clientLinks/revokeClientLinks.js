@@ -1,5 +1,5 @@
 import { deleteAuthUser } from '../auth/authUsers.js';
-import { db, readRow, readRows, stamp } from '../core/database.js';
+import { db, readRow, readRows, stampFields } from '../core/database.js';
 
 /** Every visitor of a link shares one Auth user. */
 export const getClientUserId = (linkId) => `client-${linkId}`;
@@ -9,10 +9,10 @@ export function queryActiveClientLinks(field, value) {
 }
 
 export async function revokeClientLink({ id: linkId, projectId }, now) {
-  await db.doc(`clientLinks/${linkId}`).update(stamp({ revokedAt: now }));
+  await db.doc(`clientLinks/${linkId}`).update(stampFields({ revokedAt: now }));
   // An open page listens to the project, so this write makes the rules refuse it now.
   const projectPath = `projects/${projectId}`;
-  if (await readRow(projectPath)) await db.doc(projectPath).update(stamp({}));
+  if (await readRow(projectPath)) await db.doc(projectPath).update(stampFields({}));
   await deleteAuthUser(getClientUserId(linkId));
 }
 

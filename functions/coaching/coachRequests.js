@@ -1,7 +1,7 @@
 import { isRequestOpen } from '../../domain/coaching/coachRequests.js';
 import { DAY_MS } from '../../domain/days.js';
 import { Refusal } from '../../domain/errors.js';
-import { db, readRow, stamp } from '../core/database.js';
+import { db, readRow, stampFields } from '../core/database.js';
 import { sendMail } from '../core/mail.js';
 import { enforceRateLimit } from '../core/rateLimit.js';
 import { requirePersonalPro } from './access.js';
@@ -39,7 +39,7 @@ export async function requestCoach({ message }, caller, config) {
   const subject = `Coach request from ${user.displayName}`;
   await sendOperatorMail(config, user, { subject, body: message });
   const request = { userId, message, state: 'sent', note: null, createdAt: now };
-  await db.doc(getRequestPath(userId)).set(stamp(request));
+  await db.doc(getRequestPath(userId)).set(stampFields(request));
 }
 
 export async function withdrawCoachRequest({ userId, user }, config) {
@@ -48,5 +48,5 @@ export async function withdrawCoachRequest({ userId, user }, config) {
 
   const subject = `Coach request withdrawn by ${user.displayName}`;
   await sendOperatorMail(config, user, { subject, body: request.message });
-  await db.doc(getRequestPath(userId)).update(stamp({ state: 'withdrawn', note: null }));
+  await db.doc(getRequestPath(userId)).update(stampFields({ state: 'withdrawn', note: null }));
 }

@@ -2,7 +2,8 @@ import * as z from 'zod/mini';
 
 import { OPEN_REQUEST_STATES } from '../../domain/coaching/coachRequests.js';
 import { webinarFileSchema } from '../../domain/coaching/webinars.js';
-import { db, readRow, readRows, stamp } from '../core/database.js';
+import { db, readRow, readRows, stampFields } from '../core/database.js';
+import { deleteMatches } from '../core/deleteMatches.js';
 
 // These functions run with the operator's credentials, from scripts/coaching.js. None is an operation.
 
@@ -25,15 +26,14 @@ export async function publishWebinar(fields) {
   const webinar = { joinUrl: null, recordingUrl: null, ...parsed.data };
   await db
     .doc(`webinars/${webinar.id}`)
-    .set(stamp({ ...webinar, startsAt: Date.parse(webinar.startsAt) }));
+    .set(stampFields({ ...webinar, startsAt: Date.parse(webinar.startsAt) }));
   return webinar.id;
 }
 
 export async function removeWebinar(webinarId) {
   await requireRow(`webinars/${webinarId}`);
   await db.doc(`webinars/${webinarId}`).delete();
-  const registrations = await queryRegistrations(webinarId).get();
-  await Promise.all(registrations.docs.map(({ ref }) => ref.delete()));
+  await deleteMatches(queryRegistrations(webinarId));
 }
 
 export async function listAttendees(webinarId) {
@@ -53,5 +53,5 @@ export async function updateCoachRequest(requestId, state, note = null) {
     throw new Error(`state must be one of ${OPERATOR_STATES.join(', ')}; received "${state}"`);
   }
   await requireRow(`coachRequests/${requestId}`);
-  await db.doc(`coachRequests/${requestId}`).update(stamp({ state, note }));
+  await db.doc(`coachRequests/${requestId}`).update(stampFields({ state, note }));
 }

@@ -4,7 +4,7 @@ import { Refusal } from '../../domain/errors.js';
 import { readRow } from './database.js';
 
 /** Returns the caller's user row, which only an `isAccountOptional` operation can do without. */
-async function authenticate(auth, operation) {
+async function authenticateCaller(auth, operation) {
   if (!auth) throw new Refusal('unauthenticated', 'signed_out');
   if (auth.token.clientLinkId) throw new Refusal('permission-denied', 'read_only');
 
@@ -21,7 +21,7 @@ async function runOperation(operations, { data, auth, rawRequest }) {
   const operation = operations.get(data?.operation);
   if (!operation) throw new Refusal('unimplemented', 'unknown_operation');
 
-  const user = operation.isPublic ? undefined : await authenticate(auth, operation);
+  const user = operation.isPublic ? undefined : await authenticateCaller(auth, operation);
   const parsed = operation.input.safeParse(data.input ?? {});
   if (!parsed.success) {
     const field = parsed.error.issues[0].path.join('.');

@@ -4,7 +4,7 @@ import { isValidChange } from '../../domain/changes/changeSchema.js';
 import { getChangePath, getDocumentPath } from '../../domain/changes/paths.js';
 import { planBatch } from '../../domain/changes/planBatch.js';
 import { Refusal } from '../../domain/errors.js';
-import { db, stamp, toRow } from './database.js';
+import { db, stampFields, toRow } from './database.js';
 
 // An attempt fails only when another writer has succeeded, so this many can share one document.
 const MAX_ATTEMPT_COUNT = 25;
@@ -33,9 +33,9 @@ function attemptCommit(changes, { userId, now }) {
 
     function writeRow(row, path) {
       const target = targets.get(path);
-      if (!target) transaction.set(db.doc(path), stamp(row));
-      else if (!target.exists) transaction.create(target.ref, stamp(row));
-      else transaction.update(target.ref, stamp(row), { lastUpdateTime: target.updateTime });
+      if (!target) transaction.set(db.doc(path), stampFields(row));
+      else if (!target.exists) transaction.create(target.ref, stampFields(row));
+      else transaction.update(target.ref, stampFields(row), { lastUpdateTime: target.updateTime });
     }
 
     const batch = await planBatch(changes, { actorId: userId, now, loadRows });

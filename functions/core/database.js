@@ -34,7 +34,7 @@ function replaceUnpairedSurrogates(value) {
 }
 
 /** Document data from `fields`: without `id`, and with the `updatedAt` that devices sync by. */
-export function stamp({ id: _id, ...fields }) {
+export function stampFields({ id: _id, ...fields }) {
   return { ...replaceUnpairedSurrogates(fields), updatedAt: FieldValue.serverTimestamp() };
 }
 

@@ -1,6 +1,6 @@
 import { Refusal } from '../../domain/errors.js';
 import { requireProject } from './access.js';
-import { db, readRow, stamp } from './database.js';
+import { db, readRow, stampFields } from './database.js';
 
 /** Returns `{ task, project }` if the caller can edit the task and it is not in the Trash. */
 export async function requireEditableTask(taskId, caller, { pro, transaction }) {
@@ -15,5 +15,5 @@ export async function requireEditableTask(taskId, caller, { pro, transaction }) 
 /** Writes `fields` that only the server may set, as the next version of `task`. */
 export function writeTaskFields(transaction, task, fields, userId) {
   const versionFields = { version: task.version + 1, updatedBy: userId, updatedFrom: null };
-  transaction.update(db.doc(`tasks/${task.id}`), stamp({ ...fields, ...versionFields }));
+  transaction.update(db.doc(`tasks/${task.id}`), stampFields({ ...fields, ...versionFields }));
 }

@@ -7,7 +7,7 @@ function queryByField(collectionName, field, value) {
 }
 
 /** Removes the project's channel webhook, its URL and its undelivered events. */
-export async function removeProjectIntegrations(projectId) {
+export async function removeProjectWebhook(projectId) {
   await db
     .batch()
     .delete(db.doc(`webhooks/${projectId}`))
@@ -29,7 +29,7 @@ export async function removeUserIntegrations(userId) {
     deleteMatches(queryByField('chatLinkCodes', 'userId', userId)),
     forEachDocument(queryByField('chatBots', 'createdBy', userId), ({ id }) => removeBot(id)),
     forEachDocument(queryByField('webhooks', 'createdBy', userId), ({ id }) =>
-      removeProjectIntegrations(id)
+      removeProjectWebhook(id)
     ),
   ]);
 }

@@ -1,5 +1,5 @@
 import { getIntegrationId } from '../../domain/integrations/records.js';
-import { db, readRow, readRows, stamp } from '../core/database.js';
+import { db, readRow, readRows, stampFields } from '../core/database.js';
 import { createSecret, deriveSecret, hashSecret } from '../core/secrets.js';
 
 function getIntegrationPath({ userId, kind, projectId }) {
@@ -17,7 +17,7 @@ export async function issueSecret(target, { serverKey }, now) {
   const salt = createSecret();
   const secret = deriveSecret(serverKey, target.kind, salt);
   await db.doc(getIntegrationPath(target)).set(
-    stamp({
+    stampFields({
       userId: target.userId,
       kind: target.kind,
       projectId: target.projectId ?? null,

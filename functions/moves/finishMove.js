@@ -1,5 +1,5 @@
 import { moveAttachments } from '../attachments/moveAttachments.js';
-import { db, readRow, stamp } from '../core/database.js';
+import { db, readRow, stampFields } from '../core/database.js';
 import { splitIntoChunks } from '../core/splitIntoChunks.js';
 
 const COMMENT_BATCH_SIZE = 300;
@@ -12,7 +12,10 @@ function moveCommentBatch(taskId, references) {
     const { projectId } = task;
     for (const comment of await transaction.getAll(...references)) {
       if (!comment.exists || comment.get('projectId') === projectId) continue;
-      transaction.update(comment.ref, stamp({ projectId, version: comment.get('version') + 1 }));
+      transaction.update(
+        comment.ref,
+        stampFields({ projectId, version: comment.get('version') + 1 })
+      );
     }
   });
 }

@@ -5,7 +5,7 @@ import { applyChange } from '../../domain/tasks/applyChange.js';
 import { buildMoveTombstone } from '../../domain/tasks/moveTombstone.js';
 import { getDefaultPosition } from '../../domain/tasks/positions.js';
 import { requireProject } from '../core/access.js';
-import { db, readRow, readRows, stamp } from '../core/database.js';
+import { db, readRow, readRows, stampFields } from '../core/database.js';
 import { requireEditableTask, writeTaskFields } from '../core/taskWrites.js';
 
 // These reads take no locks: each file is checked against the quota again as it moves.
@@ -43,7 +43,7 @@ export function startMove({ taskId, projectId }, caller) {
 
     const tombstone = buildMoveTombstone(task, caller.now);
     writeTaskFields(transaction, task, buildMovedTask(task, project, caller), caller.userId);
-    transaction.set(db.doc(`tasks/${tombstone.id}`), stamp(tombstone));
+    transaction.set(db.doc(`tasks/${tombstone.id}`), stampFields(tombstone));
     transaction.set(db.doc(`taskMoves/${taskId}`), { startedAt: caller.now });
   });
 }

@@ -1,8 +1,8 @@
 import { DAY_MS } from '../../domain/days.js';
-import { db, readRow, stamp } from '../core/database.js';
+import { db, readRow, stampFields } from '../core/database.js';
 import { MAX_WRITES_PER_SWEEP, writeMatches } from '../core/writeMatches.js';
 
-const RETENTION_MS = 90 * DAY_MS;
+const NOTIFICATION_LIFETIME_MS = 90 * DAY_MS;
 
 function queryLiveNotifications() {
   return db.collection('notifications').where('deletedAt', '==', null);
@@ -10,7 +10,7 @@ function queryLiveNotifications() {
 
 // The text is erased because the recipient can still read the tombstone.
 function softDeleteAll(query, now, options) {
-  const tombstone = stamp({ title: '', body: '', deletedAt: now });
+  const tombstone = stampFields({ title: '', body: '', deletedAt: now });
   return writeMatches(query, (batch, reference) => batch.update(reference, tombstone), options);
 }
 
@@ -35,6 +35,6 @@ export async function retractFromNonMembers(projectId, userIds) {
 }
 
 export async function expireNotifications(now) {
-  const query = queryLiveNotifications().where('createdAt', '<', now - RETENTION_MS);
+  const query = queryLiveNotifications().where('createdAt', '<', now - NOTIFICATION_LIFETIME_MS);
   await softDeleteAll(query, now, { maxCount: MAX_WRITES_PER_SWEEP });
 }

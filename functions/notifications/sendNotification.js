@@ -1,6 +1,6 @@
 import { isNotificationEnabled } from '../../domain/notifications/preferences.js';
 import { createIfAbsent } from '../core/createIfAbsent.js';
-import { readRow, stamp } from '../core/database.js';
+import { readRow, stampFields } from '../core/database.js';
 import { pushNotification } from './pushSender.js';
 
 /**
@@ -14,7 +14,7 @@ export async function sendNotification(push, { id, ...content }, now) {
   const fields = { taskId: null, projectId: null, ...content, createdAt: now };
   const isCreated = await createIfAbsent(
     `notifications/${id}`,
-    stamp({ ...fields, readAt: null, deletedAt: null, version: 1 })
+    stampFields({ ...fields, readAt: null, deletedAt: null, version: 1 })
   );
   if (isCreated && push) await pushNotification(push, { id, ...fields });
   return isCreated;

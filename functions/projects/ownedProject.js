@@ -1,6 +1,6 @@
 import { Refusal } from '../../domain/errors.js';
 import { requireProject } from '../core/access.js';
-import { db, stamp } from '../core/database.js';
+import { db, stampFields } from '../core/database.js';
 
 /** Returns a project that the caller owns and may share or delete: any but their Inbox. */
 export async function requireOwnedProject(projectId, caller, options) {
@@ -11,7 +11,7 @@ export async function requireOwnedProject(projectId, caller, options) {
 
 /** Replaces the whole document, so `project` must derive from a read in the same transaction. */
 export function writeProject(transaction, project) {
-  transaction.set(db.doc(`projects/${project.id}`), stamp(project));
+  transaction.set(db.doc(`projects/${project.id}`), stampFields(project));
 }
 
 export function markShared(transaction, project) {

@@ -5,7 +5,7 @@ import { db, deleteAndRetire } from '../core/database.js';
 import { deleteMatches } from '../core/deleteMatches.js';
 import { forEachDocument } from '../core/forEachDocument.js';
 import { createResumableJob } from '../core/resumableJob.js';
-import { purgeTask } from '../retention/index.js';
+import { purgeTask } from '../retention/purgeTask.js';
 import { requireOwnedProject, writeProject } from './ownedProject.js';
 import { queryProjectAttachments, reconcileAttachments } from './projectAttachments.js';
 import { revokeExternalAccess } from './visibility.js';

@@ -1,6 +1,6 @@
 import { queryActiveClientLinks, revokeClientLink } from '../clientLinks/revokeClientLinks.js';
 import { readRow, readRows } from '../core/database.js';
-import { removeProjectIntegrations } from '../integrations/cleanup.js';
+import { removeProjectWebhook } from '../integrations/cleanup.js';
 import { deleteInvitation, queryInvitations } from '../teams/invitationRecords.js';
 
 /**
@@ -17,5 +17,5 @@ export async function revokeIssuedAccess({ projectId, userId }, now) {
     ...invitations.map(({ id }) => deleteInvitation(id)),
     ...links.map((link) => revokeClientLink(link, now)),
   ]);
-  if (webhook?.createdBy === userId) await removeProjectIntegrations(projectId);
+  if (webhook?.createdBy === userId) await removeProjectWebhook(projectId);
 }

@@ -1,5 +1,5 @@
 import { getDeviceKey } from '../../domain/changes/planWrites.js';
-import { db, readRow, stamp, toRow } from '../core/database.js';
+import { db, readRow, stampFields, toRow } from '../core/database.js';
 import { createResumableJob } from '../core/resumableJob.js';
 import { splitIntoChunks } from '../core/splitIntoChunks.js';
 
@@ -33,7 +33,7 @@ function unassignTasks(references, { projectId, userId, actorId }) {
 
     const tasks = (await transaction.getAll(...references)).map(toRow);
     for (const { id, version } of tasks.filter(isStillAssigned)) {
-      transaction.update(db.doc(`tasks/${id}`), stamp({ ...fields, version: version + 1 }));
+      transaction.update(db.doc(`tasks/${id}`), stampFields({ ...fields, version: version + 1 }));
     }
   });
 }

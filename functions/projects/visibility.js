@@ -1,7 +1,7 @@
 import { omitMembers } from '../../domain/teams/membership.js';
 import { revokeClientLinks } from '../clientLinks/revokeClientLinks.js';
 import { db } from '../core/database.js';
-import { removeProjectIntegrations } from '../integrations/cleanup.js';
+import { removeProjectWebhook } from '../integrations/cleanup.js';
 import { deleteInvitations } from '../teams/invitationRecords.js';
 import { markShared, requireOwnedProject, writeProject } from './ownedProject.js';
 import { taskUnassignment } from './taskUnassignment.js';
@@ -11,7 +11,7 @@ export async function revokeExternalAccess(projectId, now) {
   await Promise.all([
     deleteInvitations('projectId', projectId),
     revokeClientLinks('projectId', projectId, now),
-    removeProjectIntegrations(projectId),
+    removeProjectWebhook(projectId),
   ]);
 }
 

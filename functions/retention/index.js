@@ -1,23 +1,14 @@
 import { RETENTION_MS } from '../../domain/limits.js';
-import { removeAttachments } from '../attachments/removeAttachments.js';
-import { db, deleteAndRetire } from '../core/database.js';
-import { deleteMatches, purgeMatches } from '../core/deleteMatches.js';
+import { db } from '../core/database.js';
+import { purgeMatches } from '../core/deleteMatches.js';
 import { forEachDocument } from '../core/forEachDocument.js';
+import { purgeTask } from './purgeTask.js';
 
 // Purging a task takes several requests. A larger backlog is left to the next sweeps.
 const TASK_PURGE_LIMIT = { maxPageCount: 10 };
 
 function queryExpiredTombstones(source, now) {
   return source.where('deletedAt', '<', now - RETENTION_MS).orderBy('deletedAt');
-}
-
-export async function purgeTask(reference, context) {
-  const queryByTask = (name) => db.collection(name).where('taskId', '==', reference.id);
-  await removeAttachments(queryByTask('attachments'), context);
-  await deleteMatches(queryByTask('reminderChecks'));
-  // The task is deleted last, so that an interrupted purge finds it again.
-  for (const collection of await reference.listCollections()) await db.recursiveDelete(collection);
-  await deleteAndRetire(reference);
 }
 
 export function createRetentionFeature({ fileStore }) {

@@ -6,7 +6,7 @@ import { idSchema, nameSchema } from '../../domain/schemas.js';
 import { INVITATION_ROLES, MAX_INVITATION_BATCH_SIZE } from '../../domain/teams/invitations.js';
 import { countSeats } from '../../domain/teams/seats.js';
 import { bindServices } from '../core/bindServices.js';
-import { db, readRows, stamp } from '../core/database.js';
+import { db, readRows, stampFields } from '../core/database.js';
 import { purgeMatches } from '../core/deleteMatches.js';
 import { linkTokenInput } from '../core/linkTokenInput.js';
 import {
@@ -30,7 +30,7 @@ const sendInput = z.extend(projectInput, {
 
 async function renameTeam({ teamId, name }, context) {
   await requireTeam(teamId, context, { role: 'owner' });
-  await db.doc(`teams/${teamId}`).update(stamp({ name }));
+  await db.doc(`teams/${teamId}`).update(stampFields({ name }));
 }
 
 async function countTeamSeats({ teamId }, context) {

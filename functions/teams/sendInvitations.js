@@ -2,7 +2,7 @@ import { assertCanEditProject } from '../../domain/access.js';
 import { DAY_MS, HOUR_MS } from '../../domain/days.js';
 import { INVITATION_LIFETIME_DAYS } from '../../domain/teams/invitations.js';
 import { hasSeatsFor } from '../../domain/teams/seats.js';
-import { db, readRow, readRows, stamp } from '../core/database.js';
+import { db, readRow, readRows, stampFields } from '../core/database.js';
 import { enforceRateLimit } from '../core/rateLimit.js';
 import { createSecret, hashSecret } from '../core/secrets.js';
 import { markShared, requireOwnedProject } from '../projects/ownedProject.js';
@@ -49,7 +49,7 @@ function storeInvitations({ projectId, emails, role }, context) {
 
     const deliveries = addedEmails.map((email) => buildDelivery({ project, email, role }, context));
     for (const { invitation } of deliveries) {
-      transaction.set(db.doc(`invitations/${invitation.id}`), stamp(invitation));
+      transaction.set(db.doc(`invitations/${invitation.id}`), stampFields(invitation));
     }
     // Writing the team serializes the transactions that compete for its seats.
     writeTeam(transaction, team);

@@ -1,6 +1,6 @@
 import { Refusal } from '../../domain/errors.js';
 import { getPlanLimits } from '../../domain/plans.js';
-import { db, readRow, stamp } from '../core/database.js';
+import { db, readRow, stampFields } from '../core/database.js';
 
 /** Returns the team if `userId` is a member of it, or its owner when `role` is 'owner'. */
 export async function requireTeam(teamId, { userId }, { role = 'member', transaction } = {}) {
@@ -13,7 +13,7 @@ export async function requireTeam(teamId, { userId }, { role = 'member', transac
 
 /** Replaces the whole document, so `team` must derive from a read in the same transaction. */
 export function writeTeam(transaction, team) {
-  transaction.set(db.doc(`teams/${team.id}`), stamp(team));
+  transaction.set(db.doc(`teams/${team.id}`), stampFields(team));
 }
 
 /** `collectionName` is 'projects' or 'teams'. */

@@ -1,7 +1,7 @@
 import { canBeAssigned } from '../../domain/access.js';
 import { HOUR_MS } from '../../domain/days.js';
 import { buildRows } from '../../domain/import/buildRows.js';
-import { assertFileSize, createFileRefusal } from '../../domain/import/limits.js';
+import { assertImportSize, createFileRefusal } from '../../domain/import/limits.js';
 import { planImport } from '../../domain/import/planImport.js';
 import { buildPreview } from '../../domain/import/preview.js';
 import { readLines } from '../../domain/import/readers/lines.js';
@@ -75,7 +75,7 @@ export async function importFile(input, caller) {
 export async function importLines({ projectId, pasteId, text, quadrant }, caller) {
   const { user, userId, now } = caller;
   const project = await requireProject(projectId, caller, { role: 'editor' });
-  assertFileSize(Buffer.byteLength(text));
+  assertImportSize(Buffer.byteLength(text));
   await limitImportRate(caller);
 
   const plan = planImport(readLines(text), { priorities: [{ name: '', quadrant }] });

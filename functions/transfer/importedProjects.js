@@ -2,7 +2,7 @@ import { Refusal } from '../../domain/errors.js';
 import { listAvailableMembers } from '../../domain/import/choices.js';
 import { buildProject, buildProjectMember } from '../../domain/projects.js';
 import { upsertMember } from '../../domain/teams/membership.js';
-import { db, readRow, stamp } from '../core/database.js';
+import { db, readRow, stampFields } from '../core/database.js';
 import { hashSecret } from '../core/secrets.js';
 import { requireTeam } from '../teams/teamRecords.js';
 
@@ -62,7 +62,7 @@ export function ensureProject(plannedProject, { importId, teamId }, caller) {
         archived,
       }
     );
-    transaction.create(db.doc(`projects/${id}`), stamp(project));
+    transaction.create(db.doc(`projects/${id}`), stampFields(project));
     return { project, isNew: true };
   });
 }

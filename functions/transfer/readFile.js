@@ -3,7 +3,7 @@ import { isUtf8 } from 'node:buffer';
 import iconv from 'iconv-lite';
 
 import { toDay } from '../../domain/days.js';
-import { assertFileSize, createFileRefusal } from '../../domain/import/limits.js';
+import { assertImportSize, createFileRefusal } from '../../domain/import/limits.js';
 import { readSheets, readText } from '../../domain/import/readSource.js';
 
 const ZIP_SIGNATURE = '504b0304';
@@ -13,7 +13,7 @@ const UTF_16_SIGNATURE_PATTERN = /^(fffe|feff)/;
 
 /** Reads a file's `bytes` into a source (see domain/import/readSource.js), or throws a Refusal. */
 export async function readFile(bytes, readOptions) {
-  assertFileSize(bytes.length);
+  assertImportSize(bytes.length);
   const options = {
     ...readOptions,
     today: toDay(readOptions.now, readOptions.timeZone),

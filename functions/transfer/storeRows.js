@@ -1,7 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { requireProject } from '../core/access.js';
-import { db, stamp } from '../core/database.js';
+import { db, stampFields } from '../core/database.js';
 
 const MAX_BATCH_WRITE_COUNT = 400;
 // A commit holds 10 MiB, index entries included.
@@ -55,7 +55,7 @@ async function storeBatch(batch, { projectId, isNew }, caller) {
     await db.runTransaction(async (transaction) => {
       // Stops the import if the project is deleted meanwhile.
       await requireProject(projectId, caller, { transaction });
-      writes.forEach(({ path, row }) => transaction.create(db.doc(path), stamp(row)));
+      writes.forEach(({ path, row }) => transaction.create(db.doc(path), stampFields(row)));
     });
   } catch (error) {
     if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;

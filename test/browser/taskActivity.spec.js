@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { stamp } from '../../functions/core/database.js';
+import { stampFields } from '../../functions/core/database.js';
 import { expect, signIn, test } from '../support/browser.js';
 import {
   createProject,
@@ -70,7 +70,7 @@ test('History opens on Pro and restores an earlier version', async ({ page }) =>
   const diff = { title: { from: 'First draft', to: 'Press release' } };
   const revision = { version: 2, changedBy: teammate.id, changedAt: Date.now(), diff };
   await db.doc(`${taskPath}/revisions/2`).set(revision);
-  await db.doc(taskPath).update(stamp({ version: 2 }));
+  await db.doc(taskPath).update(stampFields({ version: 2 }));
   await page.getByRole('tab', { name: 'History' }).click();
   await expect(page.getByRole('button', { name: /Upgrade/ })).toBeVisible();
   await makePro(owner);

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../domain/days.js';
 import { omitMembers } from '../../domain/teams/membership.js';
-import { stamp } from '../../functions/core/database.js';
+import { stampFields } from '../../functions/core/database.js';
 import { deleteMatches } from '../../functions/core/deleteMatches.js';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { sendNotification } from '../../functions/notifications/sendNotification.js';
@@ -30,7 +30,7 @@ async function recordEvents(path, updates) {
   const reference = db.doc(path);
   const snapshots = [await reference.parent.doc().get(), await reference.get()];
   for (const fields of updates) {
-    await reference.update(stamp({ ...fields, version: snapshots.length }));
+    await reference.update(stampFields({ ...fields, version: snapshots.length }));
     snapshots.push(await reference.get());
   }
   return snapshots.slice(1).map((after, index) => ({ data: { before: snapshots[index], after } }));

@@ -8,7 +8,7 @@ import { idSchema } from '../../../domain/schemas.js';
 import { requireProject } from '../../core/access.js';
 import { db } from '../../core/database.js';
 import { enforceRateLimit } from '../../core/rateLimit.js';
-import { removeProjectIntegrations } from '../../integrations/cleanup.js';
+import { removeProjectWebhook } from '../../integrations/cleanup.js';
 import { PROVIDERS } from '../providers/index.js';
 import { postWebhook } from './postWebhook.js';
 
@@ -37,7 +37,7 @@ export function createWebhookOperations({ webhookNetwork }) {
 
   async function removeWebhook({ projectId }, caller) {
     await requireProject(projectId, caller, { role: 'owner' });
-    await removeProjectIntegrations(projectId);
+    await removeProjectWebhook(projectId);
   }
 
   return {

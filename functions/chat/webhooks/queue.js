@@ -7,7 +7,7 @@ import {
 } from '../../../domain/integrations/channelEvents.js';
 import { db, readRow, readRows } from '../../core/database.js';
 import { forEachDocument } from '../../core/forEachDocument.js';
-import { removeProjectIntegrations } from '../../integrations/cleanup.js';
+import { removeProjectWebhook } from '../../integrations/cleanup.js';
 import { PROVIDERS } from '../providers/index.js';
 import { postWebhook } from './postWebhook.js';
 
@@ -65,7 +65,7 @@ export async function deliverProjectEvents(projectId, { config, webhookNetwork }
   ]);
   // The channel is the choice of the owner who connected it, and ends with their membership.
   if (project?.visibility !== 'shared' || !project.memberIds.includes(status?.createdBy)) {
-    await removeProjectIntegrations(projectId);
+    await removeProjectWebhook(projectId);
     return;
   }
   const webhook = await acquireLease(projectId, now);

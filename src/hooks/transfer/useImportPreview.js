@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { assertFileSize } from '../../../domain/import/limits';
+import { assertImportSize } from '../../../domain/import/limits';
 import { readFileAsBase64 } from '../../services/fileContent';
 import { pickDocuments } from '../../services/filePickers';
 import { useCallOperation } from '../data/useCallOperation';
@@ -22,7 +22,7 @@ export function useImportPreview() {
   const reading = useMutation({
     ...NO_CACHING,
     async mutationFn({ name, uri, sizeBytes }) {
-      assertFileSize(sizeBytes);
+      assertImportSize(sizeBytes);
       const input = { fileName: name, base64: await readFileAsBase64(uri), readOptions: {} };
       return { upload: input, preview: await callOperation(OPERATION, input) };
     },
