@@ -48,7 +48,8 @@ function renderProject(tasks, { project = PROJECT, view } = {}) {
   });
 }
 
-const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const pressByRole = (role, name) =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const runAccessibilityAction = (name, actionName) =>
   act(async () =>
     fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
@@ -67,7 +68,7 @@ describe('the matrix', () => {
 
   test('a cell’s header fills the screen with that cell', async () => {
     await renderProject(buildTasks([{ title: 'Plan' }, { title: 'Tidy', quadrant: 4 }]));
-    await press('button', /^Do first/);
+    await pressByRole('button', /^Do first/);
     expect(screen.getByText('Plan')).toBeOnTheScreen();
     expect(screen.queryByText('Tidy')).toBeNull();
   });
@@ -92,13 +93,13 @@ describe('the matrix', () => {
       buildTasks([{ title: 'Plan' }, { title: 'Build', status: 'in_progress' }])
     );
     const getStatuses = () => ['Plan', 'Build'].map((id) => engine.getRow('task', id).status);
-    await press('button', 'Project menu');
-    await press('button', 'Select tasks');
+    await pressByRole('button', 'Project menu');
+    await pressByRole('button', 'Select tasks');
     await act(async () =>
       screen.UNSAFE_getAllByProps({ visible: false }).forEach(({ props }) => props.onDismiss?.())
     );
-    await press('button', 'Select all');
-    await press('button', 'Complete');
+    await pressByRole('button', 'Select all');
+    await pressByRole('button', 'Complete');
     expect(getStatuses()).toEqual(['done', 'done']);
 
     await act(async () => runToastAction('Undo'));
@@ -144,13 +145,13 @@ describe('a task that is becoming urgent', () => {
 
   test('moves in one tap', async () => {
     const { engine } = await renderProject(tasks);
-    await press('button', /Move to Do first/);
+    await pressByRole('button', /Move to Do first/);
     expect(engine.getRow('task', 'Plan').quadrant).toBe(1);
   });
 
   test('loses its mark in one tap', async () => {
     await renderProject(tasks);
-    await press('button', /^Dismiss/);
+    await pressByRole('button', /^Dismiss/);
     expect(screen.queryByText('Becoming urgent')).toBeNull();
   });
 
@@ -165,7 +166,7 @@ describe('a task that is becoming urgent', () => {
 describe('My tasks', () => {
   test('each cell of Delegated by me offers quick add', async () => {
     await renderScreen(MyTasksScreen);
-    await press('tab', 'Delegated by me');
+    await pressByRole('tab', 'Delegated by me');
     expect(screen.getAllByRole('button', { name: /^Add task/ })).toHaveLength(4);
   });
 
@@ -173,7 +174,7 @@ describe('My tasks', () => {
     const task = buildTasks([{ title: 'Mine' }, { title: 'Theirs', ownerId: 'kim' }]);
     await renderScreen(MyTasksScreen, { rows: { task } });
     expect(screen.getByTestId('matrix-row-title')).toHaveTextContent('Mine');
-    await press('tab', 'Delegated by me');
+    await pressByRole('tab', 'Delegated by me');
     expect(screen.getByTestId('matrix-row-title')).toHaveTextContent('Theirs');
   });
 });
@@ -209,7 +210,7 @@ describe('the Gantt chart', () => {
   test('a task is marked Blocked in the matrix until its blocker is done', async () => {
     await renderProject(linkedTasks);
     expect(screen.getByText('Blocked')).toBeOnTheScreen();
-    await press('checkbox', 'Complete Build');
+    await pressByRole('checkbox', 'Complete Build');
     expect(screen.queryByText('Blocked')).toBeNull();
   });
 });

@@ -32,7 +32,7 @@ jest.mock('expo-sharing', () => ({
 }));
 jest.mock('../services/deviceFiles', () => ({ measureFile: async () => 2048 }));
 jest.mock('../services/deviceCalendarSettings', () => ({
-  getDeviceCalendar: () => ({ timezone: 'America/New_York' }),
+  getDeviceCalendarSettings: () => ({ timezone: 'America/New_York' }),
 }));
 
 const DUE_DAY = addDaysToDay(toDay(Date.now(), 'UTC'), 7);

@@ -1,4 +1,4 @@
-/** React Native has no app-wide key events on phones; see the web twin. */
+/** React Native has no app-wide key events on phones. */
 export function subscribeToKeyPresses() {
   return () => {};
 }

@@ -1,4 +1,4 @@
-/** Phones have no mouse events; see the web twin. */
+/** Phones have no mouse events. */
 export function suppressUnmatchedMouseUp() {
   return () => {};
 }

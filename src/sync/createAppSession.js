@@ -1,5 +1,5 @@
 import { clock } from '../services/clock';
-import { getDeviceCalendar } from '../services/deviceCalendarSettings';
+import { getDeviceCalendarSettings } from '../services/deviceCalendarSettings';
 import { clearFileCache } from '../services/fileCache';
 import { createServiceError } from '../services/firebase/errors';
 import { createId } from '../services/ids';
@@ -35,7 +35,7 @@ export function createAppSession(config, { fileStore } = {}) {
   // An engine calls `openAccount` first, so the other methods find the backend loaded.
   const createRemote = ({ userId, displayName }) => ({
     openAccount: async () =>
-      (await loadBackend()).openAccount(userId, { displayName, ...getDeviceCalendar() }),
+      (await loadBackend()).openAccount(userId, { displayName, ...getDeviceCalendarSettings() }),
     listen: (query, handlers) => backend.listen(query, handlers),
     fetchPage: (query, pageToken) => backend.fetchPage(query, pageToken),
     sendChanges: (changes, context) => backend.sendChanges(changes, context),

@@ -6,7 +6,7 @@ import { useAccount } from '../../hooks/data/useAccount';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useServices } from '../../hooks/data/useServices';
 import { useMyDatedTasks } from '../../hooks/integrations/useMyDatedTasks';
-import { getDeviceCalendar } from '../../services/deviceCalendarSettings';
+import { getDeviceCalendarSettings } from '../../services/deviceCalendarSettings';
 import { deviceReminders } from '../../services/deviceReminders';
 import { useDeviceRemindersStore } from '../../store/deviceRemindersStore';
 import { useTheme } from '../../theme/ThemeContext';
@@ -23,7 +23,11 @@ function EntrySync() {
 
   useEffect(() => {
     function syncEntries() {
-      const clock = { now: Date.now(), leadHours, deviceTimeZone: getDeviceCalendar().timezone };
+      const clock = {
+        now: Date.now(),
+        leadHours,
+        deviceTimeZone: getDeviceCalendarSettings().timezone,
+      };
       deviceReminders
         .syncEntries(buildDeviceEntries(tasks, { projects, appUrl, ...clock }), color)
         .then(() => useDeviceRemindersStore.setState({ hasSyncFailed: false }), reportFailure);

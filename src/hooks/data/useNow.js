@@ -23,7 +23,7 @@ function scheduleTick() {
   );
 }
 
-function subscribe(listener) {
+function subscribeToMinutes(listener) {
   if (listeners.size === 0) scheduleTick();
   listeners.add(listener);
   return () => {
@@ -34,5 +34,5 @@ function subscribe(listener) {
 
 /** The current time, updated as each minute starts. All callers share one timer. */
 export function useNow() {
-  return useSyncExternalStore(subscribe, getNow);
+  return useSyncExternalStore(subscribeToMinutes, getNow);
 }

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
 import { buildUser, getDefaultDisplayName } from '../../../domain/users';
-import { getDeviceCalendar } from '../../services/deviceCalendarSettings';
+import { getDeviceCalendarSettings } from '../../services/deviceCalendarSettings';
 import { useAccount } from './useAccount';
 import { useRow } from './useRow';
 
 function buildDefaultProfile({ userId, email, displayName }) {
   const name = displayName ?? getDefaultDisplayName(email ?? '');
-  return buildUser({ id: userId, email, displayName: name, ...getDeviceCalendar() }, 0);
+  return buildUser({ id: userId, email, displayName: name, ...getDeviceCalendarSettings() }, 0);
 }
 
 /** The user's row, or the device's defaults before the first sync and on a client link. */

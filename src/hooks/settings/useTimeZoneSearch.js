@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { foldText } from '../../../domain/search/foldText';
-import { getDeviceCalendar } from '../../services/deviceCalendarSettings';
+import { getDeviceCalendarSettings } from '../../services/deviceCalendarSettings';
 
 /** 'America/New_York' gives 'New York'. */
 export function getTimeZoneLabel(name) {
@@ -32,7 +32,7 @@ const TIME_ZONE_OPTIONS = rawTimeZones
 export function useTimeZoneSearch(selectedName) {
   const { t } = useTranslation('settings');
   const [searchText, setSearchText] = useState('');
-  const [deviceName] = useState(() => getDeviceCalendar().timezone);
+  const [deviceName] = useState(() => getDeviceCalendarSettings().timezone);
   const query = foldText(searchText.trim());
 
   const pinnedNames = [...new Set([selectedName, deviceName])];

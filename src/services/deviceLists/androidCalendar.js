@@ -3,14 +3,14 @@ import * as Calendar from 'expo-calendar/legacy';
 
 import { DAY_MS, getDayStart, MINUTE_MS } from '../../../domain/days';
 import { DEVICE_ENTRY_HORIZON_MS } from '../../../domain/integrations/deviceEntries';
-import { getDeviceCalendar } from '../deviceCalendarSettings';
+import { getDeviceCalendarSettings } from '../deviceCalendarSettings';
 
 const CALENDAR_NAME = 'Fourmost';
 
 // Android stores an all-day event at UTC midnight, but counts its alarm from local midnight.
 function toEntry({ id, title, notes, allDay, startDate, alarms }) {
   const dueAt = allDay
-    ? getDayStart(startDate.slice(0, 10), getDeviceCalendar().timezone)
+    ? getDayStart(startDate.slice(0, 10), getDeviceCalendarSettings().timezone)
     : Date.parse(startDate);
   const alarmAt = dueAt + alarms?.[0]?.relativeOffset * MINUTE_MS;
   return { id, title: title ?? '', notes: notes ?? '', dueAt, alarmAt };

@@ -1,7 +1,7 @@
 const MAX_LATENCY_MS = 80;
 const LATE_DELIVERY_MS = 20_000;
 
-const clone = (value) => JSON.parse(JSON.stringify(value));
+const cloneJson = (value) => JSON.parse(JSON.stringify(value));
 const createOutageError = () =>
   Object.assign(new Error('Network is down'), { code: 'unavailable' });
 
@@ -23,7 +23,7 @@ export function createMemoryRemote({ server, scheduler, tabProcess, network, use
       scheduler.schedule(
         async () => {
           try {
-            const reply = clone(await handleRequest());
+            const reply = cloneJson(await handleRequest());
             if (fault === 'lostReply' || !network.isOnline) throw createOutageError();
             tabProcess.schedule(
               () => resolve(reply),
@@ -68,7 +68,7 @@ export function createMemoryRemote({ server, scheduler, tabProcess, network, use
       network.readCount += rows.length;
       if (!isFirst && rows.length + removedRows.length === 0) return;
       onChange({
-        rows: clone(rows),
+        rows: cloneJson(rows),
         removedIds: removedRows?.map(({ id }) => id) ?? [],
         isFirst,
         isFull: currentRows.length === limit,
@@ -107,7 +107,7 @@ export function createMemoryRemote({ server, scheduler, tabProcess, network, use
 
     async sendChanges(changes) {
       if (JSON.stringify(changes).length > network.maxRequestLength) throw createOutageError();
-      const sentChanges = clone(changes);
+      const sentChanges = cloneJson(changes);
       const fault = network.nextFault;
       network.nextFault = null;
       network.sentChanges.push(...sentChanges);
