@@ -88,7 +88,18 @@ describe('Search', () => {
 
   test('has no selection box for a task that the user cannot edit', async () => {
     const members = { [USER.id]: { ...PROJECT.members[USER.id], role: 'viewer' } };
-    await renderScreen(SearchScreen, { rows: { ...rows, project: [{ ...PROJECT, members }] } });
+    const projects = [
+      { ...PROJECT, members },
+      { ...PROJECT, id: 'editable' },
+    ];
+    const editableTask = buildTestTask({
+      id: 'editable',
+      title: 'Post the role',
+      projectId: 'editable',
+    });
+    await renderScreen(SearchScreen, {
+      rows: { task: [...rows.task, editableTask], project: projects },
+    });
     await pressButton('Select tasks');
     expect(screen.getByRole('checkbox', { name: 'Complete Order stickers' })).toBeDisabled();
   });
@@ -116,7 +127,7 @@ test.each([
 
 test('Calendar opens quick add on the selected day', async () => {
   await renderScreen(CalendarScreen, { params: { day: '2027-03-10' } });
-  await pressButton('Quick add');
+  await pressButton(/^Add a task due/);
   expect(useQuickAddStore.getState().defaults).toEqual({ dueDay: '2027-03-10' });
 });
 

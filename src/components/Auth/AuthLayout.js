@@ -38,7 +38,7 @@ export function AuthLayout({ title, children }) {
           <Text variant="display" color="onPrimary" maxFontSizeMultiplier={1.2} style={styles.name}>
             {t('appName')}
           </Text>
-          <Text variant="bodyLarge" color="onPrimary" align="center">
+          <Text variant="bodyLarge" color="onPrimary" align="center" maxFontSizeMultiplier={1.2}>
             {t('tagline')}
           </Text>
         </View>

@@ -57,7 +57,7 @@ export const TaskListRow = memo(function TaskListRow({
 }) {
   const { colors } = useTheme();
   const { project, canEdit } = useProjectAccess(task.projectId);
-  const ownerName = project?.members[task.ownerId]?.displayName;
+  const ownerName = project?.visibility === 'shared' && project.members[task.ownerId]?.displayName;
   const isDone = task.status === 'done';
   const { hasLargeText, isNarrow } = useLayout();
   const quadrantChip = (

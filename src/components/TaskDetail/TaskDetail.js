@@ -20,7 +20,6 @@ import { ChipRow } from '../ui/ChipRow';
 import { KeyboardAwareScrollView } from '../ui/keyboard';
 import { Screen } from '../ui/Screen';
 import { Checklist, ChecklistChip } from './Checklist';
-import { ChipStrip } from './ChipStrip';
 import { StartDateChip } from './StartDateChip';
 import { TagChips } from './TagChips';
 import { TaskActivity } from './TaskActivity';
@@ -79,12 +78,12 @@ function TaskSections({ task, onClose, isPane }) {
           <AttachmentList {...sectionProps} />
           <WaitsOnField {...sectionProps} />
           {canEdit && (
-            <ChipStrip>
+            <ChipRow>
               {!hasChecklist && <ChecklistChip onPress={() => setIsChecklistStarted(true)} />}
               <AttachChip taskId={task.id} />
               <AddLinkChip task={task} />
               <WaitsOnChip {...sectionProps} />
-            </ChipStrip>
+            </ChipRow>
           )}
           <TaskActivity
             {...sectionProps}

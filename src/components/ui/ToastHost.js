@@ -12,8 +12,8 @@ import { Icon } from './Icon';
 import { PinnedContent } from './PinnedContent';
 import { Text } from './Text';
 
-// The tab bar with the sync indicator above it.
-const TAB_BAR_CLEARANCE = 108;
+// The tab bar with the floating button above it.
+const TAB_BAR_CLEARANCE = 146;
 const TONE_ICONS = { danger: 'alert-circle', success: 'check-circle' };
 
 function ToastMessage({ message, actionLabel, onAction, tone }) {
