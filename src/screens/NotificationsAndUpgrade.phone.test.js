@@ -35,6 +35,11 @@ describe('Notifications', () => {
     expect(onNavigate).toHaveBeenCalledWith(...expectedRoute);
   });
 
+  test('the show param selects the Unread tab', async () => {
+    await renderScreen(NotificationsScreen, { params: { show: 'unread' } });
+    expect(screen.getByRole('tab', { name: 'Unread' })).toBeSelected();
+  });
+
   test('a denied permission links to the system settings', async () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     usePushStore.setState({ permission: 'denied' });

@@ -10,6 +10,7 @@ import { SearchResults } from '../components/Search/SearchResults';
 import { SearchShortcuts } from '../components/Search/SearchShortcuts';
 import { SearchToolbar } from '../components/Search/SearchToolbar';
 import { SelectionBar } from '../components/Selection/SelectionBar';
+import { FirstSyncGate } from '../components/Sync/FirstSyncGate';
 import { EmptyState } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
@@ -30,7 +31,11 @@ function NoResults({ hasText, hasFilters, onClearFilters }) {
   const isLoading = useIsLoadingAccount();
   if (isLoading) return <Skeleton count={5} height={64} style={styles.skeleton} />;
   if (!hasText && !hasFilters) {
-    return <EmptyState icon="search" title={t('noTasks.title')} message={t('noTasks.message')} />;
+    return (
+      <FirstSyncGate>
+        <EmptyState icon="search" title={t('noTasks.title')} message={t('noTasks.message')} />
+      </FirstSyncGate>
+    );
   }
   return (
     <EmptyState

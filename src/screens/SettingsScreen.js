@@ -7,6 +7,7 @@ import { NotificationsSection } from '../components/Settings/NotificationsSectio
 import { PreferencesSection } from '../components/Settings/PreferencesSection';
 import { ProfileSection } from '../components/Settings/ProfileSection';
 import { TeamsSection } from '../components/Settings/TeamsSection';
+import { FirstSyncGate } from '../components/Sync/FirstSyncGate';
 import { DataSection } from '../components/Transfer/DataSection';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
@@ -15,10 +16,12 @@ export function SettingsScreen() {
   const { t } = useTranslation('settings');
   return (
     <Screen isScrollable header={<ScreenHeader hasBack title={t('title')} />}>
-      <ProfileSection />
-      <TeamsSection />
-      <PreferencesSection />
-      <NotificationsSection />
+      <FirstSyncGate isCompact>
+        <ProfileSection />
+        <TeamsSection />
+        <PreferencesSection />
+        <NotificationsSection />
+      </FirstSyncGate>
       <IntegrationsSection />
       <DataSection />
       <DesktopSection />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { InboxCard } from '../components/Inbox/InboxCard';
+import { FirstSyncGate } from '../components/Sync/FirstSyncGate';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
@@ -56,15 +57,17 @@ export function SortInboxScreen() {
       {isWide && buttons}
       {!task && isSyncing && <Skeleton height={116} />}
       {!task && !isSyncing && (
-        <EmptyState
-          icon="inbox"
-          title={t(skippedCount > 0 ? 'inbox.skippedTitle' : 'inbox.emptyTitle')}
-          message={t(skippedCount > 0 ? 'inbox.skipped' : 'inbox.emptyMessage', {
-            count: skippedCount,
-          })}
-          actionLabel={t('inbox.finish')}
-          onAction={goBack}
-        />
+        <FirstSyncGate>
+          <EmptyState
+            icon="inbox"
+            title={t(skippedCount > 0 ? 'inbox.skippedTitle' : 'inbox.emptyTitle')}
+            message={t(skippedCount > 0 ? 'inbox.skipped' : 'inbox.emptyMessage', {
+              count: skippedCount,
+            })}
+            actionLabel={t('inbox.finish')}
+            onAction={goBack}
+          />
+        </FirstSyncGate>
       )}
     </Screen>
   );

@@ -8,6 +8,7 @@ import { useIsLoadingAccount } from '../../hooks/sync/useIsLoadingAccount';
 import { useOpenTask } from '../../hooks/useOpenTask';
 import { formatDay } from '../../locales/format';
 import { spacing, TOUCH_TARGET } from '../../theme/tokens';
+import { FirstSyncGate } from '../Sync/FirstSyncGate';
 import { TaskFlashList } from '../Task/TaskFlashList';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,12 +20,14 @@ function EmptyDay({ canAdd }) {
   const { t } = useTranslation('calendar');
   if (useIsLoadingAccount()) return <Skeleton count={2} height={64} />;
   return (
-    <EmptyState
-      isCompact
-      icon="sun"
-      title={t('empty.title')}
-      message={t(canAdd ? 'empty.message' : 'empty.readOnlyMessage')}
-    />
+    <FirstSyncGate isCompact>
+      <EmptyState
+        isCompact
+        icon="sun"
+        title={t('empty.title')}
+        message={t(canAdd ? 'empty.message' : 'empty.readOnlyMessage')}
+      />
+    </FirstSyncGate>
   );
 }
 

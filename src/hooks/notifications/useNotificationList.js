@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 
 import { isLive } from '../../../domain/tasks/states';
 import { useEngine } from '../data/useEngine';
@@ -10,9 +10,12 @@ const FILTERS = { all: isLive, unread: isUnread };
 
 const compareNewestFirst = (a, b) => b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
 
+/** The filter lives in the screen's `show` param, so a reload keeps it. */
 export function useNotificationList() {
   const engine = useEngine();
-  const [filter, setFilter] = useState('all');
+  const navigation = useNavigation();
+  const filter = useRoute().params?.show === 'unread' ? 'unread' : 'all';
+  const setFilter = (show) => navigation.setParams({ show });
   const notifications = useRows('notification', FILTERS[filter], compareNewestFirst);
   const unreadCount = useUnreadCount();
   const isLoading = useIsLoadingAccount() && notifications.length === 0;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../locales/format';
 import { useSyncStatus } from '../data/useSyncStatus';
+import { useHasSynced } from './useHasSynced';
 import { useIsOnline } from './useIsOnline';
 
 // Online, an edit is sent within milliseconds. The delay keeps the indicator from flashing.
@@ -29,6 +30,7 @@ function countLoadedRows({ loadingProjects }) {
 export function useSyncSummary() {
   const { t } = useTranslation('sync');
   const isOnline = useIsOnline();
+  const hasSynced = useHasSynced();
   const pendingCount = useSyncStatus((status) => status.pendingCount);
   const refusedCount = useSyncStatus((status) => status.refused.length);
   const hasStorageError = useSyncStatus((status) => status.hasStorageError);
@@ -41,7 +43,8 @@ export function useSyncSummary() {
     return { icon: 'hard-drive', tone: 'danger', text: t('storageError'), hasDetails: true };
   }
   if (!isOnline) {
-    const text = pendingCount > 0 ? t('offlineWithUnsent', { unsent: pendingText }) : t('offline');
+    const offlineText = t(hasSynced ? 'offline' : 'offlineNotSynced');
+    const text = pendingCount > 0 ? t('offlineWithUnsent', { unsent: pendingText }) : offlineText;
     return { icon: 'cloud-off', tone: 'neutral', text, hasDetails };
   }
   if (refusedCount > 0) {
