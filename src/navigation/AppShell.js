@@ -14,6 +14,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DeviceReminderSync } from '../components/Integrations/DeviceReminderSync';
 import { KeyboardProvider } from '../components/ui/keyboard';
 import { ToastHost } from '../components/ui/ToastHost';
+import { useIsSignedIn } from '../hooks/data/useIsSignedIn';
 import { useSession } from '../hooks/data/useSession';
 import { useActiveTheme } from '../hooks/useActiveTheme';
 import { CrashScreen } from '../screens/CrashScreen';
@@ -50,6 +51,8 @@ export function AppShell() {
   const theme = useActiveTheme();
   const backgroundColor = theme.colors.background;
   const colorScheme = theme.isDark ? 'dark' : 'light';
+  // The sign-in form's buttons are at the bottom of the screen.
+  const toastPosition = useIsSignedIn() ? 'bottom' : 'top';
 
   useEffect(() => {
     SystemUI.setBackgroundColorAsync(backgroundColor);
@@ -66,7 +69,7 @@ export function AppShell() {
             <ErrorBoundary FallbackComponent={CrashScreen} onError={() => SplashScreen.hide()}>
               <AppContent />
             </ErrorBoundary>
-            <ToastHost />
+            <ToastHost position={toastPosition} />
           </ThemeContext>
         </KeyboardProvider>
       </SafeAreaProvider>
