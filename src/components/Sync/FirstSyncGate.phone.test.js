@@ -22,7 +22,7 @@ test('shows a skeleton during the first sync', async () => {
 test('says that the work is elsewhere when offline before the first sync', async () => {
   const { engine } = await renderScreen(GatedText, { rows: { user: [] } });
   await goOffline(engine);
-  expect(screen.getByText('Your work isn’t on this device yet')).toBeOnTheScreen();
+  expect(screen.getByText('Your work hasn’t loaded')).toBeOnTheScreen();
 });
 
 test('shows its children when offline after the first sync', async () => {
