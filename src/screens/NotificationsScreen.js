@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { NotificationRow } from '../components/Notifications/NotificationRow';
 import { PushNotice } from '../components/Notifications/PushNotice';
+import { FirstSyncGate } from '../components/Sync/FirstSyncGate';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
@@ -41,13 +42,15 @@ export function NotificationsScreen() {
 
   const markAllButton = unreadCount > 0 && <MarkAllReadButton onPress={markAllRead} />;
   const emptyState = (
-    <EmptyState
-      icon={filter === 'all' ? 'bell' : 'check'}
-      title={t(`empty.${filter}.title`)}
-      message={t(`empty.${filter}.message`)}
-      actionLabel={t(`empty.${filter}.action`)}
-      onAction={() => (filter === 'all' ? navigation.navigate('Settings') : setFilter('all'))}
-    />
+    <FirstSyncGate>
+      <EmptyState
+        icon={filter === 'all' ? 'bell' : 'check'}
+        title={t(`empty.${filter}.title`)}
+        message={t(`empty.${filter}.message`)}
+        actionLabel={t(`empty.${filter}.action`)}
+        onAction={() => (filter === 'all' ? navigation.navigate('Settings') : setFilter('all'))}
+      />
+    </FirstSyncGate>
   );
 
   return (

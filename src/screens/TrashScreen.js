@@ -2,13 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RETENTION_DAYS } from '../../domain/limits';
+import { ProjectUnavailable } from '../components/Project/ProjectUnavailable';
 import { TrashRow } from '../components/Trash/TrashRow';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { Skeleton } from '../components/ui/Skeleton';
 import { Text } from '../components/ui/Text';
 import { VirtualList } from '../components/ui/VirtualList';
 import { useRow } from '../hooks/data/useRow';
+import { useIsLoadingAccount } from '../hooks/sync/useIsLoadingAccount';
 import { useTrashedTasks } from '../hooks/task/useTrashedTasks';
 import { useGoBack } from '../hooks/useGoBack';
 import { spacing } from '../theme/tokens';
@@ -20,12 +23,15 @@ export function TrashScreen({ route }) {
   const { projectId } = route.params;
   const project = useRow('project', projectId);
   const tasks = useTrashedTasks(projectId);
+  const isLoading = useIsLoadingAccount();
   const goBack = useGoBack();
   const retentionMessage = t('trash.retention', { dayCount: RETENTION_DAYS });
+  if (!project) return <ProjectUnavailable />;
 
   return (
-    <Screen header={<ScreenHeader hasBack title={t('trash.title')} subtitle={project?.name} />}>
-      {tasks.length === 0 ? (
+    <Screen header={<ScreenHeader hasBack title={t('trash.title')} subtitle={project.name} />}>
+      {tasks.length === 0 && isLoading && <Skeleton style={styles.list} />}
+      {tasks.length === 0 && !isLoading && (
         <EmptyState
           icon="trash-2"
           title={t('trash.empty')}
@@ -33,7 +39,8 @@ export function TrashScreen({ route }) {
           actionLabel={t('goBack')}
           onAction={goBack}
         />
-      ) : (
+      )}
+      {tasks.length > 0 && (
         <VirtualList
           data={tasks}
           renderItem={renderTask}
