@@ -5,6 +5,7 @@ import { TZDate, tzOffset } from '@date-fns/tz';
 export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const MONDAY = 1;
 
 function toLocalIsoString(instant, timeZone) {
   return new Date(instant + tzOffset(timeZone, new Date(instant)) * MINUTE_MS).toISOString();
@@ -38,9 +39,13 @@ export function getDayEnd(day, timeZone) {
   return getDayStart(addDaysToDay(day, 1), timeZone) - 1;
 }
 
-/** Negative when `toDayValue` is earlier than `fromDay`. */
-export function countDaysBetween(fromDay, toDayValue) {
-  return (Date.parse(toDayValue) - Date.parse(fromDay)) / DAY_MS;
+/** Negative when `endDay` is earlier than `startDay`. */
+export function countDaysBetween(startDay, endDay) {
+  return (Date.parse(endDay) - Date.parse(startDay)) / DAY_MS;
+}
+
+export function getDayOfMonth(day) {
+  return Number(day.slice(8));
 }
 
 /** 0 is Sunday. */

@@ -1,10 +1,12 @@
-import { addDaysToDay, countDaysBetween, toDay, toInstant, toTime } from '../days.js';
 import {
+  addDaysToDay,
+  countDaysBetween,
   getDayOfMonth,
-  getNextRepeatDay,
-  isCountedInMonths,
-  skipWholeCycles,
-} from './repeatDays.js';
+  toDay,
+  toInstant,
+  toTime,
+} from '../days.js';
+import { getNextRepeatDay, isCountedInMonths, skipWholeCycles } from './repeatDays.js';
 
 const hasDueTime = (task) => !task.dueDay && Number.isFinite(task.deadline);
 

@@ -1,10 +1,14 @@
-import { addDaysToDay, countDaysBetween, getWeekday, getWeekStartDay } from '../days.js';
+import {
+  MONDAY,
+  addDaysToDay,
+  countDaysBetween,
+  getDayOfMonth,
+  getWeekStartDay,
+  getWeekday,
+} from '../days.js';
 
-const MONDAY = 1;
 const DAYS_PER_UNIT = { day: 1, week: 7 };
 const MONTHS_PER_UNIT = { month: 1, year: 12 };
-
-export const getDayOfMonth = (day) => Number(day.slice(8));
 
 export const isCountedInMonths = (repeat) => repeat.unit in MONTHS_PER_UNIT;
 

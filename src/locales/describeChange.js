@@ -1,16 +1,10 @@
-import { toDay } from '../../domain/days';
-import { formatDay, formatTime } from './format';
+import { formatDateTimeWithYear, formatDay } from './format';
 import { i18n } from './i18n';
 
 const t = i18n.getFixedT(null, 'sync');
 
 const describeText = (text) => text;
 const describeField = (field, value) => t(`change.${field}`, { value: value ?? t('change.none') });
-
-function describeInstant(instant, timeZone) {
-  const day = formatDay(toDay(instant, timeZone), 'withYear');
-  return t('dayAndTime', { day, time: formatTime(instant, timeZone) });
-}
 
 // In display order. A describer returns one line or a list of lines.
 const FIELD_DESCRIBERS = {
@@ -33,7 +27,7 @@ const FIELD_DESCRIBERS = {
   startDate: (day) => describeField('startDate', day && formatDay(day, 'withYear')),
   dueDay: (day) => describeField('deadline', day && formatDay(day, 'withYear')),
   deadline: (instant, { timeZone }) =>
-    describeField('deadline', instant && describeInstant(instant, timeZone)),
+    describeField('deadline', instant && formatDateTimeWithYear(instant, timeZone)),
   repeat: () => t('change.repeat'),
   deleted: (isDeleted) => t(isDeleted ? 'change.deleted' : 'change.restored'),
 };

@@ -73,6 +73,23 @@ export function formatDateTime(instant, zone, now) {
   });
 }
 
+export function formatDateTimeWithYear(instant, zone) {
+  return i18n.t('dayAndTime', {
+    day: formatDay(toDay(instant, zone), 'withYear'),
+    time: formatTime(instant, zone),
+  });
+}
+
+/** A task's deadline with no relative word such as "Today", or null if it has none. */
+export function formatAbsoluteDeadline({ dueDay, deadline }, { timeZone, today }, style) {
+  if (dueDay) return formatAbsoluteDay(dueDay, today, style);
+  if (deadline === null) return null;
+  return i18n.t('dayAndTime', {
+    day: formatAbsoluteDay(toDay(deadline, timeZone), today, style),
+    time: formatTime(deadline, timeZone),
+  });
+}
+
 export function formatDayRange(fromDay, toDayInclusive) {
   if (fromDay === toDayInclusive) return formatDay(fromDay);
   return i18n.t('dayRange', { from: formatDay(fromDay), to: formatDay(toDayInclusive) });

@@ -7,6 +7,7 @@ import { useCurrentRoute } from '../hooks/useCurrentRoute';
 import { useLayout } from '../hooks/useLayout';
 import { navigationRef } from '../services/navigationRef';
 import { useTheme } from '../theme/ThemeContext';
+import { DETAIL_PANE_WIDTH } from '../theme/tokens';
 import { ScreenBoundary } from './ScreenBoundary';
 
 /** The pane's task is the `task` param of the focused screen, so the URL keeps it. */
@@ -47,5 +48,5 @@ export function TaskPane() {
 }
 
 const styles = StyleSheet.create({
-  pane: { width: 390, borderLeftWidth: 1 },
+  pane: { width: DETAIL_PANE_WIDTH, borderLeftWidth: 1 },
 });

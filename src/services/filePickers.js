@@ -32,8 +32,8 @@ async function readPickerResult(pendingResult) {
 }
 
 /** Each picker resolves to `[{ name, mimeType, sizeBytes, uri }]`, which is empty on cancel. */
-export function pickDocuments({ type, multiple = true } = {}) {
-  return readPickerResult(getDocumentAsync({ type, multiple, base64: false }));
+export function pickDocuments({ multiple = true } = {}) {
+  return readPickerResult(getDocumentAsync({ multiple, base64: false }));
 }
 
 export function pickPhotos() {

@@ -13,11 +13,12 @@ export const radius = {
   round: 999,
 };
 
-export const motion = { fast: 200, normal: 280, slow: 400 };
+export const motion = { fast: 200, slow: 400 };
 export const breakpoints = { largeText: 260, narrow: 340, wide: 768, detailPane: 1100 };
 
 export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 56;
+export const DETAIL_PANE_WIDTH = 390;
 export const CONTENT_MAX_WIDTH = 760;
 export const FLOATING_BUTTON_CLEARANCE = 92;
 

@@ -1,5 +1,6 @@
+import { getDayOfMonth } from '../../days.js';
 import { resolveSchedule } from '../../quickAdd/schedule.js';
-import { getDayOfMonth, getNextRepeatDay } from '../../repeats/repeatDays.js';
+import { getNextRepeatDay } from '../../repeats/repeatDays.js';
 import { parseDate, parseTimeZone, splitTime } from '../dates.js';
 import { parseOnce, readDate, readInstant, resolveDateOrder } from '../itemDates.js';
 import {

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getDayOfMonth } from '../../../domain/days';
 import { QUADRANTS } from '../../../domain/tasks/quadrants';
 import { isOpen } from '../../../domain/tasks/states';
 import { formatDay } from '../../locales/format';
@@ -98,7 +99,7 @@ export const DayCell = memo(function DayCell({
             weight={isOutside ? 'regular' : 'bold'}
             color={isSelected ? 'onPrimary' : ink}
             maxFontSizeMultiplier={1.3}>
-            {Number(day.slice(8))}
+            {getDayOfMonth(day)}
           </Text>
         </View>
         {lineCount > 1 ? (

@@ -66,16 +66,16 @@ function BarColumn({ bar, barHeight, plotHeight, isDense, onPress }) {
 }
 
 /** A bar is { key, label, value, color, valueLabel?, groupLabel?, accessibilityLabel? }. */
-export function BarChart({ bars, height = 120, maxValue, onPressBar, style }) {
-  const scaleMax = maxValue ?? Math.max(...bars.map(({ value }) => value));
+export function BarChart({ bars, height = 120, onPressBar }) {
+  const maxValue = Math.max(...bars.map(({ value }) => value));
   const isDense = bars.length >= DENSE_BAR_COUNT;
   const getBarHeight = (value) =>
     value > 0
-      ? Math.max(MIN_BAR_HEIGHT, Math.round((value / scaleMax) * height))
+      ? Math.max(MIN_BAR_HEIGHT, Math.round((value / maxValue) * height))
       : EMPTY_BAR_HEIGHT;
 
   return (
-    <View style={[styles.chart, !isDense && styles.flushEdges, style]}>
+    <View style={[styles.chart, !isDense && styles.flushEdges]}>
       {bars.map((bar) => (
         <BarColumn
           key={bar.key}

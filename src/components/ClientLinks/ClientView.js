@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../theme/ThemeContext';
+import { DETAIL_PANE_WIDTH } from '../../theme/tokens';
 import { LazyTaskDetail } from '../TaskDetail/LazyTaskDetail';
 import { ClientProject } from './ClientProject';
 
@@ -34,5 +35,5 @@ export function ClientView({ project, viewName, paneTaskId }) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row' },
-  pane: { width: 390, borderLeftWidth: 1 },
+  pane: { width: DETAIL_PANE_WIDTH, borderLeftWidth: 1 },
 });

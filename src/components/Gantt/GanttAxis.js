@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { getDayOfMonth } from '../../../domain/days';
 import { formatDay, formatNumber } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
@@ -27,7 +28,7 @@ const ColumnLabel = memo(function ColumnLabel({ day, x, width, scale, isToday })
         {formatDay(day, 'weekdayNarrow')}
       </Text>
       <Text {...TEXT_PROPS} weight="bold" color={isToday ? 'link' : 'text'}>
-        {formatNumber(Number(day.slice(8)))}
+        {formatNumber(getDayOfMonth(day))}
       </Text>
     </View>
   );

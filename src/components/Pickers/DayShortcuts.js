@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { addDaysToDay, getWeekStartDay } from '../../../domain/days';
+import { MONDAY, addDaysToDay, getWeekStartDay } from '../../../domain/days';
 import { useToday } from '../../hooks/useToday';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
-
-const MONDAY = 1;
 
 export function DayShortcuts({ day, onSelect }) {
   const { t } = useTranslation('task');

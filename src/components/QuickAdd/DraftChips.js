@@ -1,23 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { toDay } from '../../../domain/days';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
 import { useToday } from '../../hooks/useToday';
 import { describeRepeat } from '../../locales/describeRepeat';
-import { formatAbsoluteDay, formatTime } from '../../locales/format';
+import { formatAbsoluteDeadline } from '../../locales/format';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
-
-function useDeadlineText({ dueDay, deadline }) {
-  const { t } = useTranslation();
-  const { timezone } = useProfile();
-  const today = useToday();
-  if (!dueDay && !deadline) return null;
-
-  const day = formatAbsoluteDay(dueDay ?? toDay(deadline, timezone), today, 'medium');
-  return dueDay ? day : t('dayAndTime', { day, time: formatTime(deadline, timezone) });
-}
 
 /** One chip for each field of `draft`. A chip that came from typed words can be dismissed. */
 export function DraftChips({ draft, onOpenPicker, onDismiss }) {
@@ -25,7 +14,8 @@ export function DraftChips({ draft, onOpenPicker, onDismiss }) {
   const profile = useProfile();
   const { project, ownerId } = draft;
   const getQuadrantName = useQuadrantName(project);
-  const deadlineText = useDeadlineText(draft);
+  const clock = { timeZone: profile.timezone, today: useToday() };
+  const deadlineText = formatAbsoluteDeadline(draft, clock, 'medium');
   const ownerName = ownerId && (project?.members[ownerId] ?? profile).displayName;
 
   function getChipProps(kind, value) {

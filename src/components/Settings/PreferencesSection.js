@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { addDaysToDay, getWeekday, getWeekStartDay } from '../../../domain/days';
+import { MONDAY, addDaysToDay, getWeekStartDay, getWeekday } from '../../../domain/days';
 import { useProfile } from '../../hooks/data/useProfile';
 import { useUpdateProfile } from '../../hooks/settings/useUpdateProfile';
 import { useToday } from '../../hooks/useToday';
@@ -11,8 +11,6 @@ import { SettingsGroup } from '../ui/SettingsGroup';
 import { OptionRow } from './OptionRow';
 import { ThemeSwatch } from './ThemeSwatch';
 import { TimeZoneRow } from './TimeZoneRow';
-
-const MONDAY = 1;
 
 function listWeekdayOptions(today) {
   const monday = getWeekStartDay(today, MONDAY);

@@ -1,7 +1,7 @@
 import { useDeadlineLabel } from '../../hooks/useDeadlineLabel';
 import { Chip } from '../ui/Chip';
 
-export function DeadlineChip({ task, tone, ...chipProps }) {
+export function DeadlineChip({ task, ...chipProps }) {
   const deadline = useDeadlineLabel(task);
   if (!deadline) return null;
   return (
@@ -9,7 +9,7 @@ export function DeadlineChip({ task, tone, ...chipProps }) {
       size="small"
       icon={task.repeat ? 'repeat' : undefined}
       label={deadline.label}
-      tone={tone ?? deadline.tone}
+      tone={deadline.tone}
       {...chipProps}
     />
   );

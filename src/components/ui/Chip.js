@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatNumber } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
@@ -14,11 +13,9 @@ export function Chip({
   icon,
   tone = 'neutral',
   size = 'regular',
-  count,
   isSelected,
   onPress,
   onRemove,
-  removeLabel,
   disabled,
   style,
 }) {
@@ -41,11 +38,6 @@ export function Chip({
       <Text weight="bold" color={ink} numberOfLines={1} style={[textStyle, styles.label]}>
         {label}
       </Text>
-      {count !== undefined && (
-        <Text color={ink} style={textStyle}>
-          {formatNumber(count)}
-        </Text>
-      )}
     </View>
   );
   if (!isInteractive) return pill;
@@ -67,7 +59,7 @@ export function Chip({
       )}
       {onRemove && (
         <Touchable
-          label={removeLabel ?? i18n.t('removeNamed', { name: label })}
+          label={i18n.t('removeNamed', { name: label })}
           disabled={disabled}
           onPress={onRemove}
           style={[styles.target, styles.remove]}>

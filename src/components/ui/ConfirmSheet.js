@@ -12,7 +12,6 @@ import { TextField } from './TextField';
 function ConfirmForm({
   message,
   confirmLabel,
-  cancelLabel,
   confirmationText,
   isDestructive = true,
   isLoading,
@@ -53,7 +52,7 @@ function ConfirmForm({
       <View style={styles.actions}>
         <Button
           variant="soft"
-          label={cancelLabel ?? t('cancel')}
+          label={t('cancel')}
           onPress={() => onCancel()}
           style={styles.action}
         />

@@ -4,14 +4,14 @@ import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 
-export function FloatingButton({ icon = 'plus', style, ...buttonProps }) {
+export function FloatingButton(buttonProps) {
   const { colors, shadows } = useTheme();
   return (
     <IconButton
       variant="gradient"
-      icon={icon}
+      icon="plus"
       iconSize={26}
-      style={[styles.button, shadows.raised, { borderColor: colors.background }, style]}
+      style={[styles.button, shadows.raised, { borderColor: colors.background }]}
       {...buttonProps}
     />
   );

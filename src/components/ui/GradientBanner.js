@@ -7,20 +7,11 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function GradientBanner({
-  title,
-  titleVariant = 'card',
-  message,
-  trailing,
-  onPress,
-  style,
-}) {
+export function GradientBanner({ title, titleVariant = 'card', message, trailing, onPress }) {
   const { colors } = useTheme();
   const Container = onPress ? Touchable : View;
   return (
-    <Container
-      onPress={onPress}
-      style={[styles.banner, { backgroundColor: colors.primary }, style]}>
+    <Container onPress={onPress} style={[styles.banner, { backgroundColor: colors.primary }]}>
       <Gradient style={StyleSheet.absoluteFill} />
       <View style={styles.text}>
         <Text role="none" variant={titleVariant} color="onPrimary">

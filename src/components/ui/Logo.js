@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { LOGO_COLORS } from '../../theme/themes';
 
-export function Logo({ size = 28, style }) {
+export function Logo({ size = 28 }) {
   const tileSize = size * 0.46;
   return (
-    <View aria-hidden style={[styles.grid, { width: size, height: size }, style]}>
+    <View aria-hidden style={[styles.grid, { width: size, height: size }]}>
       {Object.values(LOGO_COLORS).map((backgroundColor, index) => (
         <View
           key={backgroundColor}

@@ -18,7 +18,6 @@ export function Screen({
   overlay,
   isScrollable = false,
   maxWidth = CONTENT_MAX_WIDTH,
-  style,
   contentStyle,
   children,
 }) {
@@ -37,7 +36,7 @@ export function Screen({
   };
 
   return (
-    <View style={[styles.fill, frameStyle, style]}>
+    <View style={[styles.fill, frameStyle]}>
       <KeyboardAvoidingView behavior="padding" enabled={hasFooterSlot} style={styles.fill}>
         {header && <View style={columnStyle}>{header}</View>}
         <View style={styles.fill}>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { toDay } from '../../../domain/days';
 import { listChanges } from '../../../domain/history/listChanges';
-import { formatDay, formatTime } from '../../locales/format';
+import { formatDateTimeWithYear, formatDay } from '../../locales/format';
 import { useEngine } from '../data/useEngine';
 import { useProfile } from '../data/useProfile';
 import { useQuadrantName } from '../useQuadrantName';
@@ -16,8 +15,7 @@ export function useDiffSentences(diff, project) {
   // Absolute dates, because "Tomorrow" would mislead in an old entry.
   function formatDue(due) {
     if (typeof due === 'string') return formatDay(due, 'withYear');
-    const day = formatDay(toDay(due, timezone), 'withYear');
-    return t('common:dayAndTime', { day, time: formatTime(due, timezone) });
+    return formatDateTimeWithYear(due, timezone);
   }
 
   const formatters = {
