@@ -1,7 +1,14 @@
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+/** Alphabetical order, in which "Sprint 2" precedes "Sprint 10". */
+export function compareTexts(first, second) {
+  return collator.compare(first, second);
+}
+
 export function compareByName(first, second) {
-  return first.name.localeCompare(second.name);
+  return compareTexts(first.name, second.name);
 }
 
 export function compareByDisplayName(first, second) {
-  return first.displayName.localeCompare(second.displayName);
+  return compareTexts(first.displayName, second.displayName);
 }

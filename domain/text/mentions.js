@@ -1,3 +1,4 @@
+import { compareTexts } from '../compareByName.js';
 import { foldText } from '../search/foldText.js';
 
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
@@ -55,5 +56,5 @@ export function suggestMentions(query, members, userId) {
     .map((id) => members[id].displayName);
   return [...new Set(displayNames)]
     .filter((name) => ` ${foldText(name)}`.includes(` ${foldText(query)}`))
-    .sort((a, b) => a.localeCompare(b));
+    .sort(compareTexts);
 }

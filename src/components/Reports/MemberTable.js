@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { compareTexts } from '../../../domain/compareByName';
 import { MEMBER_METRICS } from '../../../domain/reports/metrics';
 import { useMemberLookup } from '../../hooks/reports/useMemberLookup';
 import { useLayout } from '../../hooks/useLayout';
@@ -16,7 +17,7 @@ import { Touchable } from '../ui/Touchable';
 const COLUMN_TEXT_PROPS = { align: 'right', numberOfLines: 1, adjustsFontSizeToFit: true };
 
 function compareRows(a, b) {
-  return Number(!a.displayName) - Number(!b.displayName) || a.label.localeCompare(b.label);
+  return Number(!a.displayName) - Number(!b.displayName) || compareTexts(a.label, b.label);
 }
 
 // In the narrow layout a name takes a whole line, and its figures wrap below it.

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { compareTexts } from '../../../domain/compareByName';
 import { isLive } from '../../../domain/tasks/states';
 import { useEngine } from '../data/useEngine';
 
@@ -10,6 +11,6 @@ export function useProjectTags(projectId) {
     const tasks = engine
       .getRows('task')
       .filter((task) => (!projectId || task.projectId === projectId) && isLive(task));
-    return [...new Set(tasks.flatMap((task) => task.tags))].sort((a, b) => a.localeCompare(b));
+    return [...new Set(tasks.flatMap((task) => task.tags))].sort(compareTexts);
   }, [engine, projectId]);
 }

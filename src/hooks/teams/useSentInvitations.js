@@ -1,3 +1,4 @@
+import { compareTexts } from '../../../domain/compareByName';
 import { useLiveQuery } from '../data/useLiveQuery';
 
 /** A project's invitations by address. Only its owner can read them; a private project has none. */
@@ -5,5 +6,5 @@ export function useSentInvitations(project, isOwner) {
   const canHaveInvitations = isOwner && project.visibility === 'shared';
   const query = { path: 'invitations', where: [['projectId', '==', project.id]] };
   const { rows } = useLiveQuery(canHaveInvitations ? query : null);
-  return [...rows].sort((a, b) => a.email.localeCompare(b.email));
+  return [...rows].sort((a, b) => compareTexts(a.email, b.email));
 }
