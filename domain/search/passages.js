@@ -4,6 +4,8 @@ import { listTaskDetails } from './searchTasks.js';
 
 const CONTEXT_BEFORE_LENGTH = 24;
 const PASSAGE_LENGTH = 160;
+// The excerpt for a longer term may start at the beginning of the text.
+const MAX_TERM_LENGTH = 100;
 
 // Folding changes lengths, so matches are mapped back through the source index of each code unit.
 function foldCharacters(characters) {
@@ -41,10 +43,21 @@ export function splitByMatches(text, terms) {
   return segments;
 }
 
+// Mapping every character of long notes is slow, so only the window that holds the match is mapped.
+function findMatchIndex(characters, term) {
+  for (let start = 0; start < characters.length; start += MAX_TERM_LENGTH) {
+    const windowCharacters = characters.slice(start, start + 2 * MAX_TERM_LENGTH);
+    if (foldText(windowCharacters.join('')).includes(term)) {
+      const { foldedText, sourceIndexes } = foldCharacters(windowCharacters);
+      return start + (sourceIndexes[foldedText.indexOf(term)] ?? 0);
+    }
+  }
+  return 0;
+}
+
 function getExcerpt(text, term) {
   const characters = Array.from(text.replace(/\s+/g, ' ').trim());
-  const { foldedText, sourceIndexes } = foldCharacters(characters);
-  const matchIndex = sourceIndexes[foldedText.indexOf(term)] ?? 0;
+  const matchIndex = findMatchIndex(characters, term);
   if (matchIndex <= CONTEXT_BEFORE_LENGTH) return characters.slice(0, PASSAGE_LENGTH).join('');
 
   const earliestIndex = matchIndex - CONTEXT_BEFORE_LENGTH;

@@ -1,5 +1,6 @@
 import uFuzzy from '@leeoniya/ufuzzy';
 
+import { groupBy } from '../groupBy.js';
 import { foldText } from './foldText.js';
 
 // uFuzzy builds a regular expression from the term without escaping it, so it gets letters only.
@@ -44,12 +45,7 @@ function foldTask(task) {
 const foldComment = (comment) => foldText(comment.body);
 
 export function groupCommentsByTask(comments) {
-  const commentsByTask = new Map();
-  for (const comment of comments) {
-    if (!commentsByTask.has(comment.taskId)) commentsByTask.set(comment.taskId, []);
-    commentsByTask.get(comment.taskId).push(comment);
-  }
-  return commentsByTask;
+  return groupBy(comments, (comment) => comment.taskId);
 }
 
 function buildEntry(task, comments = []) {

@@ -125,6 +125,11 @@ describe('findPassage', () => {
     });
   });
 
+  test.each([95, 198, 19_000])('finds a match after %i characters without spaces', (offset) => {
+    const task = createTask('Task', { notes: `${'预'.repeat(offset)}提交季度报告` });
+    expect(findPassage(task, [], ['提交季度报告']).text).toBe(`…${'预'.repeat(24)}提交季度报告`);
+  });
+
   test('quotes notes without their markup', () => {
     const task = createTask('Task', { notes: 'Ask for **500 flyers**' });
     expect(findPassage(task, [], ['flyers']).text).toBe('Ask for 500 flyers');
