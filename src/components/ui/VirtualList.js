@@ -1,6 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 
-import { INITIAL_ROW_COUNT, useDeferredRows } from '../../hooks/useDeferredRows';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
+
+// FlashList lays out every item before its first paint. This many of the shortest fill 1,900 points.
+const INITIAL_ROW_COUNT = 40;
 
 // With scroll anchoring on, a row that enters at the top would be above the viewport.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -14,7 +17,7 @@ const getRowId = (row) => row.id;
 export function VirtualList({ data, ...listProps }) {
   return (
     <FlashList
-      data={useDeferredRows(data)}
+      data={useDeferredRows(data, INITIAL_ROW_COUNT)}
       keyExtractor={getRowId}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       overrideProps={FIRST_DRAW_PROPS}
