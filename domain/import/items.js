@@ -1,4 +1,6 @@
+import { MAX_TITLE_LENGTH } from '../limits.js';
 import { DEFAULT_QUADRANT } from '../tasks/quadrants.js';
+import { truncateText } from '../text/plainText.js';
 import { removeMailAddresses } from '../text/removeMailAddresses.js';
 
 /** An item is a task as a reader found it, before the app's limits apply. */
@@ -70,8 +72,9 @@ export function createAssignee(name, email = '') {
   return name || email ? { name: name || email, email } : null;
 }
 
+/** A file's title can have any length, and the notes of every other task can repeat it. */
 export function joinTitles(items) {
-  return [...items].map(({ title }) => title).join(', ');
+  return [...items].map(({ title }) => truncateText(title, MAX_TITLE_LENGTH)).join(', ');
 }
 
 export function splitList(text) {

@@ -7,6 +7,7 @@ export const MAX_UNPACKED_BYTES = 200 * MEGABYTE;
 export const MAX_ROW_COUNT = 20_000;
 export const MAX_WORKBOOK_CELL_COUNT = 10_000_000;
 export const MAX_COMMENT_COUNT = 100_000;
+export const MAX_DEPENDENCY_COUNT = 100_000;
 export const MAX_PROJECT_COUNT = 200;
 
 export function createFileRefusal(reason, details) {

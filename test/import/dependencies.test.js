@@ -1,3 +1,5 @@
+import { MAX_DEPENDENCY_COUNT } from '../../domain/import/limits.js';
+import { MAX_TITLE_LENGTH } from '../../domain/limits.js';
 import { planFile } from '../support/imports.js';
 
 const COLUMNS = {
@@ -65,4 +67,18 @@ test('a sub-task that becomes a checklist item keeps its blocker in the notes', 
     { ...SHIP, parent: PACK.name, blockedBy: LABEL.id },
   ]);
   expect(tasks[0].notes).toBe('- Ship: Waits on: Label');
+});
+
+test('the notes repeat only the start of a blocker’s overlong title', async () => {
+  const blocker = { ...LABEL, name: 'x'.repeat(10 * MAX_TITLE_LENGTH) };
+  const rows = [blocker, { ...SHIP, blockedBy: blocker.id }];
+  const { tasks } = await planAsanaRows(rows, { canLink: false });
+  expect(tasks[1].notes).toBe(`- Waits on: ${'x'.repeat(MAX_TITLE_LENGTH - 1)}…`);
+});
+
+test('a file with more dependencies than the limit is refused', async () => {
+  const blockedBy = '1;'.repeat(MAX_DEPENDENCY_COUNT + 1);
+  await expect(planAsanaRows([{ ...SHIP, blockedBy }])).rejects.toMatchObject({
+    reason: 'too_many_dependencies',
+  });
 });
