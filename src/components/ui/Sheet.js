@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useRef, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 
+import { FontScaleContext, MAX_FONT_SCALE } from '../../theme/FontScaleContext';
 import { SheetPanel } from './SheetPanel';
 
 /** Holds the enclosing sheet's `setIsCovered`, or null outside a sheet. */
@@ -41,7 +42,9 @@ export function Sheet({ isVisible, onClose, onHidden, title, label, ...panelProp
       onRequestClose={onClose}
       onDismiss={onHidden}>
       <ParentSheetContext value={setIsCovered}>
-        <SheetPanel title={title} onClose={onClose} {...panelProps} />
+        <FontScaleContext value={MAX_FONT_SCALE}>
+          <SheetPanel title={title} onClose={onClose} {...panelProps} />
+        </FontScaleContext>
       </ParentSheetContext>
     </Modal>
   );
