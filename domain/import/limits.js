@@ -9,6 +9,7 @@ export const MAX_WORKBOOK_CELL_COUNT = 10_000_000;
 export const MAX_COMMENT_COUNT = 100_000;
 export const MAX_DEPENDENCY_COUNT = 100_000;
 export const MAX_PROJECT_COUNT = 200;
+export const MAX_TOTAL_TEXT_LENGTH = 50_000_000;
 
 export function createFileRefusal(reason, details) {
   return new Refusal('invalid-argument', reason, details);

@@ -10,6 +10,7 @@ import {
   createFileRefusal,
   MAX_COMMENT_COUNT,
   MAX_PROJECT_COUNT,
+  MAX_TOTAL_TEXT_LENGTH,
 } from './limits.js';
 import { foldSubtasks } from './subtasks.js';
 
@@ -18,6 +19,18 @@ export const shortenText = (text) => truncateText(toSingleLine(text), MAX_NAME_L
 /** Todoist's backups end each file's name with the project's id in brackets. */
 function getDefaultProjectName(fileName) {
   return shortenText(fileName.replace(/( \[\w+\])?\.\w+$/, '')) || 'Imported tasks';
+}
+
+/** A small file can exhaust memory, because every item can repeat one long heading or parent. */
+function assertTotalTextLength(items) {
+  const texts = items.flatMap(({ title, notes, extras, comments }) => [
+    title,
+    notes,
+    ...extras,
+    ...comments.map(({ body }) => body),
+  ]);
+  const totalLength = texts.reduce((sum, text) => sum + text.length, 0);
+  assertWithinLimit(totalLength, MAX_TOTAL_TEXT_LENGTH, 'too_much_text');
 }
 
 function planTasks(items, { priorities = [], people = [], canLink = false }) {
@@ -66,7 +79,11 @@ export function planImport(source, { fileName = '', ...options }) {
   const commentCount = source.items.reduce((sum, item) => sum + item.comments.length, 0);
   assertWithinLimit(commentCount, MAX_COMMENT_COUNT, 'too_many_comments');
 
-  const itemsByProject = groupBy(foldSubtasks(source.items), (item) => item.projectKey);
+  assertTotalTextLength(source.items);
+  const items = foldSubtasks(source.items);
+  assertTotalTextLength(items);
+
+  const itemsByProject = groupBy(items, (item) => item.projectKey);
   const projects = source.projects ?? [...itemsByProject.keys()].map((key) => ({ key, name: key }));
   assertWithinLimit(projects.length, MAX_PROJECT_COUNT, 'too_many_projects');
 

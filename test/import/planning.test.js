@@ -1,4 +1,5 @@
 import { findMemberId } from '../../domain/import/choices.js';
+import { MAX_TOTAL_TEXT_LENGTH } from '../../domain/import/limits.js';
 import { readLines } from '../../domain/import/readers/lines.js';
 import { planFile, planFirstTask } from '../support/imports.js';
 
@@ -120,5 +121,17 @@ describe('findMemberId', () => {
 
   test('does not guess between members of one name', () => {
     expect(findMemberId({ name: 'Kim Lee', email: '' }, members)).toBeNull();
+  });
+});
+
+describe('a small file is refused when its tasks would exceed the text limit', () => {
+  const rowCount = 1000;
+  const longText = 'x'.repeat(MAX_TOTAL_TEXT_LENGTH / rowCount);
+
+  test.each([
+    ['heading', `Title,Notes,${longText}\n${'Plan,Soon,Yes\n'.repeat(rowCount)}`],
+    ['parent', `ID,Title,Parent,Due\n1,${longText},,\n${',Plan,1,2027-03-14\n'.repeat(rowCount)}`],
+  ])('by repeating a %s', async (_source, text) => {
+    await expect(planFile(text)).rejects.toMatchObject({ reason: 'too_much_text' });
   });
 });
