@@ -3,6 +3,8 @@ export function captureFocus() {
   return () => {};
 }
 
+export function keepDisabledButtonFocused() {}
+
 export function hasKeyboardFocus() {
   return false;
 }

@@ -6,6 +6,15 @@ export function captureFocus() {
   };
 }
 
+/**
+ * A browser blurs a button with the `disabled` attribute at its next frame. Without the attribute,
+ * a disabled Pressable still has `aria-disabled` and ignores presses.
+ */
+export function keepDisabledButtonFocused() {
+  const element = document.activeElement;
+  if (element.matches('button:disabled')) element.removeAttribute('disabled');
+}
+
 /** True when the focused element was reached by keyboard, not by pointer. */
 export function hasKeyboardFocus() {
   return document.activeElement.matches(':focus-visible');

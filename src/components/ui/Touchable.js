@@ -1,5 +1,7 @@
+import { useLayoutEffect } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 
+import { keepDisabledButtonFocused } from '../../services/focus';
 import { useTheme } from '../../theme/ThemeContext';
 
 // The activation key of each role that react-native-web leaves unhandled.
@@ -8,6 +10,10 @@ const ACTIVATION_KEYS = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link
 /** The base of every control. The focus ring is the platform's, in the theme's link colour. */
 export function Touchable({ label, role = 'button', disabled, onPress, style, ...pressableProps }) {
   const { colors, isDark } = useTheme();
+
+  useLayoutEffect(() => {
+    if (disabled) keepDisabledButtonFocused();
+  }, [disabled]);
 
   function handleKeyDown(event) {
     if (event.key !== ACTIVATION_KEYS[role] || event.target !== event.currentTarget) return;
@@ -26,6 +32,8 @@ export function Touchable({ label, role = 'button', disabled, onPress, style, ..
       role={role}
       aria-label={label}
       disabled={disabled}
+      // Chromium blurs a disabled button at once if its tab index changes, as Pressable's would.
+      tabIndex={Platform.OS === 'web' && role === 'button' ? 0 : undefined}
       onPress={onPress}
       onKeyDown={Platform.OS === 'web' && !disabled ? handleKeyDown : undefined}
       style={({ pressed, hovered, focused }) => [
