@@ -74,3 +74,27 @@ test('the focus returns to a row when the screen that covered it closes', async 
 
   await expect(getRow(page, budget)).toBeFocused();
 });
+
+test('the focus stays in the matrix after an action of the row menu', async ({ page }) => {
+  await getRow(page, brief).press('m');
+  await page.getByRole('button', { name: 'Move to quadrant' }).press('Enter');
+  await page.getByRole('radio', { name: 'Later' }).press('Space');
+  await expect(getRow(page.getByTestId('quadrant-4'), brief)).toBeFocused();
+
+  await page.keyboard.press('m');
+  await page.getByRole('button', { name: 'Delete' }).press('Enter');
+  await expect(getRow(page, budget)).toBeFocused();
+});
+
+test('a button that disables itself keeps the focus', async ({ page }) => {
+  await getRow(page, brief).click();
+  await page.getByRole('textbox', { name: 'Write a comment' }).fill('Looks good');
+  const sendButton = page.getByRole('button', { name: 'Send comment' });
+
+  await sendButton.press('Enter');
+
+  await expect(sendButton).toBeDisabled();
+  // The browser would blur the button at its next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await expect(sendButton).toBeFocused();
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
 import { useCellTasks } from '../../hooks/matrix/useCellTasks';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
+import { hasKeyboardFocus } from '../../services/focus';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { DragSurface } from '../Drag/DragSurface';
@@ -40,9 +41,17 @@ export const MatrixCell = memo(function MatrixCell({
     return registry.registerCell(quadrant, tasks);
   }, [listRef, quadrant, registry, tasks]);
 
+  const handleToggleDone = useCallback(
+    (task) => {
+      const staysInCell = filter({ ...task, status: 'done' });
+      if (!staysInCell && hasKeyboardFocus()) registry.requestNeighbourFocus(task);
+      toggleDone(task);
+    },
+    [filter, registry, toggleDone]
+  );
   const renderItem = useCallback(
-    ({ item }) => <MatrixRow task={item} isOneLine={isOneLine} onToggleDone={toggleDone} />,
-    [isOneLine, toggleDone]
+    ({ item }) => <MatrixRow task={item} isOneLine={isOneLine} onToggleDone={handleToggleDone} />,
+    [handleToggleDone, isOneLine]
   );
 
   function addTask() {

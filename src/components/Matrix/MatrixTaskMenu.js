@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRow } from '../../hooks/data/useRow';
+import { hasKeyboardFocus } from '../../services/focus';
 import { TaskMenu } from '../Task/TaskMenu';
 import { useMatrixContext } from './MatrixContext';
 
@@ -24,6 +25,8 @@ export function MatrixTaskMenu({ taskId, isVisible, onClose }) {
       task={task}
       isVisible={isVisible}
       onClose={onClose}
+      onMove={(quadrant) => hasKeyboardFocus() && registry.requestFocusAfterMove(task, quadrant)}
+      onRemove={() => hasKeyboardFocus() && registry.requestNeighbourFocus(task)}
       extraActions={[
         index > 0 && createAction('moveUp', 'arrow-up', actions.moveUp),
         index < lastIndex && createAction('moveDown', 'arrow-down', actions.moveDown),

@@ -4,23 +4,27 @@ import { getKeyName } from '../../services/keyNames';
 
 const DIRECTIONS = { ArrowUp: 'up', ArrowDown: 'down', ArrowLeft: 'left', ArrowRight: 'right' };
 
-/** Returns `{ run, focusedTask }` for a key that edits `task`, or undefined for any other key. */
+/** Returns `{ run, moveFocus }` for a key that edits `task`, or undefined for any other key. */
 function findEditCommand(event, task, { actions, registry }) {
   const key = getKeyName(event);
   if (event.altKey) {
     const run = { ArrowUp: actions.moveUp, ArrowDown: actions.moveDown }[key];
-    return run && { run, focusedTask: task };
+    return run && { run, moveFocus: () => registry.requestFocus(task.id) };
   }
 
   const quadrant = QUADRANTS.find((value) => String(value) === key);
-  if (quadrant) return { run: () => actions.moveToQuadrant(task, quadrant), focusedTask: task };
+  if (quadrant) {
+    return {
+      run: () => actions.moveToQuadrant(task, quadrant),
+      moveFocus: () => registry.requestFocusAfterMove(task, quadrant),
+    };
+  }
 
-  const nextTask =
-    findNeighbour(task, 'down', registry.getTasks) ?? findNeighbour(task, 'up', registry.getTasks);
+  const moveFocus = registry.requestNeighbourFocus;
   return {
-    c: { run: actions.toggleDone, focusedTask: nextTask },
-    Delete: { run: actions.deleteTask, focusedTask: nextTask },
-    Backspace: { run: actions.deleteTask, focusedTask: nextTask },
+    c: { run: actions.toggleDone, moveFocus },
+    Delete: { run: actions.deleteTask, moveFocus },
+    Backspace: { run: actions.deleteTask, moveFocus },
     m: { run: actions.openMenu },
     x: actions.toggleSelected && { run: actions.toggleSelected },
   }[key];
@@ -28,7 +32,8 @@ function findEditCommand(event, task, { actions, registry }) {
 
 function findFocusCommand({ key, altKey }, task, registry) {
   if (altKey || !DIRECTIONS[key]) return undefined;
-  return { focusedTask: findNeighbour(task, DIRECTIONS[key], registry.getTasks) };
+  const neighbour = findNeighbour(task, DIRECTIONS[key], registry.getTasks);
+  return { moveFocus: neighbour && (() => registry.requestFocus(neighbour.id)) };
 }
 
 /** Handles a key press on the focused row of `task`. */
@@ -40,6 +45,6 @@ export function handleRowKey(event, task, { actions, registry, canEdit }) {
   if (!command) return;
 
   event.preventDefault();
+  command.moveFocus?.(task);
   command.run?.(task);
-  if (command.focusedTask) registry.requestFocus(command.focusedTask.id);
 }

@@ -14,7 +14,7 @@ import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-export function MoveToProjectSheet({ task, onClose }) {
+export function MoveToProjectSheet({ task, onMoved, onClose }) {
   const { t } = useTranslation('matrix');
   const { colors } = useTheme();
   const isOnline = useIsOnline();
@@ -24,7 +24,10 @@ export function MoveToProjectSheet({ task, onClose }) {
       const name = projects.find(({ id }) => id === projectId)?.name;
       showToast({ message: t('movedTo', { name }) });
     },
-    onSettled: onClose,
+    onSettled(_result, error) {
+      if (!error) onMoved?.();
+      onClose();
+    },
   });
 
   return (

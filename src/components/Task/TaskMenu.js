@@ -9,8 +9,20 @@ import { QuadrantPicker } from '../Pickers/QuadrantPicker';
 import { ActionMenu } from '../ui/ActionMenu';
 import { MoveToProjectSheet } from './MoveToProjectSheet';
 
-/** A task's actions. Keep it mounted after `onClose`, because an action may open another sheet. */
-export function TaskMenu({ task, isVisible, onClose, extraActions = [], onDelete }) {
+/**
+ * A task's actions. Keep it mounted after `onClose`, because an action may open another sheet.
+ * `onMove(quadrant)` is called before a change of quadrant, and `onRemove()` when the task is
+ * completed, reopened, deleted or moved to another project.
+ */
+export function TaskMenu({
+  task,
+  isVisible,
+  onClose,
+  extraActions = [],
+  onDelete,
+  onMove,
+  onRemove,
+}) {
   const { t } = useTranslation('matrix');
   const { project, canEdit } = useProjectAccess(task.projectId);
   const { toggleDone, deleteTask } = useTaskActions();
@@ -20,11 +32,21 @@ export function TaskMenu({ task, isVisible, onClose, extraActions = [], onDelete
   const closeSheet = () => setOpenSheet(null);
   const isDone = task.status === 'done';
 
+  function removeTask(action) {
+    onRemove?.();
+    action(task);
+  }
+
+  function moveTask(quadrant) {
+    onMove?.(quadrant);
+    moveToQuadrant(task, quadrant);
+  }
+
   const editorActions = [
     {
       label: t(isDone ? 'menu.reopen' : 'menu.complete'),
       icon: isDone ? 'rotate-ccw' : 'check-circle',
-      onPress: () => toggleDone(task),
+      onPress: () => removeTask(toggleDone),
     },
     { label: t('menu.moveTo'), icon: 'grid', onPress: () => setOpenSheet('quadrant') },
     { label: t('menu.moveToProject'), icon: 'folder', onPress: () => setOpenSheet('project') },
@@ -34,7 +56,7 @@ export function TaskMenu({ task, isVisible, onClose, extraActions = [], onDelete
       label: t('common:delete'),
       icon: 'trash-2',
       isDestructive: true,
-      onPress: () => (onDelete ?? deleteTask)(task),
+      onPress: () => removeTask(onDelete ?? deleteTask),
     },
   ];
 
@@ -50,11 +72,13 @@ export function TaskMenu({ task, isVisible, onClose, extraActions = [], onDelete
         <QuadrantPicker
           project={project}
           quadrant={task.quadrant}
-          onSelect={(quadrant) => moveToQuadrant(task, quadrant)}
+          onSelect={moveTask}
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'project' && <MoveToProjectSheet task={task} onClose={closeSheet} />}
+      {openSheet === 'project' && (
+        <MoveToProjectSheet task={task} onMoved={onRemove} onClose={closeSheet} />
+      )}
     </>
   );
 }
