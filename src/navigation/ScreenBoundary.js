@@ -2,6 +2,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { CrashScreen } from '../screens/CrashScreen';
 
-export function ScreenBoundary({ children }) {
-  return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
+export function ScreenBoundary({ onClose, children }) {
+  return <ErrorBoundary fallback={<CrashScreen onClose={onClose} />}>{children}</ErrorBoundary>;
 }

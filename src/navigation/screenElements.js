@@ -1,12 +1,15 @@
-import { getScreenId, HOME_ROOT_ROUTE } from './routeTree';
+import { getPlacement, getScreenId, HOME_ROOT_ROUTE } from './routeTree';
 import { Scene } from './Scene';
 import { ScreenBoundary } from './ScreenBoundary';
 
-export function renderScreenLayout({ route, children }) {
+export function renderScreenLayout({ route, navigation, children }) {
+  const coversTabs = getPlacement(route.name) === 'stack';
   // Home lies beneath every deep link, and should not delay it.
   return (
     <Scene isLazy={route.name === HOME_ROOT_ROUTE}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      <ScreenBoundary onClose={coversTabs ? () => navigation.goBack() : undefined}>
+        {children}
+      </ScreenBoundary>
     </Scene>
   );
 }
