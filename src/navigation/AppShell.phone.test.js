@@ -58,6 +58,11 @@ test('Back from a deep link leads to Home', async () => {
   expect(screen.getByText('Due soon')).toBeOnTheScreen();
 });
 
+test('a link keeps the History tab of a task', async () => {
+  await renderShell({ initialUrl: 'fourmost://tasks/a?tab=history' });
+  expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
+});
+
 test('the tab bar shows the number of unsent edits while offline', async () => {
   const { engine } = await renderShell();
   await act(async () => engine.status.setState({ isOnline: false, pendingCount: 2 }));

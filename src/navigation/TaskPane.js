@@ -13,11 +13,15 @@ import { ScreenBoundary } from './ScreenBoundary';
 /** The pane's task is the `task` param of the focused screen, so the URL keeps it. */
 export function openTaskInPane(taskId) {
   if (navigationRef.getCurrentRoute().name === 'Task') navigationRef.navigate('Task', { taskId });
-  else navigationRef.setParams({ task: taskId });
+  else navigationRef.setParams({ task: taskId, tab: undefined });
+}
+
+function selectTab(tab) {
+  navigationRef.setParams({ tab });
 }
 
 function closePane() {
-  navigationRef.setParams({ task: undefined });
+  navigationRef.setParams({ task: undefined, tab: undefined });
 }
 
 export function TaskPane() {
@@ -25,13 +29,14 @@ export function TaskPane() {
   const { colors } = useTheme();
   const { hasDetailPane } = useLayout();
   const taskId = useCurrentRoute((route) => route.params?.task);
+  const tab = useCurrentRoute((route) => route.params?.tab);
 
   // After a resize, or with a link from a wider window, the task opens as a screen.
   useEffect(() => {
     if (!taskId || hasDetailPane) return;
     closePane();
-    navigationRef.navigate('Task', { taskId });
-  }, [taskId, hasDetailPane]);
+    navigationRef.navigate('Task', { taskId, tab });
+  }, [taskId, tab, hasDetailPane]);
 
   if (!taskId || !hasDetailPane) return null;
   return (
@@ -40,8 +45,14 @@ export function TaskPane() {
       role="complementary"
       aria-label={t('navigation.taskPane')}
       style={[styles.pane, { backgroundColor: colors.background, borderLeftColor: colors.border }]}>
-      <ScreenBoundary>
-        <LazyTaskDetail isPane taskId={taskId} onClose={closePane} />
+      <ScreenBoundary onClose={closePane}>
+        <LazyTaskDetail
+          isPane
+          taskId={taskId}
+          tab={tab}
+          onChangeTab={selectTab}
+          onClose={closePane}
+        />
       </ScreenBoundary>
     </View>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useRows } from '../../hooks/data/useRows';
@@ -63,7 +63,8 @@ function TeamBot({ team, provider }) {
 export function ChatPanel({ topic: provider }) {
   const { t } = useTranslation('integrations');
   const teams = useRows('team', isAnyTeam, compareBySize);
-  const [teamId, setTeamId] = useState(null);
+  const navigation = useNavigation();
+  const teamId = useRoute().params.team;
   const team = teams.find(({ id }) => id === teamId) ?? teams[0];
   if (!team) return <Skeleton count={2} />;
 
@@ -72,7 +73,12 @@ export function ChatPanel({ topic: provider }) {
       {teams.length > 1 && (
         <ChipRow role="group" aria-label={t('chat.team')}>
           {teams.map(({ id, name }) => (
-            <Chip key={id} label={name} isSelected={id === team.id} onPress={() => setTeamId(id)} />
+            <Chip
+              key={id}
+              label={name}
+              isSelected={id === team.id}
+              onPress={() => navigation.setParams({ team: id })}
+            />
           ))}
         </ChipRow>
       )}

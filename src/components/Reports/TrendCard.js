@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useReportQuery } from '../../hooks/reports/useReportQuery';
+import { useReportStore } from '../../store/reportStore';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Notice } from '../ui/Notice';
@@ -13,7 +13,7 @@ const TREND_METRICS = ['completed', 'created'];
 
 export function TrendCard({ selection, onOpenFigure }) {
   const { t } = useTranslation('reports');
-  const [metric, setMetric] = useState('completed');
+  const { trendMetric: metric, setTrendMetric } = useReportStore();
   const { input, project, proProjects, freeProjectCount } = selection;
   const { report, failure, reload } = useReportQuery('reports.getTrend', input);
   const title = t('joined', { first: t('trend.title'), second: project?.name ?? t('allProjects') });
@@ -27,7 +27,7 @@ export function TrendCard({ selection, onOpenFigure }) {
             key={option}
             label={t(`metrics.${option}`)}
             isSelected={option === metric}
-            onPress={() => setMetric(option)}
+            onPress={() => setTrendMetric(option)}
           />
         ))}
       </ChipRow>

@@ -33,9 +33,8 @@ import { TaskUnavailable } from './TaskUnavailable';
 // Room for the comment composer and the notes toolbar between the cursor and the keyboard.
 const KEYBOARD_CLEARANCE = 128;
 
-function TaskSections({ task, onClose, isPane }) {
+function TaskSections({ task, tab, onChangeTab, onClose, isPane }) {
   const { project, canEdit: canEditProject } = useProjectAccess(task.projectId);
-  const [tab, setTab] = useState('comments');
   const [editedCommentId, setEditedCommentId] = useState(null);
   const [isChecklistStarted, setIsChecklistStarted] = useState(false);
   const scrollRef = useRef(null);
@@ -88,7 +87,7 @@ function TaskSections({ task, onClose, isPane }) {
           <TaskActivity
             {...sectionProps}
             tab={tab}
-            onChangeTab={setTab}
+            onChangeTab={onChangeTab}
             onEditComment={setEditedCommentId}
           />
         </KeyboardAwareScrollView>
@@ -97,8 +96,11 @@ function TaskSections({ task, onClose, isPane }) {
   );
 }
 
-/** One task in full: as a screen, or with `isPane` beside a list. */
-export function TaskDetail({ taskId, onClose, isPane = false }) {
+/**
+ * One task in full: as a screen, or with `isPane` beside a list.
+ * `tab` is a route parameter, so that a reload keeps it: 'history', or else the comments.
+ */
+export function TaskDetail({ taskId, tab, onChangeTab, onClose, isPane = false }) {
   const task = useRow('task', taskId);
   const project = useRow('project', task?.projectId);
   useLeaveLostTask(task);
@@ -108,7 +110,16 @@ export function TaskDetail({ taskId, onClose, isPane = false }) {
     return <TaskUnavailable onClose={onClose} isPane={isPane} />;
   }
   // The key ends one task's drafts before the next task's begin.
-  return <TaskSections key={taskId} task={task} onClose={onClose} isPane={isPane} />;
+  return (
+    <TaskSections
+      key={taskId}
+      task={task}
+      tab={tab === 'history' ? tab : 'comments'}
+      onChangeTab={onChangeTab}
+      onClose={onClose}
+      isPane={isPane}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
