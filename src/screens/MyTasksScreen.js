@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { TASK_SCOPES } from '../../domain/matrix/scopes';
 import { Matrix } from '../components/Matrix/Matrix';
 import { ViewHeader } from '../components/Project/ViewHeader';
+import { FirstSyncGate } from '../components/Sync/FirstSyncGate';
 import { Screen } from '../components/ui/Screen';
 import { useAccount } from '../hooks/data/useAccount';
 import { useMyTasksFilter } from '../hooks/matrix/useMyTasksFilter';
+import { useTaskCountsByAccess } from '../hooks/matrix/useTaskCountsByAccess';
 import { useLayout } from '../hooks/useLayout';
 import { useMatrixStore } from '../store/matrixStore';
 import { openQuickAdd } from '../store/quickAddStore';
@@ -19,6 +21,7 @@ export function MyTasksScreen() {
   const { userId } = useAccount();
   const { myTasksScope: scope, setMyTasksScope } = useMatrixStore();
   const { filter, emptyReason, filterProps } = useMyTasksFilter(scope);
+  const { taskCount, editableCount } = useTaskCountsByAccess(filter);
   const startSelection = useSelectionStore((state) => state.start);
   const ownerId = scope === 'delegated' ? null : userId;
   const addTask = useCallback(
@@ -28,7 +31,7 @@ export function MyTasksScreen() {
 
   const context = useLayout().isNarrow ? 'narrow' : undefined;
   const options = TASK_SCOPES.map((value) => ({ value, label: t(`scopes.${value}`, { context }) }));
-  const selectAction = {
+  const selectAction = editableCount > 0 && {
     label: t('selectTasks'),
     icon: 'check-square',
     onPress: () => startSelection(SELECTION_SCOPE),
@@ -45,12 +48,14 @@ export function MyTasksScreen() {
 
   return (
     <Screen maxWidth={null} header={header}>
-      <Matrix
-        filter={filter}
-        emptyReason={emptyReason}
-        onAddTask={addTask}
-        selectionScope={SELECTION_SCOPE}
-      />
+      <FirstSyncGate hasLocalRows={taskCount > 0}>
+        <Matrix
+          filter={filter}
+          emptyReason={emptyReason}
+          onAddTask={addTask}
+          selectionScope={SELECTION_SCOPE}
+        />
+      </FirstSyncGate>
     </Screen>
   );
 }

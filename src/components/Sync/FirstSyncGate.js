@@ -5,13 +5,16 @@ import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
 
-/** Hides `children` before the first sync, when an empty state or a default value would be false. */
-export function FirstSyncGate({ isCompact, children }) {
+/**
+ * Hides `children` before the first sync, when an empty state or a default value would be false.
+ * `hasLocalRows` shows them regardless, because they list rows that were created on this device.
+ */
+export function FirstSyncGate({ isCompact, hasLocalRows, children }) {
   const { t } = useTranslation('sync');
   const hasSynced = useHasSynced();
   const isOnline = useIsOnline();
 
-  if (hasSynced) return children;
+  if (hasSynced || hasLocalRows) return children;
   if (isOnline) return <Skeleton />;
   return (
     <EmptyState

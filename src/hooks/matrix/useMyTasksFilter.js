@@ -4,8 +4,7 @@ import { isInScope } from '../../../domain/matrix/scopes';
 import { useAccount } from '../data/useAccount';
 import { useProjects } from '../data/useProjects';
 import { useSyncStatus } from '../data/useSyncStatus';
-import { useHasSynced } from '../sync/useHasSynced';
-import { isConnecting, isFetchingProjects } from '../sync/useIsLoadingAccount';
+import { isFetchingProjects } from '../sync/useIsLoadingAccount';
 import { useViewFilter } from './useViewFilter';
 
 /** The filter for the tasks in `scope` across the user's unarchived projects. */
@@ -16,7 +15,6 @@ export function useMyTasksFilter(scope) {
     const projectIds = new Set(projects.map(({ id }) => id));
     return (task) => projectIds.has(task.projectId) && isInScope(task, scope, userId);
   }, [projects, scope, userId]);
-  const hasSynced = useHasSynced();
-  const isLoading = useSyncStatus(hasSynced ? isFetchingProjects : isConnecting);
+  const isLoading = useSyncStatus(isFetchingProjects);
   return useViewFilter(isInView, isLoading);
 }
