@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { PROJECT, renderScreen } from '../../test/support/phone/renderScreen';
+import { buildTestTask, PROJECT, renderScreen } from '../../test/support/phone/renderScreen';
+import { BlockerPicker } from '../components/Gantt/BlockerPicker';
 import { ProjectScreen } from './ProjectScreen';
 
 const listQuadrantIds = () =>
@@ -28,6 +29,20 @@ describe('at 200% text size', () => {
     await renderProject();
     await pressButton(/^Do first/);
     expect(listQuadrantIds()).toHaveLength(4);
+  });
+
+  test('a cell’s header has the font scale limit of the four-cell grid', async () => {
+    await renderProject();
+    await pressButton(/^Do first/);
+    expect(screen.getByText('Schedule')).toHaveProp('maxFontSizeMultiplier', 1.3);
+  });
+
+  test('the blocker picker shows a deadline as the description of its row', async () => {
+    const task = buildTestTask({ id: 'launch', title: 'Launch' });
+    const candidate = buildTestTask({ id: 'brief', title: 'Brief', dueDay: '2099-03-04' });
+    const Picker = () => <BlockerPicker task={task} />;
+    await renderScreen(Picker, { rows: { task: [task, candidate] } });
+    expect(await screen.findByHintText(/2099/)).toHaveAccessibleName('Brief');
   });
 
   test('a notice above the matrix has a limited font scale', async () => {

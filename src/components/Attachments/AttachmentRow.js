@@ -4,6 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { usePreviewUrl } from '../../hooks/attachments/useAttachmentUrl';
 import { useEngine } from '../../hooks/data/useEngine';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
+import { useLayout } from '../../hooks/useLayout';
 import { describeError } from '../../locales/describeError';
 import { formatFileSize } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
@@ -54,11 +55,12 @@ function UploadState({ attachment: { state, reason, progress, sizeBytes, isQueue
 export function AttachmentRow({ attachment, canRemove, onOpen, onRemove }) {
   const { t } = useTranslation('attachments');
   const engine = useEngine();
+  const { hasLargeText } = useLayout();
   const { id, fileName: name, state, isQueued } = attachment;
   return (
     <View role="listitem" style={styles.row}>
       <Touchable disabled={state !== 'ready'} onPress={onOpen} style={styles.file}>
-        <Thumbnail attachment={attachment} />
+        {!hasLargeText && <Thumbnail attachment={attachment} />}
         <View style={styles.details}>
           <Text variant="row" numberOfLines={1} ellipsizeMode="middle">
             {name}

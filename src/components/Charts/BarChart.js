@@ -13,7 +13,7 @@ const EMPTY_BAR_HEIGHT = 2;
 const MIN_BAR_HEIGHT = 6;
 const MAX_FONT_SCALE = 1.2;
 
-function BarColumn({ bar, barHeight, plotHeight, isDense, onPress }) {
+function BarColumn({ bar, barHeight, plotHeight, isDense, wrapsLabel, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const valueLabel = bar.valueLabel ?? formatNumber(bar.value);
@@ -34,7 +34,7 @@ function BarColumn({ bar, barHeight, plotHeight, isDense, onPress }) {
       <Text
         weight="bold"
         color={bar.value > 0 ? 'text' : 'muted'}
-        style={isDense && styles.denseText}
+        style={[styles.overflowing, isDense && styles.denseText]}
         {...textProps}>
         {valueLabel}
       </Text>
@@ -49,14 +49,19 @@ function BarColumn({ bar, barHeight, plotHeight, isDense, onPress }) {
           />
         </Svg>
       </View>
-      <Text variant="meta" color="muted" style={isDense && styles.denseText} {...textProps}>
+      <Text
+        variant="meta"
+        color="muted"
+        style={[isDense && [styles.overflowing, styles.denseText], wrapsLabel && styles.wrapped]}
+        {...textProps}
+        numberOfLines={wrapsLabel ? 2 : 1}>
         {bar.label}
       </Text>
       {Boolean(bar.groupLabel) && (
         <Text
           variant="meta"
           weight="semibold"
-          style={[styles.groupLabel, styles.denseText]}
+          style={[styles.groupLabel, styles.overflowing, styles.denseText]}
           {...textProps}>
           {bar.groupLabel}
         </Text>
@@ -66,7 +71,7 @@ function BarColumn({ bar, barHeight, plotHeight, isDense, onPress }) {
 }
 
 /** A bar is { key, label, value, color, valueLabel?, groupLabel?, accessibilityLabel? }. */
-export function BarChart({ bars, height = 120, onPressBar }) {
+export function BarChart({ bars, height = 120, wrapsLabels, onPressBar }) {
   const maxValue = Math.max(...bars.map(({ value }) => value));
   const isDense = bars.length >= DENSE_BAR_COUNT;
   const getBarHeight = (value) =>
@@ -83,6 +88,7 @@ export function BarChart({ bars, height = 120, onPressBar }) {
           barHeight={getBarHeight(bar.value)}
           plotHeight={height}
           isDense={isDense}
+          wrapsLabel={wrapsLabels}
           onPress={onPressBar}
         />
       ))}
@@ -97,6 +103,8 @@ const styles = StyleSheet.create({
   bar: { width: '100%', maxWidth: 120, alignSelf: 'center', paddingHorizontal: spacing.sm },
   denseBar: { paddingHorizontal: '12%' },
   // Negative margins let a label be wider than its column.
-  denseText: { fontSize: 11, marginHorizontal: -spacing.sm, maxWidth: '200%' },
+  overflowing: { marginHorizontal: -spacing.sm, maxWidth: '200%' },
+  wrapped: { paddingHorizontal: spacing.xs },
+  denseText: { fontSize: 11 },
   groupLabel: { marginTop: -spacing.xs },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { INSIGHT_WEEK_COUNT } from '../../../domain/coaching/insights';
 import { useInsights } from '../../hooks/coaching/useInsights';
+import { useLayout } from '../../hooks/useLayout';
 import { formatDay, formatPercent } from '../../locales/format';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
@@ -16,6 +17,7 @@ const INSIGHT_QUADRANTS = { scheduled: 2, slid: 1 };
 
 function InsightFigures({ insight: { name, share, sampleSize, advice, weeks } }) {
   const { t } = useTranslation('coaching');
+  const { hasLargeText } = useLayout();
   const { ink } = useTheme().quadrants[INSIGHT_QUADRANTS[name]];
   const bars = weeks.map((week) => ({
     key: week.firstDay,
@@ -26,15 +28,15 @@ function InsightFigures({ insight: { name, share, sampleSize, advice, weeks } })
   }));
   return (
     <>
-      <View style={styles.headline}>
+      <View style={!hasLargeText && styles.headline}>
         <Text variant="display" color={ink}>
           {formatPercent(share)}
         </Text>
-        <Text color="muted" style={styles.explanation}>
+        <Text color="muted" style={!hasLargeText && styles.explanation}>
           {t(`insights.${name}.explanation`, { count: sampleSize, weekCount: INSIGHT_WEEK_COUNT })}
         </Text>
       </View>
-      <BarChart bars={bars} height={72} />
+      <BarChart bars={bars} height={72} wrapsLabels={hasLargeText} />
       <Notice
         tone={advice === 'healthy' ? 'success' : 'primary'}
         message={t(`insights.${name}.advice.${advice}`)}

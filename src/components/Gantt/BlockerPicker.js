@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { isOpen } from '../../../domain/tasks/states';
 import { useOperation } from '../../hooks/data/useOperation';
+import { useDeadlineLabel } from '../../hooks/useDeadlineLabel';
+import { useLayout } from '../../hooks/useLayout';
 import { useTaskSuggestions } from '../../hooks/useTaskSuggestions';
 import { describeError } from '../../locales/describeError';
 import { spacing } from '../../theme/tokens';
@@ -16,6 +18,15 @@ import { Sheet } from '../ui/Sheet';
 
 const INLINE_REASONS = ['dependency_cycle', 'too_many_blockers', 'blocker_unavailable'];
 const MAX_CANDIDATE_COUNT = 20;
+
+function CandidateRow({ task, ...rowProps }) {
+  const deadline = useDeadlineLabel(task);
+  // Beside a chip, the title's column can be narrower than a word.
+  const deadlineProps = useLayout().isNarrow
+    ? { description: deadline?.label }
+    : { trailing: <DeadlineChip task={task} /> };
+  return <MenuRow label={task.title} {...deadlineProps} {...rowProps} />;
+}
 
 export function BlockerPicker({ task, onClose }) {
   const { t } = useTranslation('gantt');
@@ -46,10 +57,9 @@ export function BlockerPicker({ task, onClose }) {
       )}
       <View style={styles.list}>
         {candidates.map((candidate) => (
-          <MenuRow
+          <CandidateRow
             key={candidate.id}
-            label={candidate.title}
-            trailing={<DeadlineChip task={candidate} />}
+            task={candidate}
             disabled={link.isPending}
             onPress={() => link.mutate({ taskId, blockerId: candidate.id })}
           />

@@ -39,15 +39,16 @@ export function Matrix({ filter, project, onAddTask, selectionScope, emptyReason
   const [isOneLine, onLayout] = useHasMinWidth(ONE_LINE_MIN_WIDTH);
   const [menu, setMenu] = useState(null);
   const { expandedQuadrant, toggleExpanded } = useExpandedQuadrant();
-  const maxFontScale = hasLargeText && !expandedQuadrant ? GRID_MAX_FONT_SCALE : MAX_FONT_SCALE;
+  const isLargeTextGrid = hasLargeText && !expandedQuadrant;
+  const maxFontScale = isLargeTextGrid ? GRID_MAX_FONT_SCALE : MAX_FONT_SCALE;
   const cellEmptyReason = emptyReason === 'noTasks' && !onAddTask ? 'readOnly' : emptyReason;
 
   const openMenu = useCallback((task) => setMenu({ taskId: task.id, isVisible: true }), []);
   const actions = useRowActions({ project, registry, selectionScope, openMenu });
   const getQuadrantName = useQuadrantName(project);
   const context = useMemo(
-    () => ({ project, actions, registry, selectionScope, getQuadrantName }),
-    [actions, getQuadrantName, project, registry, selectionScope]
+    () => ({ project, actions, registry, selectionScope, getQuadrantName, isLargeTextGrid }),
+    [actions, getQuadrantName, isLargeTextGrid, project, registry, selectionScope]
   );
 
   // A bulk action must not reach tasks that a filter has since hidden.
