@@ -7,6 +7,7 @@ import { DocumentsPanel } from '../components/Integrations/DocumentsPanel';
 import { EmailPanel } from '../components/Integrations/EmailPanel';
 import { RemindersPanel } from '../components/Integrations/RemindersPanel';
 import { VoicePanel } from '../components/Integrations/VoicePanel';
+import { FirstSyncGate } from '../components/Sync/FirstSyncGate';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { Text } from '../components/ui/Text';
@@ -35,7 +36,9 @@ export function IntegrationScreen({ route }) {
       <Text color="muted" style={styles.introduction}>
         {t(`${topic}.introduction`)}
       </Text>
-      <Panel topic={topic} />
+      <FirstSyncGate>
+        <Panel topic={topic} />
+      </FirstSyncGate>
     </Screen>
   );
 }

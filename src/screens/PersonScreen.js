@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Matrix } from '../components/Matrix/Matrix';
 import { AgendaList } from '../components/People/AgendaList';
+import { FirstSyncGate } from '../components/Sync/FirstSyncGate';
 import { Avatar } from '../components/ui/Avatar';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
@@ -24,13 +25,15 @@ function UnknownPerson() {
       {isLoading ? (
         <Skeleton />
       ) : (
-        <EmptyState
-          icon="users"
-          title={t('notShared.title')}
-          message={t('notShared.message')}
-          actionLabel={t('notShared.action')}
-          onAction={goBack}
-        />
+        <FirstSyncGate>
+          <EmptyState
+            icon="users"
+            title={t('notShared.title')}
+            message={t('notShared.message')}
+            actionLabel={t('notShared.action')}
+            onAction={goBack}
+          />
+        </FirstSyncGate>
       )}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DestructiveRow } from '../components/Settings/DestructiveRow';
+import { FirstSyncGate } from '../components/Sync/FirstSyncGate';
 import { OverLimitNotice } from '../components/Team/OverLimitNotice';
 import { RosterSection } from '../components/Team/RosterSection';
 import { TeamDetailsSection } from '../components/Team/TeamDetailsSection';
@@ -48,13 +49,15 @@ export function TeamScreen({ route, navigation }) {
       {team && <TeamSections team={team} />}
       {!team && isLoading && <Skeleton />}
       {!team && !isLoading && (
-        <EmptyState
-          icon="users"
-          title={t('team.missing.title')}
-          message={t('team.missing.message')}
-          actionLabel={t('navigation.goHome')}
-          onAction={() => navigation.navigate('Home')}
-        />
+        <FirstSyncGate>
+          <EmptyState
+            icon="users"
+            title={t('team.missing.title')}
+            message={t('team.missing.message')}
+            actionLabel={t('navigation.goHome')}
+            onAction={() => navigation.navigate('Home')}
+          />
+        </FirstSyncGate>
       )}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { OfferPicker } from '../components/Billing/OfferPicker';
 import { getLimitValues } from '../components/Billing/proFeatures';
 import { PurchaseFooter } from '../components/Billing/PurchaseFooter';
 import { StoreTerms } from '../components/Billing/StoreTerms';
+import { FirstSyncGate } from '../components/Sync/FirstSyncGate';
 import { GradientBanner } from '../components/ui/GradientBanner';
 import { Logo } from '../components/ui/Logo';
 import { Notice } from '../components/ui/Notice';
@@ -17,6 +18,7 @@ import { usePurchase } from '../hooks/billing/usePurchase';
 import { useReturnAfterUpgrade } from '../hooks/billing/useReturnAfterUpgrade';
 import { useSubscriptionStatus } from '../hooks/billing/useSubscriptionStatus';
 import { useServices } from '../hooks/data/useServices';
+import { useHasSynced } from '../hooks/sync/useHasSynced';
 
 export function UpgradeScreen({ route }) {
   const { feature, projectId } = route.params ?? {};
@@ -24,11 +26,13 @@ export function UpgradeScreen({ route }) {
   const { billing } = useServices();
   const { isActive, hasLapsed, description } = useSubscriptionStatus();
   const { project, otherOwnerName } = useProAccess(projectId);
+  const hasSynced = useHasSynced();
   const offerState = useOffers();
   const { purchaseOffer, restorePurchase, isPurchasing, isRestoring, notice } = usePurchase();
   useReturnAfterUpgrade({ feature, projectId });
 
-  const canPurchase = Boolean(billing) && !isActive;
+  // Before the first sync the plan is unknown, and a subscriber could pay twice.
+  const canPurchase = Boolean(billing) && hasSynced && !isActive;
   const footer = canPurchase && (
     <PurchaseFooter
       offer={offerState.selectedOffer}
@@ -59,8 +63,10 @@ export function UpgradeScreen({ route }) {
         />
       )}
       {!billing && !isActive && <Notice tone="neutral" message={t('errors.billing_unavailable')} />}
-      {canPurchase && <OfferPicker {...offerState} />}
-      {isActive && <ManageSubscription />}
+      <FirstSyncGate isCompact>
+        {canPurchase && <OfferPicker {...offerState} />}
+        {isActive && <ManageSubscription />}
+      </FirstSyncGate>
       <BenefitList firstFeature={feature} />
       {billing && <StoreTerms onRestore={restorePurchase} isRestoring={isRestoring} />}
     </Screen>

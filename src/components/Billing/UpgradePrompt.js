@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenUpgrade } from '../../hooks/billing/useOpenUpgrade';
 import { useProAccess } from '../../hooks/billing/useProAccess';
+import { FirstSyncGate } from '../Sync/FirstSyncGate';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { getLimitValues, PRO_FEATURE_ICONS } from './proFeatures';
@@ -16,17 +17,19 @@ export function UpgradePrompt({ feature, projectId, message, style }) {
   const reason = message ?? t(reasonKey, getLimitValues());
   const purchaseLabel = t(hasLapsed ? 'prompt.renew' : 'prompt.upgrade');
   return (
-    <Card style={style}>
-      <EmptyState
-        isCompact
-        icon={PRO_FEATURE_ICONS[feature]}
-        title={t(`features.${feature}.gate`)}
-        message={
-          otherOwnerName ? `${reason} ${t('prompt.askOwner', { name: otherOwnerName })}` : reason
-        }
-        actionLabel={otherOwnerName ? t('prompt.learnMore') : purchaseLabel}
-        onAction={openUpgrade}
-      />
-    </Card>
+    <FirstSyncGate>
+      <Card style={style}>
+        <EmptyState
+          isCompact
+          icon={PRO_FEATURE_ICONS[feature]}
+          title={t(`features.${feature}.gate`)}
+          message={
+            otherOwnerName ? `${reason} ${t('prompt.askOwner', { name: otherOwnerName })}` : reason
+          }
+          actionLabel={otherOwnerName ? t('prompt.learnMore') : purchaseLabel}
+          onAction={openUpgrade}
+        />
+      </Card>
+    </FirstSyncGate>
   );
 }
