@@ -28,6 +28,7 @@ export function LinkOutcome({ title, message }) {
  */
 export function LinkLayout({ title, message, linkQuery, actionError, children }) {
   const { t } = useTranslation('account');
+  const closeLink = useCloseLink();
   const closedError = [actionError, linkQuery.error].find((error) => error?.code === 'not-found');
   if (closedError)
     return <LinkOutcome title={t('linkClosed')} message={describeError(closedError)} />;
@@ -41,6 +42,7 @@ export function LinkLayout({ title, message, linkQuery, actionError, children })
             {describeError(linkQuery.error)}
           </Text>
           <Button label={t('retry')} onPress={() => linkQuery.refetch()} />
+          <Button variant="soft" label={t('continue')} onPress={() => closeLink()} />
         </>
       )}
       {linkQuery.isSuccess && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenUpgrade } from '../../hooks/billing/useOpenUpgrade';
 import { useClientLinks } from '../../hooks/clients/useClientLinks';
 import { useProjectAccess } from '../../hooks/data/useProjectAccess';
+import { RetryRow } from '../Settings/RetryRow';
 import { SettingsGroup } from '../ui/SettingsGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 import { ClientLinkRow } from './ClientLinkRow';
@@ -34,14 +35,7 @@ export function ClientLinksSection({ project }) {
             onRevoked={refetchLinks}
           />
         ))}
-        {isPro && error && (
-          <SettingsRow
-            icon="cloud-off"
-            label={t('listFailed')}
-            valueText={t('retry')}
-            onPress={refetchLinks}
-          />
-        )}
+        {isPro && error && <RetryRow label={t('listFailed')} onRetry={refetchLinks} />}
       </SettingsGroup>
       <NewClientLinkSheet
         isVisible={isCreating}

@@ -16,7 +16,9 @@ export function ChannelGroup({ projectId }) {
   const query = useLiveQuery({ path: 'webhooks', where: [['projectId', '==', projectId]] });
   const removal = useOperation('chat.removeWebhook');
   const [isConnecting, setIsConnecting] = useState(false);
-  if (query.isLoading || query.error) return <PendingState state={query} />;
+  if (query.isLoading || query.error) {
+    return <PendingState state={query} label={t('channel.name')} />;
+  }
 
   const [webhook] = query.rows;
   return (

@@ -19,13 +19,16 @@ export function CredentialGroup({
 }) {
   const { t } = useTranslation('integrations', { keyPrefix: topic });
   const { credential } = state;
-  if (state.isLoading || state.error) return <PendingState state={state} />;
+  const switchLabel = label ?? t('switchLabel');
+  if (state.isLoading || state.error) {
+    return <PendingState state={state} title={title} label={switchLabel} />;
+  }
 
   return (
     <SettingsGroup title={title} footer={credential && t('secrecy')}>
       <ConfirmedRow
         icon={TOPIC_ICONS[topic]}
-        label={label ?? t('switchLabel')}
+        label={switchLabel}
         description={description ?? t('switchDescription')}
         isOn={Boolean(credential)}
         disabled={state.isUpdating}

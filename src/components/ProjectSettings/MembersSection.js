@@ -4,12 +4,13 @@ import { listMembersByRole } from '../../../domain/teams/membership';
 import { useSentInvitations } from '../../hooks/teams/useSentInvitations';
 import { InviteRow } from '../Invitations/InviteRow';
 import { SentInvitationRow } from '../Invitations/SentInvitationRow';
+import { RetryRow } from '../Settings/RetryRow';
 import { SettingsGroup } from '../ui/SettingsGroup';
 import { ProjectMemberRow } from './ProjectMemberRow';
 
 export function MembersSection({ project, isOwner }) {
   const { t } = useTranslation('teams');
-  const invitations = useSentInvitations(project, isOwner);
+  const { invitations, error, retry } = useSentInvitations(project, isOwner);
   return (
     <SettingsGroup title={t('members.title')} footer={!isOwner && t('members.ownerOnly')}>
       {isOwner && <InviteRow project={project} />}
@@ -24,6 +25,7 @@ export function MembersSection({ project, isOwner }) {
       {invitations.map((invitation) => (
         <SentInvitationRow key={invitation.id} invitation={invitation} />
       ))}
+      {error && <RetryRow label={t('members.invitationsFailed')} onRetry={retry} />}
     </SettingsGroup>
   );
 }

@@ -16,6 +16,15 @@ const QUERY_DEFAULTS = {
   mutations: { networkMode: 'always' },
 };
 
+const FAILED_QUERIES = { type: 'active', predicate: ({ state }) => state.status === 'error' };
+
+/** Refetches the mounted queries that failed when an outage ends. Returns the unsubscriber. */
+function refetchOnReconnect(syncStatus, queryClient) {
+  return syncStatus.subscribe(({ isOnline }, previous) => {
+    if (isOnline && !previous.isOnline) queryClient.refetchQueries(FAILED_QUERIES);
+  });
+}
+
 export function SessionProvider({ session, config, services, children }) {
   const account = useStore(session.store, (state) => state.account);
   const engine = useStore(session.store, (state) => state.engine);
@@ -25,6 +34,7 @@ export function SessionProvider({ session, config, services, children }) {
 
   // One account's answers must not show to the next.
   useEffect(() => (account ? () => queryClient.clear() : undefined), [account, queryClient]);
+  useEffect(() => refetchOnReconnect(data.engine.status, queryClient), [data.engine, queryClient]);
 
   return (
     <ServicesContext value={allServices}>

@@ -5,6 +5,7 @@ import { useLiveQuery } from '../data/useLiveQuery';
 export function useSentInvitations(project, isOwner) {
   const canHaveInvitations = isOwner && project.visibility === 'shared';
   const query = { path: 'invitations', where: [['projectId', '==', project.id]] };
-  const { rows } = useLiveQuery(canHaveInvitations ? query : null);
-  return [...rows].sort((a, b) => compareTexts(a.email, b.email));
+  const { rows, error, retry } = useLiveQuery(canHaveInvitations ? query : null);
+  const invitations = [...rows].sort((a, b) => compareTexts(a.email, b.email));
+  return { invitations, error, retry };
 }
