@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ClientLinksSection } from '../components/ClientLinks/ClientLinksSection';
 import { ProjectIntegrationsSection } from '../components/Integrations/ProjectIntegrationsSection';
 import { ProjectUnavailable } from '../components/Project/ProjectUnavailable';
+import { ReadOnlyNotice } from '../components/Project/ReadOnlyNotice';
 import { GeneralSection } from '../components/ProjectSettings/GeneralSection';
 import { LifecycleSection } from '../components/ProjectSettings/LifecycleSection';
 import { MembersSection } from '../components/ProjectSettings/MembersSection';
@@ -13,7 +14,7 @@ import { useLeaveLostProject } from '../hooks/teams/useLeaveLostProject';
 
 export function ProjectSettingsScreen({ route }) {
   const { t } = useTranslation('teams');
-  const { project, isOwner } = useProjectAccess(route.params.projectId);
+  const { project, isOwner, readOnlyReason } = useProjectAccess(route.params.projectId);
   useLeaveLostProject(Boolean(project));
   if (!project) return <ProjectUnavailable />;
 
@@ -22,6 +23,7 @@ export function ProjectSettingsScreen({ route }) {
     <Screen
       isScrollable
       header={<ScreenHeader hasBack title={t('project.title')} subtitle={project.name} />}>
+      {readOnlyReason === 'project_archived' && <ReadOnlyNotice projectId={project.id} />}
       <GeneralSection project={project} isOwner={isOwner} />
       {isShareable && <MembersSection project={project} isOwner={isOwner} />}
       {isShareable && isOwner && <ClientLinksSection project={project} />}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RETENTION_DAYS } from '../../domain/limits';
 import { ProjectUnavailable } from '../components/Project/ProjectUnavailable';
+import { ReadOnlyNotice } from '../components/Project/ReadOnlyNotice';
 import { TrashRow } from '../components/Trash/TrashRow';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
@@ -10,7 +11,7 @@ import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { Skeleton } from '../components/ui/Skeleton';
 import { Text } from '../components/ui/Text';
 import { VirtualList } from '../components/ui/VirtualList';
-import { useRow } from '../hooks/data/useRow';
+import { useProjectAccess } from '../hooks/data/useProjectAccess';
 import { useIsLoadingAccount } from '../hooks/sync/useIsLoadingAccount';
 import { useTrashedTasks } from '../hooks/task/useTrashedTasks';
 import { useGoBack } from '../hooks/useGoBack';
@@ -21,7 +22,7 @@ const renderTask = ({ item }) => <TrashRow task={item} />;
 export function TrashScreen({ route }) {
   const { t } = useTranslation('task');
   const { projectId } = route.params;
-  const project = useRow('project', projectId);
+  const { project, readOnlyReason } = useProjectAccess(projectId);
   const tasks = useTrashedTasks(projectId);
   const isLoading = useIsLoadingAccount();
   const goBack = useGoBack();
@@ -46,9 +47,18 @@ export function TrashScreen({ route }) {
           renderItem={renderTask}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
-            <Text color="muted" style={styles.message}>
-              {retentionMessage}
-            </Text>
+            <>
+              {readOnlyReason && (
+                <ReadOnlyNotice
+                  projectId={projectId}
+                  message={t(`matrix:readOnly.${readOnlyReason}`)}
+                  style={styles.notice}
+                />
+              )}
+              <Text color="muted" style={styles.message}>
+                {retentionMessage}
+              </Text>
+            </>
           }
         />
       )}
@@ -58,5 +68,6 @@ export function TrashScreen({ route }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  notice: { marginBottom: spacing.lg },
   message: { paddingBottom: spacing.lg },
 });

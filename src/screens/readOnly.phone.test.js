@@ -13,8 +13,10 @@ import { ClientProject } from '../components/ClientLinks/ClientProject';
 import { TaskDetail } from '../components/TaskDetail/TaskDetail';
 import { HomeScreen } from './HomeScreen';
 import { ProjectScreen } from './ProjectScreen';
+import { ProjectSettingsScreen } from './ProjectSettingsScreen';
 import { SearchScreen } from './SearchScreen';
 import { TeamScreen } from './TeamScreen';
+import { TrashScreen } from './TrashScreen';
 
 const TASK = buildTestTask({
   id: 'plan',
@@ -56,6 +58,12 @@ describe('a viewer', () => {
     expect(screen.getByText('No comments yet.')).toBeOnTheScreen();
   });
 
+  test('is told why the trash has no Restore button', async () => {
+    const rows = { project: [VIEWED_PROJECT], task: [{ ...TASK, deletedAt: Date.now() }] };
+    await renderWithProject(TrashScreen, VIEWED_PROJECT, { rows });
+    expect(await screen.findByText(/You’re a viewer here/)).toBeOnTheScreen();
+  });
+
   test('is not offered a selection of search results', async () => {
     await renderWithProject(SearchScreen, VIEWED_PROJECT);
     await screen.findByText('1 task');
@@ -89,8 +97,11 @@ describe('an archived project', () => {
     expect(screen.queryByText('Becoming urgent')).toBeNull();
   });
 
-  test('is unarchived by its owner from a task', async () => {
-    const { engine } = await renderWithProject(TaskPage, ARCHIVED_PROJECT);
+  test.each([
+    ['a task', TaskPage],
+    ['its settings', ProjectSettingsScreen],
+  ])('is unarchived by its owner from %s', async (_name, Page) => {
+    const { engine } = await renderWithProject(Page, ARCHIVED_PROJECT);
     await pressButton('Unarchive');
     expect(engine.getRow('project', PROJECT.id).archived).toBe(false);
   });
