@@ -7,6 +7,7 @@ import { useRowActions } from '../../hooks/matrix/useRowActions';
 import { useHasMinWidth } from '../../hooks/useHasMinWidth';
 import { useLayout } from '../../hooks/useLayout';
 import { useQuadrantName } from '../../hooks/useQuadrantName';
+import { hasKeyboardFocus } from '../../services/focus';
 import { useSelectionStore } from '../../store/selectionStore';
 import { FontScaleContext, MAX_FONT_SCALE } from '../../theme/FontScaleContext';
 import { spacing } from '../../theme/tokens';
@@ -43,7 +44,10 @@ export function Matrix({ filter, project, onAddTask, selectionScope, emptyReason
   const maxFontScale = isLargeTextGrid ? GRID_MAX_FONT_SCALE : MAX_FONT_SCALE;
   const cellEmptyReason = emptyReason === 'noTasks' && !onAddTask ? 'readOnly' : emptyReason;
 
-  const openMenu = useCallback((task) => setMenu({ taskId: task.id, isVisible: true }), []);
+  const openMenu = useCallback(
+    (task) => setMenu({ taskId: task.id, isVisible: true, usesKeyboard: hasKeyboardFocus() }),
+    []
+  );
   const actions = useRowActions({ project, registry, selectionScope, openMenu });
   const getQuadrantName = useQuadrantName(project);
   const context = useMemo(

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRow } from '../../hooks/data/useRow';
-import { hasKeyboardFocus } from '../../services/focus';
 import { TaskMenu } from '../Task/TaskMenu';
 import { useMatrixContext } from './MatrixContext';
 
 /** The task menu, with the actions that need the task's index in its cell. */
-export function MatrixTaskMenu({ taskId, isVisible, onClose }) {
+export function MatrixTaskMenu({ taskId, isVisible, usesKeyboard, onClose }) {
   const { t } = useTranslation('matrix');
   const { actions, registry } = useMatrixContext();
   const task = useRow('task', taskId);
@@ -25,8 +24,8 @@ export function MatrixTaskMenu({ taskId, isVisible, onClose }) {
       task={task}
       isVisible={isVisible}
       onClose={onClose}
-      onMove={(quadrant) => hasKeyboardFocus() && registry.requestFocusAfterMove(task, quadrant)}
-      onRemove={() => hasKeyboardFocus() && registry.requestNeighbourFocus(task)}
+      onMove={(quadrant) => usesKeyboard && registry.requestFocusAfterMove(task, quadrant)}
+      onRemove={() => usesKeyboard && registry.requestNeighbourFocus(task)}
       extraActions={[
         index > 0 && createAction('moveUp', 'arrow-up', actions.moveUp),
         index < lastIndex && createAction('moveDown', 'arrow-down', actions.moveDown),

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -14,21 +15,34 @@ import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
+/** `onMoved` runs once the sheet has unmounted, because an open sheet holds the keyboard focus. */
 export function MoveToProjectSheet({ task, onMoved, onClose }) {
   const { t } = useTranslation('matrix');
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const projects = useEditableProjects().filter(({ id }) => id !== task.projectId);
+  // Set before the response, since the task can leave the device first and unmount this sheet.
+  const isMovedRef = useRef(false);
   const move = useOperation('tasks.move', {
     onSuccess(_result, { projectId }) {
       const name = projects.find(({ id }) => id === projectId)?.name;
       showToast({ message: t('movedTo', { name }) });
     },
     onSettled(_result, error) {
-      if (!error) onMoved?.();
+      isMovedRef.current = !error;
       onClose();
     },
   });
+
+  const reportMove = useEffectEvent(() => {
+    if (isMovedRef.current) onMoved?.();
+  });
+  useEffect(() => () => reportMove(), []);
+
+  function moveTask(projectId) {
+    isMovedRef.current = true;
+    move.mutate({ taskId: task.id, projectId });
+  }
 
   return (
     <Sheet isVisible onClose={onClose} title={t('moveToProject.title')}>
@@ -49,7 +63,7 @@ export function MoveToProjectSheet({ task, onMoved, onClose }) {
               move.isPending &&
               move.variables.projectId === project.id && <ActivityIndicator color={colors.link} />
             }
-            onPress={() => move.mutate({ taskId: task.id, projectId: project.id })}
+            onPress={() => moveTask(project.id)}
           />
         ))}
       </View>
