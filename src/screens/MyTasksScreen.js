@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { TASK_SCOPES } from '../../domain/matrix/scopes';
 import { Matrix } from '../components/Matrix/Matrix';
@@ -13,6 +14,7 @@ import { useLayout } from '../hooks/useLayout';
 import { useMatrixStore } from '../store/matrixStore';
 import { openQuickAdd } from '../store/quickAddStore';
 import { useSelectionStore } from '../store/selectionStore';
+import { spacing } from '../theme/tokens';
 
 const SELECTION_SCOPE = 'myTasks';
 
@@ -48,7 +50,7 @@ export function MyTasksScreen() {
 
   return (
     <Screen maxWidth={null} header={header}>
-      <FirstSyncGate hasLocalRows={taskCount > 0}>
+      <FirstSyncGate hasLocalRows={taskCount > 0} skeletonStyle={styles.skeleton}>
         <Matrix
           filter={filter}
           emptyReason={emptyReason}
@@ -59,3 +61,7 @@ export function MyTasksScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { paddingHorizontal: spacing.gutter },
+});

@@ -9,13 +9,13 @@ import { Skeleton } from '../ui/Skeleton';
  * Hides `children` before the first sync, when an empty state or a default value would be false.
  * `hasLocalRows` shows them regardless, because they list rows that were created on this device.
  */
-export function FirstSyncGate({ isCompact, hasLocalRows, children }) {
+export function FirstSyncGate({ isCompact, hasLocalRows, skeletonStyle, children }) {
   const { t } = useTranslation('sync');
   const hasSynced = useHasSynced();
   const isOnline = useIsOnline();
 
   if (hasSynced || hasLocalRows) return children;
-  if (isOnline) return <Skeleton />;
+  if (isOnline) return <Skeleton style={skeletonStyle} />;
   return (
     <EmptyState
       isCompact={isCompact}
