@@ -1,6 +1,7 @@
 import { use, useEffect, useState } from 'react';
 
 import { createServiceError } from '../../services/firebase/errors';
+import { useIsOnline } from '../sync/useIsOnline';
 import { SessionContext } from './contexts';
 
 const LOADING = { rows: [], isLoading: true, error: null };
@@ -13,6 +14,7 @@ const OFFLINE_ERROR = createServiceError({ code: 'unavailable', message: 'Query 
  */
 export function useLiveQuery(query) {
   const { loadBackend } = use(SessionContext);
+  const isOnline = useIsOnline();
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState(null);
   const queryKey = query ? JSON.stringify(query) : null;
@@ -25,7 +27,7 @@ export function useLiveQuery(query) {
 
     function onChange({ rows, isFromCache }) {
       hasServerRows ||= !isFromCache;
-      // Offline, a query succeeds from the empty cache.
+      // Offline, a query succeeds from the cache, which can be empty or stale.
       report(rows, hasServerRows ? null : OFFLINE_ERROR);
     }
 
@@ -38,5 +40,8 @@ export function useLiveQuery(query) {
 
   const retry = () => setAttemptCount((count) => count + 1);
   if (!queryKey) return { ...LOADING, isLoading: false, retry };
-  return { ...(result?.queryKey === queryKey ? result : LOADING), retry };
+  // Online, a repeated query reports its cached result before the server's, which is no outage.
+  const isAwaitingServer = isOnline && result?.error === OFFLINE_ERROR;
+  const isLoading = result?.queryKey !== queryKey || isAwaitingServer;
+  return { ...(isLoading ? LOADING : result), retry };
 }

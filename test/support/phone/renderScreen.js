@@ -78,10 +78,11 @@ async function openTestEngine(userId, keyValueStore) {
 /**
  * A session for USER, whose copy holds TEAM and PROJECT unless `rows` replaces them.
  * `operations` maps an operation's name to its implementation, and `liveRows` a path to its rows.
+ * `isFromCache` reports `liveRows` as unconfirmed by the server.
  * `account` and `storedValues` open another account on an existing device storage instead.
  */
 export async function createTestSession(options) {
-  const { rows, operations = {}, liveRows = {}, isSignedIn = true } = options;
+  const { rows, operations = {}, liveRows = {}, isFromCache = false, isSignedIn = true } = options;
   const { account = { userId: USER.id, email: USER.email }, storedValues } = options;
   const keyValueStore = storedValues
     ? createMemoryStore({ values: new Map(Object.entries(storedValues)) })
@@ -100,8 +101,7 @@ export async function createTestSession(options) {
     ),
     callOperation: async (name, input) => operations[name](input),
     loadBackend: async () => ({
-      watchRows: ({ path }, { onChange }) =>
-        onChange({ rows: liveRows[path] ?? [], isFromCache: false }),
+      watchRows: ({ path }, { onChange }) => onChange({ rows: liveRows[path] ?? [], isFromCache }),
     }),
   };
   return { session, account, engine, actions };
