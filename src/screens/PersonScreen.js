@@ -75,6 +75,7 @@ export function PersonScreen({ route, navigation }) {
           personId={personId}
           name={person.displayName.split(' ')[0]}
           projectIds={projectIds}
+          onShowMatrix={() => navigation.setParams({ view: 'matrix' })}
         />
       )}
     </Screen>

@@ -33,7 +33,7 @@ const TASKS = [
   buildTestTask({ id: 'open', title: 'Order stickers', ownerId: 'ben', quadrant: 1 }),
 ];
 
-function renderReports(project) {
+function renderReports(project, { completedPerPeriod = 7 } = {}) {
   const toAnchor = (input) => ({ ...input, timeZone: 'UTC', weekStart: 1 });
   const operations = {
     'reports.getSummary': (input) => {
@@ -42,7 +42,10 @@ function renderReports(project) {
     },
     'reports.getTrend': (input) => ({
       period: getPeriod(toAnchor(input)),
-      points: listTrendPeriods(toAnchor(input)).map((period) => ({ period, completed: 7 })),
+      points: listTrendPeriods(toAnchor(input)).map((period) => ({
+        period,
+        completed: completedPerPeriod,
+      })),
     }),
     'reports.exportCsv': () => ({ fileName: 'report.csv', text: 'From,To' }),
   };
@@ -69,6 +72,11 @@ describe('Reports', () => {
     expect(screen.getByText(/You’re offline\. Last updated: Today/)).toBeOnTheScreen();
   });
 
+  test('a trend of zeros is replaced by a message', async () => {
+    await renderReports(PRO_PROJECT, { completedPerPeriod: 0 });
+    expect(await screen.findByText(/No tasks were completed/)).toBeOnTheScreen();
+  });
+
   test('on Pro, a press on the trend lists its 12 periods', async () => {
     await renderReports(PRO_PROJECT);
     fireEvent.press(await screen.findByRole('button', { name: 'List the trend’s periods' }));
@@ -90,6 +98,12 @@ describe('Person', () => {
     await renderScreen(PersonScreen, { params: { userId: 'ben' }, rows });
     expect(screen.getByText('Order stickers')).toBeOnTheScreen();
     expect(screen.getByText('Book the room')).toBeOnTheScreen();
+  });
+
+  test('an empty agenda links to the matrix', async () => {
+    await renderScreen(PersonScreen, { params: { userId: 'ben' }, rows: { ...rows, task: [] } });
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'See the matrix' })));
+    expect(screen.getByRole('tab', { name: 'Matrix' })).toBeSelected();
   });
 
   test('explains that no project is shared with a stranger', async () => {

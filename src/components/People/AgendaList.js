@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useTaskActions } from '../../hooks/data/useTaskActions';
 import { useAgendaRows } from '../../hooks/people/useAgendaRows';
@@ -11,6 +11,7 @@ import { spacing } from '../../theme/tokens';
 import { TaskListRow } from '../Task/TaskListRow';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { VirtualList } from '../ui/VirtualList';
@@ -38,12 +39,13 @@ function AgendaHeading({ section, taskCount, name }) {
   );
 }
 
-export function AgendaList({ personId, name, projectIds }) {
+export function AgendaList({ personId, name, projectIds, onShowMatrix }) {
   const { t } = useTranslation('people');
   const { rows, expandSection } = useAgendaRows(personId, projectIds);
   const { toggleDone } = useTaskActions();
   const openTask = useOpenTask();
-  const isLoading = useIsLoadingAccount() && !rows.some(({ type }) => type === 'task');
+  const isEmpty = !rows.some(({ type }) => type === 'task');
+  const isLoading = useIsLoadingAccount() && isEmpty;
   const handlePress = useCallback((task) => openTask(task.id), [openTask]);
 
   function renderRow({ item: { type, section, taskCount, task } }) {
@@ -58,6 +60,19 @@ export function AgendaList({ personId, name, projectIds }) {
   }
 
   if (isLoading) return <Skeleton style={styles.list} />;
+  if (isEmpty) {
+    return (
+      <ScrollView contentContainerStyle={styles.empty}>
+        <EmptyState
+          icon="check"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          actionLabel={t('empty.action')}
+          onAction={onShowMatrix}
+        />
+      </ScrollView>
+    );
+  }
   return (
     <VirtualList
       data={rows}
@@ -71,6 +86,7 @@ export function AgendaList({ personId, name, projectIds }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  empty: { flexGrow: 1 },
   heading: { gap: spacing.xs, paddingTop: spacing.lg, paddingBottom: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flexShrink: 1 },

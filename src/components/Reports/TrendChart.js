@@ -8,6 +8,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { BarChart } from '../Charts/BarChart';
 import { ActionMenu } from '../ui/ActionMenu';
+import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { formatPeriod, formatPeriodTick } from './formatPeriod';
@@ -20,6 +21,10 @@ export function TrendChart({ points, metric, onOpenPeriod }) {
   const { colors } = useTheme();
   const [hasWideBars, onLayout] = useHasMinWidth(points.length * TOUCH_TARGET);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+
+  if (points.every((point) => point[metric] === 0)) {
+    return <EmptyState isCompact icon="trending-up" message={t(`trend.empty.${metric}`)} />;
+  }
 
   const bars = points.map(({ period, [metric]: value }, index) => ({
     key: period.firstDay,
