@@ -18,8 +18,11 @@ import { radius, spacing, TOUCH_TARGET } from '../theme/tokens';
 import { RECORD_LINK_ACTION } from './browserHistory';
 import { HOME, HOME_ROOT_ROUTE, TABS } from './routeTree';
 
+const SETTINGS_CHILD_ROUTES = ['Integrations', 'Integration', 'DeleteAccount'];
+
 function getLinkId({ name, params }) {
   if (name === HOME_ROOT_ROUTE) return HOME.name;
+  if (SETTINGS_CHILD_ROUTES.includes(name)) return 'Settings';
   const isTab = TABS.some((tab) => tab.name === name);
   return isTab ? name : (params?.projectId ?? name);
 }

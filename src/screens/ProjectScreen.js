@@ -21,7 +21,7 @@ export function ProjectScreen({ route, navigation }) {
   const view = VIEW_NAMES.find((name) => name === route.params.view) ?? 'matrix';
   useLeaveLostProject(Boolean(project));
 
-  if (!project) return <ProjectUnavailable />;
+  if (!project) return <ProjectUnavailable maxWidth={null} />;
   return <LoadedProject project={project} isPro={isPro} view={view} navigation={navigation} />;
 }
 

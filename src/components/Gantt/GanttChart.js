@@ -26,6 +26,11 @@ import { useChartViewport } from './useChartViewport';
 
 const WIDE_TITLES_MIN_WIDTH = 640;
 
+function getTitleWidth({ hasWideTitles, isWide }) {
+  if (hasWideTitles) return 260;
+  return isWide ? 190 : 140;
+}
+
 /**
  * The titles and the timeline share one vertical scroll view, and only the timeline scrolls
  * sideways. Rows have a fixed height, so only those near the viewport are mounted.
@@ -47,7 +52,7 @@ export function GanttChart({ project, rows, links, undatedCount, canEdit }) {
   const shiftTask = useShiftTask(timeZone);
   const { preview, dragHandlers } = useBarDrag({ rows, timeline, timeZone, shiftTask });
 
-  const titleWidth = hasWideTitles ? 260 : 140;
+  const titleWidth = getTitleWidth({ hasWideTitles, isWide });
   const height = rows.length * ROW_HEIGHT;
   const mountedRows = rows.slice(viewport.firstRowIndex, viewport.endRowIndex);
   const isMounted = ({ index }) => index >= viewport.firstRowIndex && index < viewport.endRowIndex;

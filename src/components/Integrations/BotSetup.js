@@ -22,6 +22,7 @@ export function BotSetup({ bot, provider }) {
   const secretField = (
     <TextField
       label={t(`${provider}.secretLabel`)}
+      placeholder={t('chat.secretPlaceholder')}
       value={secret}
       error={hasSubmitted && !isValid ? t('chat.invalidSecret') : undefined}
       autoCapitalize="none"

@@ -13,14 +13,14 @@ function getState({ isCurrent, isOnline }) {
   return isCurrent ? 'notFound' : 'loading';
 }
 
-/** Shown for a project that is not on the device. */
-export function ProjectUnavailable() {
+/** Shown for a project that is not on the device. `maxWidth` is that of the replaced screen. */
+export function ProjectUnavailable({ maxWidth }) {
   const { t } = useTranslation('matrix');
   const navigation = useNavigation();
   const state = useSyncStatus(getState);
 
   return (
-    <Screen maxWidth={null} header={<ScreenHeader hasBack title={t('project')} />}>
+    <Screen maxWidth={maxWidth} header={<ScreenHeader hasBack title={t('project')} />}>
       {state === 'loading' ? (
         <Skeleton count={4} style={{ padding: spacing.gutter }} />
       ) : (

@@ -52,7 +52,7 @@ export function SettingsRow({
   );
   const content = (
     <>
-      {!hasLargeText && leading}
+      {!hasLargeText && leading && <View aria-hidden>{leading}</View>}
       {!hasLargeText && icon && (
         <View style={[styles.tile, { backgroundColor: tint }]}>
           <Icon name={icon} size={18} color={ink} />
