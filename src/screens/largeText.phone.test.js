@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, View } from 'react-native';
 
 import { buildTestTask, PROJECT, renderScreen } from '../../test/support/phone/renderScreen';
+import { DragDetector } from '../components/Drag/DragDetector';
 import { BlockerPicker } from '../components/Gantt/BlockerPicker';
 import { ProjectScreen } from './ProjectScreen';
 
@@ -35,6 +36,19 @@ describe('at 200% text size', () => {
     await renderProject();
     await pressButton(/^Do first/);
     expect(screen.getByText('Schedule')).toHaveProp('maxFontSizeMultiplier', 1.3);
+  });
+
+  test('a lifted row keeps the font scale limit of the four-cell grid', async () => {
+    await renderScreen(ProjectScreen, {
+      params: { projectId: PROJECT.id, quadrant: 'all' },
+      rows: { task: [buildTestTask({ id: 'plan', title: 'Plan', quadrant: 1 })] },
+    });
+    const { onLift } = screen.UNSAFE_getAllByType(DragDetector)[0].props;
+    screen.getByTestId('matrix-row').props.onStartShouldSetResponderCapture();
+    await act(async () => onLift(new View(), { x: 50, y: 0 }));
+
+    const titles = screen.getAllByText('Plan', { includeHiddenElements: true });
+    expect(titles.map(({ props }) => props.maxFontSizeMultiplier)).toEqual([1.3, 1.3]);
   });
 
   test('the blocker picker shows a deadline as the description of its row', async () => {

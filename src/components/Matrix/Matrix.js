@@ -63,12 +63,12 @@ export function Matrix({ filter, project, onAddTask, selectionScope, emptyReason
 
   return (
     <MatrixContext value={context}>
-      <DragArea
-        renderPreview={(task) => <LiftedRow task={task} isOneLine={isOneLine} />}
-        onDrop={(task, { zoneId, index }) => actions.insertTask(task, zoneId, index ?? 0)}
-        onHold={openMenu}
-        style={styles.area}>
-        <FontScaleContext value={maxFontScale}>
+      <FontScaleContext value={maxFontScale}>
+        <DragArea
+          renderPreview={(task) => <LiftedRow task={task} isOneLine={isOneLine} />}
+          onDrop={(task, { zoneId, index }) => actions.insertTask(task, zoneId, index ?? 0)}
+          onHold={openMenu}
+          style={styles.area}>
           <View onLayout={onLayout} style={[styles.grid, isWide && styles.wideGrid]}>
             {(expandedQuadrant ? [[expandedQuadrant]] : GRID).map((quadrants) => (
               <View key={quadrants[0]} style={styles.gridRow}>
@@ -94,8 +94,8 @@ export function Matrix({ filter, project, onAddTask, selectionScope, emptyReason
               />
             )}
           </View>
-        </FontScaleContext>
-      </DragArea>
+        </DragArea>
+      </FontScaleContext>
       <MatrixShortcuts />
       <SelectionBar scope={selectionScope} getTaskIds={registry.listTaskIds} />
       {menu && <MatrixTaskMenu {...menu} onClose={() => setMenu({ ...menu, isVisible: false })} />}
