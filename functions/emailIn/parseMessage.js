@@ -44,6 +44,7 @@ function getHeader(email, name) {
  */
 function isExchangeAutoReply(email) {
   return (
+    getHeader(email, 'auto-submitted').startsWith('auto-generated') &&
     getHeader(email, 'x-ms-exchange-inbox-rules-loop') !== '' &&
     getHeader(email, 'x-auto-response-suppress') === 'all' &&
     getHeader(email, 'resent-from') === ''

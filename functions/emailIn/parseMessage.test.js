@@ -101,6 +101,14 @@ describe('parseMessage', () => {
     }
   );
 
+  test('accepts mail that Exchange passed on without generating it', async () => {
+    const rawMessage = buildMessage([
+      'X-MS-Exchange-Inbox-Rules-Loop: kim@example.org',
+      'X-Auto-Response-Suppress: All',
+    ]);
+    expect((await parseMessage(rawMessage)).isAutomaticResponse).toBe(false);
+  });
+
   test('gives a retry without Message-ID the same fingerprint', async () => {
     const first = await parseMessage(buildMessage(['Received: from a', 'Subject: Hi']));
     const retry = await parseMessage(buildMessage(['Received: from b', 'Subject: Hi']));
