@@ -10,9 +10,10 @@ export const keyValueStore = {
   get: (key) => AsyncStorage.getItem(key),
   setMany: (entries) => AsyncStorage.multiSet(entries),
 
-  async getEntries(prefix) {
+  /** Resolves to `mapEntry([key, value])` for each key that starts with `prefix`. */
+  async mapEntries(prefix, mapEntry) {
     const keys = await getKeys(prefix);
-    return keys.length > 0 ? AsyncStorage.multiGet(keys) : [];
+    return keys.length > 0 ? (await AsyncStorage.multiGet(keys)).map(mapEntry) : [];
   },
 
   async removeMany(keys) {

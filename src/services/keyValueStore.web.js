@@ -3,21 +3,33 @@ import { createStore, delMany, get, promisifyRequest, setMany } from 'idb-keyval
 // IndexedDB, because AsyncStorage in a browser is localStorage, which is full at 5 MB.
 const withStore = createStore('fourmost', 'values');
 
-const getPrefixRange = (prefix) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+const READ_BATCH_SIZE = 64;
+
+function readKeys(store, prefix) {
+  return promisifyRequest(store.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`)));
+}
+
+/** `keys` are consecutive in the store. */
+async function mapBatch(store, keys, mapEntry) {
+  const values = await promisifyRequest(store.getAll(IDBKeyRange.bound(keys[0], keys.at(-1))));
+  return keys.map((key, index) => mapEntry([key, values[index]]));
+}
 
 export const keyValueStore = {
   get: (key) => get(key, withStore),
   setMany: (entries) => setMany(entries, withStore),
   removeMany: (keys) => delMany(keys, withStore),
 
-  getKeys: (prefix) =>
-    withStore('readonly', (store) => promisifyRequest(store.getAllKeys(getPrefixRange(prefix)))),
+  getKeys: (prefix) => withStore('readonly', (store) => readKeys(store, prefix)),
 
-  getEntries: (prefix) =>
+  // In batches, so that the browser reads the next batch while this thread maps the previous one.
+  mapEntries: (prefix, mapEntry) =>
     withStore('readonly', async (store) => {
-      const range = getPrefixRange(prefix);
-      const requests = [store.getAllKeys(range), store.getAll(range)];
-      const [keys, values] = await Promise.all(requests.map(promisifyRequest));
-      return keys.map((key, index) => [key, values[index]]);
+      const keys = await readKeys(store, prefix);
+      const batches = [];
+      for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
+        batches.push(mapBatch(store, keys.slice(start, start + READ_BATCH_SIZE), mapEntry));
+      }
+      return (await Promise.all(batches)).flat();
     }),
 };

@@ -22,8 +22,8 @@ export function createAccountStorage(store, userId) {
     removePrefix,
     get: (key) => store.get(addRoot(key)),
     getKeys: async (prefix) => (await store.getKeys(addRoot(prefix))).map(removeRoot),
-    getEntries: async (prefix) =>
-      (await store.getEntries(addRoot(prefix))).map(([key, value]) => [removeRoot(key), value]),
+    mapEntries: (prefix, mapEntry) =>
+      store.mapEntries(addRoot(prefix), ([key, value]) => mapEntry([removeRoot(key), value])),
     removeMany: (keys) => store.removeMany(keys.map(addRoot)),
 
     async setMany(entries) {

@@ -43,7 +43,7 @@ export function createChangeQueue({ storage, tabs, createId, freeSpace, onUpdate
   const readDevice = async () => parseStoredJson(await storage.get(DEVICE_KEY));
 
   async function readStoredChanges() {
-    const changes = (await storage.getEntries(PREFIX)).map(parseEntry);
+    const changes = await storage.mapEntries(PREFIX, parseEntry);
     changes.sort((a, b) => a.sequence - b.sequence);
     const storedDevice = await readDevice();
     device = {

@@ -6,6 +6,10 @@ const PREFIX = 'copy/';
 const MANIFEST_KEY = `${PREFIX}manifest`;
 const PAGE_PREFIX = `${PREFIX}page/`;
 
+function decodeEntry([key, text]) {
+  return [key, key === MANIFEST_KEY ? parseStoredJson(text) : decodePage(text)];
+}
+
 /** Keeps `copy` and the feeds' cursors on the device. Only one browser tab writes them. */
 export function createCopyStore(storage, copy) {
   const pages = createCopyPages();
@@ -18,13 +22,13 @@ export function createCopyStore(storage, copy) {
 
   async function load() {
     // An unreadable copy is only a cache miss.
-    const values = new Map(await storage.getEntries(PREFIX).catch(() => []));
-    const manifest = parseStoredJson(values.get(MANIFEST_KEY));
+    const values = new Map(await storage.mapEntries(PREFIX, decodeEntry).catch(() => []));
+    const manifest = values.get(MANIFEST_KEY);
     const rowsByEntity = {};
     let isIntact = Number.isInteger(manifest?.pageCount) && Boolean(manifest.cursors);
 
     for (let index = 0; index < manifest?.pageCount; index++) {
-      const items = decodePage(values.get(PAGE_PREFIX + index));
+      const items = values.get(PAGE_PREFIX + index);
       const loadedItems = pages.loadPage(items ?? []);
       if (loadedItems.length !== items?.length) isIntact = false;
       for (const [entity, row] of loadedItems) (rowsByEntity[entity] ??= []).push(row);

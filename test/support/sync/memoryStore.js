@@ -17,7 +17,7 @@ export function createMemoryStore(disk, waitForDisk = async () => {}) {
   }
 
   return {
-    getEntries,
+    mapEntries: async (prefix, mapEntry) => (await getEntries(prefix)).map(mapEntry),
     getKeys: async (prefix) => (await getEntries(prefix)).map(([key]) => key),
 
     async get(key) {
