@@ -9,14 +9,24 @@ function listReadableRows(server, entity, userId) {
   return server.listRows(entity).filter((row) => !row.movedTaskId && isReadable(row));
 }
 
+function describeDifferences(deviceRows, serverRows) {
+  const ids = new Set([...deviceRows, ...serverRows].map(({ id }) => id));
+  return [...ids].flatMap((id) => {
+    const deviceRow = deviceRows.find((row) => row.id === id);
+    const serverRow = serverRows.find((row) => row.id === id);
+    if (dequal(deviceRow, serverRow)) return [];
+    return `${id} as ${JSON.stringify(deviceRow)}; the server has ${JSON.stringify(serverRow)}`;
+  });
+}
+
 function findDivergedRows(server, { devices }) {
-  const sortById = (rows) => [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
   return devices.flatMap(({ userId, tabs }, deviceIndex) =>
     tabs.flatMap((tab) =>
-      ENTITIES.filter(
-        (entity) =>
-          !dequal(sortById(tab.getRows(entity)), sortById(listReadableRows(server, entity, userId)))
-      ).map((entity) => `device ${deviceIndex} differs from the server in ${entity} rows`)
+      ENTITIES.flatMap((entity) =>
+        describeDifferences(tab.getRows(entity), listReadableRows(server, entity, userId)).map(
+          (difference) => `device ${deviceIndex} has ${entity} ${difference}`
+        )
+      )
     )
   );
 }
