@@ -7,6 +7,7 @@ import { getAuth } from 'firebase-admin/auth';
 
 import { DAY_MS } from '../../domain/days.js';
 import { buildProject, buildProjectMember } from '../../domain/projects.js';
+import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
 import { buildTask } from '../../domain/tasks/buildTask.js';
 import { buildOwnTeam, buildUser } from '../../domain/users.js';
 import { copyTeamPlan } from '../../functions/account/copyTeamPlan.js';
@@ -25,9 +26,9 @@ function toDocument(row) {
 }
 
 async function writeRows(collectionPath, rows) {
-  for (let start = 0; start < rows.length; start += BATCH_SIZE) {
+  for (const chunk of splitIntoChunks(rows, BATCH_SIZE)) {
     const batch = db.batch();
-    for (const row of rows.slice(start, start + BATCH_SIZE)) {
+    for (const row of chunk) {
       batch.set(db.collection(collectionPath).doc(row.id), toDocument(row));
     }
     await batch.commit();

@@ -54,6 +54,12 @@ function buildEntry(task, comments = []) {
   return { task, title, details, bodies };
 }
 
+/** The `tasks` whose texts, or whose comments' texts, are not in the cache of folded texts. */
+export function listUnfoldedTasks(tasks, commentsByTask) {
+  const isUnfolded = (row) => !foldedRows.has(row);
+  return tasks.filter((task) => isUnfolded(task) || commentsByTask.get(task.id)?.some(isUnfolded));
+}
+
 /** Fills the cache of folded texts for `tasks` and their comments. */
 export function prefoldTexts(tasks, commentsByTask) {
   tasks.forEach((task) => buildEntry(task, commentsByTask.get(task.id)));

@@ -1,6 +1,11 @@
 import { splitSearchTerms } from './foldText.js';
 import { findPassage, splitByMatches } from './passages.js';
-import { createTaskSearch, groupCommentsByTask } from './searchTasks.js';
+import {
+  createTaskSearch,
+  groupCommentsByTask,
+  listUnfoldedTasks,
+  prefoldTexts,
+} from './searchTasks.js';
 
 function createTask(title, fields) {
   return { id: title, title, notes: '', checklist: {}, tags: [], ...fields };
@@ -146,5 +151,20 @@ describe('findPassage', () => {
       source: 'comment',
       text: 'See the embargo',
     });
+  });
+});
+
+describe('after prefolding', () => {
+  const tasks = [createTask('Budget'), createTask('Contract')];
+  beforeAll(() => prefoldTexts(tasks, new Map()));
+
+  test('only an edited task is unfolded', () => {
+    const editedTask = { ...tasks[1], notes: 'Signed' };
+    expect(listUnfoldedTasks([tasks[0], editedTask], new Map())).toEqual([editedTask]);
+  });
+
+  test('a task with a new comment is unfolded', () => {
+    const commentsByTask = groupCommentsByTask([{ taskId: 'Budget', body: 'Approved' }]);
+    expect(listUnfoldedTasks(tasks, commentsByTask)).toEqual([tasks[0]]);
   });
 });

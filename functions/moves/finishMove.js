@@ -1,6 +1,6 @@
 import { moveAttachments } from '../attachments/moveAttachments.js';
 import { db, readRow, stampFields } from '../core/database.js';
-import { splitIntoChunks } from '../core/splitIntoChunks.js';
+import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
 
 const COMMENT_BATCH_SIZE = 300;
 

@@ -6,29 +6,16 @@ import { LazyTaskDetail } from '../components/TaskDetail/LazyTaskDetail';
 import { useSession } from '../hooks/data/useSession';
 import { useSyncStatus } from '../hooks/data/useSyncStatus';
 import { isConnecting } from '../hooks/sync/useIsLoadingAccount';
-import { waitForPaint } from '../services/waitForPaint';
+import { forEachAfterPaint } from '../services/forEachAfterPaint';
 import { ROUTES } from './routes';
 
 const EDITING_COMPONENTS = [LazyQuickAddForm, LazyTaskDetail];
 const SCREENS = [...Object.values(PROJECT_VIEWS), ...ROUTES.map((route) => route.getComponent())];
 
-/** Loads the lazy ones among `components`, one a frame, so that input stays responsive. */
+/** Loads the lazy ones among `components`. */
 function usePreload(components, isEnabled) {
   useEffect(() => {
-    let isCancelled = false;
-
-    async function preloadComponents() {
-      for (const component of components) {
-        await waitForPaint();
-        if (isCancelled) return;
-        await component.preload?.();
-      }
-    }
-
-    if (isEnabled) preloadComponents();
-    return () => {
-      isCancelled = true;
-    };
+    if (isEnabled) return forEachAfterPaint(components, (component) => component.preload?.());
   }, [components, isEnabled]);
 }
 

@@ -1,5 +1,7 @@
 import { createStore, delMany, get, promisifyRequest, setMany } from 'idb-keyval';
 
+import { splitIntoChunks } from '../../domain/splitIntoChunks';
+
 // IndexedDB, because AsyncStorage in a browser is localStorage, which is full at 5 MB.
 const withStore = createStore('fourmost', 'values');
 
@@ -25,11 +27,7 @@ export const keyValueStore = {
   // In batches, so that the browser reads the next batch while this thread maps the previous one.
   mapEntries: (prefix, mapEntry) =>
     withStore('readonly', async (store) => {
-      const keys = await readKeys(store, prefix);
-      const batches = [];
-      for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-        batches.push(mapBatch(store, keys.slice(start, start + READ_BATCH_SIZE), mapEntry));
-      }
-      return (await Promise.all(batches)).flat();
+      const batches = splitIntoChunks(await readKeys(store, prefix), READ_BATCH_SIZE);
+      return (await Promise.all(batches.map((keys) => mapBatch(store, keys, mapEntry)))).flat();
     }),
 };

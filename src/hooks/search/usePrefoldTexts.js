@@ -1,26 +1,15 @@
 import { useEffect } from 'react';
 
-import { prefoldTexts } from '../../../domain/search/searchTasks';
-import { waitForPaint } from '../../services/waitForPaint';
+import { listUnfoldedTasks, prefoldTexts } from '../../../domain/search/searchTasks';
+import { splitIntoChunks } from '../../../domain/splitIntoChunks';
+import { forEachAfterPaint } from '../../services/forEachAfterPaint';
 
 const TASKS_PER_FRAME = 250;
 
 /** Folds the searchable texts between frames, so that the first keystroke does not have to. */
 export function usePrefoldTexts(tasks, commentsByTask) {
   useEffect(() => {
-    let isCancelled = false;
-
-    async function prefoldInBatches() {
-      for (let start = 0; start < tasks.length; start += TASKS_PER_FRAME) {
-        await waitForPaint();
-        if (isCancelled) return;
-        prefoldTexts(tasks.slice(start, start + TASKS_PER_FRAME), commentsByTask);
-      }
-    }
-
-    prefoldInBatches();
-    return () => {
-      isCancelled = true;
-    };
+    const chunks = splitIntoChunks(listUnfoldedTasks(tasks, commentsByTask), TASKS_PER_FRAME);
+    return forEachAfterPaint(chunks, (chunk) => prefoldTexts(chunk, commentsByTask));
   }, [tasks, commentsByTask]);
 }
