@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { REAL_TIME_ACTIONS } from '../simulation/actions.js';
 import { findViolations } from '../simulation/checks.js';
 import { playScenario } from '../simulation/runScenario.js';
-import { createProject, createUser } from '../support/fixtures.js';
+import { createComment, createProject, createTask, createUser } from '../support/fixtures.js';
 import { createDevice } from '../support/sync/createDevice.js';
 import { createEmulatorRemote, openEmulatorClient } from '../support/sync/emulatorRemote.js';
 import { createRandom } from '../support/sync/random.js';
@@ -37,9 +37,12 @@ async function createEmulatorSimulation(seed) {
   const clients = [];
 
   function addDevice(userId) {
-    const client = openEmulatorClient(userId === owner.id ? owner : editor);
-    clients.push(client);
-    const createRemote = (connection) => createEmulatorRemote({ ...connection, client, scheduler });
+    // Each tab has its own SDK instance, as in the app.
+    function createRemote(connection) {
+      const client = openEmulatorClient(userId === owner.id ? owner : editor);
+      clients.push(client);
+      return createEmulatorRemote({ ...connection, client, scheduler });
+    }
     return createDevice(userId, { scheduler, createId, createRemote });
   }
 
@@ -55,10 +58,21 @@ async function createEmulatorSimulation(seed) {
   };
 }
 
+/**
+ * The emulator withholds a write that commits while a listener attaches, until the next write to
+ * that collection. No device can read these documents, so they release only what was withheld.
+ */
+async function flushEmulatorListeners() {
+  const unrelatedUser = await createUser();
+  const task = await createTask(await createProject(unrelatedUser));
+  await createComment(task, unrelatedUser);
+}
+
 /** Returns the violations as soon as there are none, or those that remain at the timeout. */
 async function waitForConvergence(server, log) {
   const deadline = Date.now() + SETTLE_TIMEOUT_MS;
   for (;;) {
+    await flushEmulatorListeners();
     await sleep(CHECK_INTERVAL_MS);
     await server.refresh();
     const violations = findViolations(server, log);

@@ -1,9 +1,14 @@
 import { parentPort, workerData } from 'node:worker_threads';
 
+import XMLHttpRequest from 'xhr2';
+
 import { runScenario } from '../simulation/runScenario.js';
 import { runEmulatorScenario } from './emulatorScenario.js';
 
 const SCENARIOS = { simulated: runScenario, emulator: runEmulatorScenario };
+
+// The Firestore SDK sends transactions with it.
+globalThis.XMLHttpRequest = XMLHttpRequest;
 
 for (const seed of workerData.seeds) {
   const outcome = await SCENARIOS[workerData.mode](seed).catch((error) => ({
