@@ -13,6 +13,7 @@ i18n
   .use(numberFormatterPlugin)
   .init({
     lng: 'en',
+    fallbackLng: false,
     resources: { en },
     ns: Object.keys(en),
     defaultNS: 'common',
