@@ -15,3 +15,16 @@ export function buildMoveTombstone(task, now) {
     deletedAt: now,
   };
 }
+
+/** Whether a comment or attachment was last written before its task left `tombstone`'s project. */
+export function predatesTombstone(row, tombstone) {
+  return tombstone !== undefined && row.updatedAt <= tombstone.updatedAt;
+}
+
+/**
+ * Whether a comment or attachment has followed `task`, given the `tombstone` in the task's project.
+ * If the task left and returned first, devices have dropped the row, so it needs another write.
+ */
+export function hasFollowedTask(row, task, tombstone) {
+  return row.projectId === task.projectId && !predatesTombstone(row, tombstone);
+}

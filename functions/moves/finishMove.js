@@ -1,5 +1,7 @@
 import { moveAttachments } from '../attachments/moveAttachments.js';
-import { db, readRow, stampFields } from '../core/database.js';
+import { db, readRow, stampFields, toRow } from '../core/database.js';
+import { readMoveTombstone } from '../core/readMoveTombstone.js';
+import { hasFollowedTask } from '../../domain/tasks/moveTombstone.js';
 import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
 
 const COMMENT_BATCH_SIZE = 300;
@@ -9,13 +11,12 @@ function moveCommentBatch(taskId, references) {
   return db.runTransaction(async (transaction) => {
     const task = await readRow(`tasks/${taskId}`, transaction);
     if (!task) return;
-    const { projectId } = task;
-    for (const comment of await transaction.getAll(...references)) {
-      if (!comment.exists || comment.get('projectId') === projectId) continue;
-      transaction.update(
-        comment.ref,
-        stampFields({ projectId, version: comment.get('version') + 1 })
-      );
+    const tombstone = await readMoveTombstone(task, transaction);
+    for (const snapshot of await transaction.getAll(...references)) {
+      const comment = toRow(snapshot);
+      if (!comment || hasFollowedTask(comment, task, tombstone)) continue;
+      const fields = { projectId: task.projectId, version: comment.version + 1 };
+      transaction.update(snapshot.ref, stampFields(fields));
     }
   });
 }

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import { RETENTION_MS } from '../../domain/limits';
-import { getMoveTombstoneId } from '../../domain/tasks/moveTombstone';
+import { getMoveTombstoneId, predatesTombstone } from '../../domain/tasks/moveTombstone';
 import { PROJECT_ENTITIES } from './feeds';
 import { createTables } from './tables';
 
@@ -32,7 +32,7 @@ export function createServerCopy() {
     if (!tombstone || !PROJECT_ENTITIES.includes(entity)) return false;
     if (entity === 'task') return row.version <= tombstone.version;
     const hasMovedBack = tables.getRow('task', taskId)?.projectId === row.projectId;
-    return !hasMovedBack && row.updatedAt <= tombstone.updatedAt;
+    return !hasMovedBack && predatesTombstone(row, tombstone);
   }
 
   function isSuperseded(entity, row) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { HOUR_MS } from '../../domain/days.js';
 import { PLAN_LIMITS } from '../../domain/limits.js';
+import { getMoveTombstoneId } from '../../domain/tasks/moveTombstone.js';
 import { createMovesFeature } from '../../functions/moves/index.js';
 import { startMove } from '../../functions/moves/startMove.js';
 import {
@@ -49,7 +50,11 @@ async function createDiscussedTask() {
     sizeBytes: FILE_BYTES,
   });
   const childPaths = [`tasks/${task.id}/comments/${comment.id}`, `attachments/${attachmentId}`];
-  return { task, readChildProjectIds: () => Promise.all(childPaths.map(readProjectId)) };
+  return {
+    task,
+    childPaths,
+    readChildProjectIds: () => Promise.all(childPaths.map(readProjectId)),
+  };
 }
 
 test('comments and attachments follow the task', async () => {
@@ -90,6 +95,17 @@ test('the sweep finishes an interrupted move', async () => {
   await createMovesFeature().jobs.finishInterruptedMoves(Date.now());
   expect(await readChildProjectIds()).toEqual([target.id, target.id]);
   expect(await readRow(`taskMoves/${task.id}`)).toBeUndefined();
+});
+
+test('comments and attachments are rewritten when an interrupted move is reversed', async () => {
+  const { task, childPaths } = await createDiscussedTask();
+  await startMove({ taskId: task.id, projectId: target.id }, { userId: mover.id, now: Date.now() });
+  await moveTask(mover, task, source);
+
+  const tombstone = await readRow(`tasks/${getMoveTombstoneId(task.id, source.id)}`);
+  const [comment, attachment] = await Promise.all(childPaths.map((path) => readRow(path)));
+  expect(comment.updatedAt).toBeGreaterThan(tombstone.updatedAt);
+  expect(attachment.updatedAt).toBeGreaterThan(tombstone.updatedAt);
 });
 
 test('a move is refused if the files do not fit the new team’s storage', async () => {

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../domain/days.js';
+import { DAY_MS, MINUTE_MS } from '../../domain/days.js';
 
 // Each action takes `{ simulation, device, tab, log }`. Most task edits also add a checklist item
 // with a unique id, so the final task shows which edits took effect. A direct write cannot hold
@@ -59,14 +59,30 @@ function createProject({ tab }) {
   tab.create('project', { name: 'Private' });
 }
 
-async function moveTask({ simulation: { scheduler, server, projectIds }, log }) {
-  await server.refresh?.();
+/** Returns a task of a shared project and the other shared project, or null if there is no task. */
+function pickMove({ scheduler, server, projectIds }) {
   const isMovable = (task) => !task.movedTaskId && projectIds.includes(task.projectId);
   const task = scheduler.pickRandom(server.listRows('task').filter(isMovable));
-  if (!task) return;
-  const otherProjectId = projectIds.find((id) => id !== task.projectId);
-  const { isMoved } = await server.moveTask(task.id, otherProjectId);
-  if (isMoved) log.movedTaskIds.push(task.id);
+  if (!task) return null;
+  return { taskId: task.id, projectId: projectIds.find((id) => id !== task.projectId) };
+}
+
+async function moveTask({ simulation, log }) {
+  await simulation.server.refresh?.();
+  const move = pickMove(simulation);
+  if (!move) return;
+  const { isMoved } = await simulation.server.moveTask(move.taskId, move.projectId);
+  if (isMoved) log.movedTaskIds.push(move.taskId);
+}
+
+/** The task moves at once, and its comments when the sweep finishes the move. */
+function interruptMove({ simulation, log }) {
+  const { scheduler, server } = simulation;
+  const move = pickMove(simulation);
+  if (!move) return;
+  server.startMove(move.taskId, move.projectId);
+  scheduler.schedule(() => server.finishMove(move.taskId), MINUTE_MS);
+  log.movedTaskIds.push(move.taskId);
 }
 
 function changeRole({ simulation: { scheduler, server, projectIds, editorId } }) {
@@ -130,4 +146,10 @@ export const REAL_TIME_ACTIONS = expandWeights([
   [changeDiskCapacity, 2],
 ]);
 
-export const ALL_ACTIONS = [...REAL_TIME_ACTIONS, ...expandWeights([[skipWeeks, 2]])];
+export const ALL_ACTIONS = [
+  ...REAL_TIME_ACTIONS,
+  ...expandWeights([
+    [interruptMove, 4],
+    [skipWeeks, 2],
+  ]),
+];

@@ -3,7 +3,11 @@ import { planBatch } from '../../../domain/changes/planBatch.js';
 import { RETENTION_MS } from '../../../domain/limits.js';
 import { buildProject, buildProjectMember } from '../../../domain/projects.js';
 import { buildTask } from '../../../domain/tasks/buildTask.js';
-import { buildMoveTombstone } from '../../../domain/tasks/moveTombstone.js';
+import {
+  buildMoveTombstone,
+  getMoveTombstoneId,
+  hasFollowedTask,
+} from '../../../domain/tasks/moveTombstone.js';
 import { buildOwnTeam, buildUser } from '../../../domain/users.js';
 
 /** The server's documents in memory. Changes go through the same `planBatch` as in production. */
@@ -41,6 +45,29 @@ export function createMemoryServer(getNow) {
       where.every(([field, , value]) => [row[field]].flat().includes(value));
     return listRows(entity).filter(
       (row) => (!id || row.id === id) && row.updatedAt > updatedAfter && matchesFilters(row)
+    );
+  }
+
+  function startMove(taskId, projectId) {
+    const task = getRow('task', taskId);
+    commit([
+      toEntry('task', buildMoveTombstone(task, getNow())),
+      toEntry('task', { ...task, projectId, version: task.version + 1 }),
+    ]);
+  }
+
+  function finishMove(taskId) {
+    const task = getRow('task', taskId);
+    if (!task) return;
+    const { projectId } = task;
+    const tombstone = getRow('task', getMoveTombstoneId(taskId, projectId));
+    const comments = listRows('comment').filter(
+      (comment) => comment.taskId === taskId && !hasFollowedTask(comment, task, tombstone)
+    );
+    commit(
+      comments.map((comment) =>
+        toEntry('comment', { ...comment, projectId, version: comment.version + 1 })
+      )
     );
   }
 
@@ -106,16 +133,12 @@ export function createMemoryServer(getNow) {
       commit([toEntry('project', { ...project, members, memberIds: Object.keys(members) })]);
     },
 
+    startMove,
+    finishMove,
+
     moveTask(taskId, projectId) {
-      const task = getRow('task', taskId);
-      const comments = listRows('comment').filter((comment) => comment.taskId === taskId);
-      commit([
-        toEntry('task', buildMoveTombstone(task, getNow())),
-        toEntry('task', { ...task, projectId, version: task.version + 1 }),
-        ...comments.map((comment) =>
-          toEntry('comment', { ...comment, projectId, version: comment.version + 1 })
-        ),
-      ]);
+      startMove(taskId, projectId);
+      finishMove(taskId);
       return { isMoved: true };
     },
 
