@@ -1,6 +1,9 @@
 import { createBackoff } from './backoff';
 import { followAccount } from './followAccount';
 
+// A connection that fails sooner keeps backing off: a listener's error can recur on every attempt.
+const STABLE_CONNECTION_MS = 10_000;
+
 /** Keeps the listeners running, and starts them afresh after any failure. */
 export function createConnection(userId, options) {
   const { remote, clock, serverClock, status, onConnected } = options;
@@ -14,23 +17,24 @@ export function createConnection(userId, options) {
     status.setState({ isCurrent: false });
   }
 
-  function handleCurrent() {
-    status.setState({ isOnline: true, isCurrent: true });
-    onConnected();
-  }
-
   async function connect() {
     disconnect();
     const thisAttempt = {};
     attempt = thisAttempt;
+    let stableAt = Infinity;
+
+    function handleCurrent() {
+      stableAt = clock.getMonotonicTime() + STABLE_CONNECTION_MS;
+      status.setState({ isOnline: true, isCurrent: true });
+      onConnected();
+    }
 
     function handleError(error) {
       if (attempt !== thisAttempt) return;
-      // A listener is denied when access ends. The next project list settles that; it is no outage.
-      const isOutage = error.code !== 'permission-denied';
-      if (isOutage && status.getState().isCurrent) backoff.reset();
+      if (clock.getMonotonicTime() >= stableAt) backoff.reset();
       disconnect();
-      if (isOutage) status.setState({ isOnline: false });
+      // A listener is denied when access ends. The next project list settles that; it is no outage.
+      if (error.code !== 'permission-denied') status.setState({ isOnline: false });
       backoff.schedule(connect);
     }
 
