@@ -66,6 +66,11 @@ async function runSeeds(mode, { count, firstSeed, threadCount }) {
     runThread(seeds.filter((seed) => seed % threadCount === threadIndex))
   );
   await Promise.all(threads);
+  // A thread whose scenario deadlocks exits with no error.
+  const finishedSeeds = new Set(outcomes.map(({ seed }) => seed));
+  for (const seed of seeds.filter((each) => !finishedSeeds.has(each))) {
+    recordOutcome({ seed, editCount: 0, violations: { unfinished: ['the run did not finish'] } });
+  }
   return outcomes;
 }
 
