@@ -1,5 +1,5 @@
-import { db } from './database.js';
 import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
+import { db } from './database.js';
 
 const MAX_IN_FILTER_VALUE_COUNT = 30;
 

@@ -1,8 +1,8 @@
+import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
+import { hasFollowedTask } from '../../domain/tasks/moveTombstone.js';
 import { moveAttachments } from '../attachments/moveAttachments.js';
 import { db, readRow, stampFields, toRow } from '../core/database.js';
 import { readMoveTombstone } from '../core/readMoveTombstone.js';
-import { hasFollowedTask } from '../../domain/tasks/moveTombstone.js';
-import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
 
 const COMMENT_BATCH_SIZE = 300;
 

@@ -1,7 +1,7 @@
 import { getDeviceKey } from '../../domain/changes/planWrites.js';
+import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
 import { db, readRow, stampFields, toRow } from '../core/database.js';
 import { createResumableJob } from '../core/resumableJob.js';
-import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
 
 const BATCH_SIZE = 200;
 
