@@ -27,6 +27,7 @@ function readOptions() {
   return Object.fromEntries(entries);
 }
 
+// Node cannot load src/ itself, because its imports have no file extension.
 // The browser platform selects the Firestore SDK's WebChannel transport, which the app uses on
 // every device. The SDK's Node build uses gRPC, where the emulator corrupts a stream that carries
 // several messages at once, and the stream's listeners then stall with no error.
